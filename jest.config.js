@@ -1,0 +1,16 @@
+const transformed = (...packages) => [
+  `node_modules/(?!(${packages.join('|')}))`,
+];
+
+module.exports = {
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/test/{domain,services,server,sync,dev}/**/*.test.ts',
+      ],
+      transformIgnorePatterns: transformed('jose'),
+    },
+  ],
+};
