@@ -1,0 +1,6 @@
+export * from './count';
+export {formatDistance, parseDistance} from './distance';
+export * from './formatter';
+export * from './labels';
+export * from './speed';
+export {formatElapsed, formatTime} from './time';

@@ -1,0 +1,3 @@
+export * from './athlete';
+export * from './exercise';
+export * from './fields';
