@@ -1,0 +1,6 @@
+export * from './course';
+export * from './doubt';
+export * from './results';
+export * from './rounding';
+export {ranked} from './standings';
+export * from './Timing';
