@@ -1,0 +1,95 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+export const Routes = {
+  ONBOARDING: 'Onboarding',
+  SIGN_IN: 'SignIn',
+  SIGN_UP: 'SignUp',
+  VERIFY: 'Verify',
+  RESET: 'Reset',
+  FULL_SCREEN: 'FullScreen',
+  TABS: 'Tabs',
+
+  WORKOUTS_TAB: 'WorkoutsTab',
+  WORKOUTS: 'Workouts',
+  WORKOUT: 'Workout',
+
+  SESSION_TAB: 'SessionTab',
+  NEW_SESSION: 'NewSession',
+  LIVE: 'Live',
+  SUMMARY: 'Summary',
+
+  LIBRARY_TAB: 'LibraryTab',
+  LIBRARY: 'Library',
+  EXERCISE_EDITOR: 'ExerciseEditor',
+  TEAM_EDITOR: 'TeamEditor',
+  ATHLETE_EDITOR: 'AthleteEditor',
+  PROGRESS: 'Progress',
+  LEADERBOARD: 'Leaderboard',
+  INBOX: 'Inbox',
+  IMPORT: 'Import',
+
+  SETTINGS_TAB: 'SettingsTab',
+  SETTINGS: 'Settings',
+  ACCOUNT: 'Account',
+  SYNC: 'Sync',
+  SETUP: 'Setup',
+  SUPPORT: 'Support',
+  CONTACT: 'Contact',
+} as const;
+
+/** `id` is a record's, or `new`. */
+type EditorParams = {id: string; copyOf?: string};
+
+export type WorkoutsStackParams = {
+  [Routes.WORKOUTS]: undefined;
+  [Routes.WORKOUT]: {id: string};
+};
+
+export type SessionStackParams = {
+  [Routes.NEW_SESSION]: undefined;
+  [Routes.LIVE]: undefined;
+  [Routes.SUMMARY]: {id: string};
+};
+
+export type LibraryStackParams = {
+  [Routes.LIBRARY]: {shelf?: 'exercises' | 'teams' | 'athletes'} | undefined;
+  [Routes.EXERCISE_EDITOR]: EditorParams;
+  [Routes.TEAM_EDITOR]: EditorParams;
+  [Routes.ATHLETE_EDITOR]: EditorParams;
+  [Routes.PROGRESS]: {athleteId: string};
+  [Routes.LEADERBOARD]: {exerciseId: string};
+  [Routes.INBOX]: undefined;
+  [Routes.IMPORT]: undefined;
+};
+
+export type SettingsStackParams = {
+  [Routes.SETTINGS]: undefined;
+  [Routes.ACCOUNT]: undefined;
+  [Routes.SYNC]: undefined;
+  [Routes.SETUP]: undefined;
+  [Routes.SUPPORT]: undefined;
+  [Routes.CONTACT]: undefined;
+};
+
+export type TabParams = {
+  [Routes.WORKOUTS_TAB]: NavigatorScreenParams<WorkoutsStackParams> | undefined;
+  [Routes.SESSION_TAB]: NavigatorScreenParams<SessionStackParams> | undefined;
+  [Routes.LIBRARY_TAB]: NavigatorScreenParams<LibraryStackParams> | undefined;
+  [Routes.SETTINGS_TAB]: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  [Routes.ONBOARDING]: undefined;
+  [Routes.SIGN_IN]: undefined;
+  [Routes.SIGN_UP]: undefined;
+  [Routes.VERIFY]: undefined;
+  [Routes.RESET]: undefined;
+  [Routes.FULL_SCREEN]: undefined;
+  [Routes.TABS]: NavigatorScreenParams<TabParams> | undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,42 @@
+import type {
+  Detection,
+  RecordKind,
+  RecordTypes,
+  Stored,
+} from '../../../domain/model';
+import type {Observable} from '../observable';
+import type {ReceiverCursor} from '../ports';
+
+/** Records without the deleted ones: workouts newest first, the rest by name. */
+export type RecordLists = {
+  [Kind in RecordKind]: readonly Stored<RecordTypes[Kind]>[];
+};
+
+export interface RecordsSnapshot extends RecordLists {
+  /** `recent` is the whole library, a running workout and the newest ones; older ones follow. */
+  loaded: 'nothing' | 'recent' | 'all';
+}
+
+export type Edits = {[Kind in RecordKind]?: RecordTypes[Kind][]} & {
+  /** All the detections of new workouts, by workout id. */
+  detections?: Record<string, readonly Detection[]>;
+};
+
+/**
+ * One account's data on this device. A change shows in `records` at once. Its promise resolves
+ * when it is written: a failed write is told to the user and retried, and rejects nothing.
+ */
+export interface LocalStore {
+  records: Observable<RecordsSnapshot>;
+  /** Adds or replaces records, all or none. */
+  save(edits: Edits): Promise<void>;
+  remove(kind: RecordKind, id: string): Promise<void>;
+  /** Adds to a running workout. The cursor is written in the same step as the detections. */
+  appendDetections(
+    workoutId: string,
+    detections: readonly Detection[],
+    cursor: ReceiverCursor,
+  ): Promise<void>;
+  loadDetections(workoutId: string): Promise<Detection[]>;
+  loadCursor(workoutId: string): Promise<ReceiverCursor | null>;
+}
