@@ -5,6 +5,12 @@ export interface TextFile {
   text: string;
 }
 
+export interface HtmlReport {
+  /** The file's name, without its extension or path separators. */
+  baseName: string;
+  html: string;
+}
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -15,7 +21,7 @@ export interface Files {
   /** Opens the share sheet on a phone, and downloads in a browser. */
   sendText(file: TextFile): Promise<void>;
   /** Makes an A4 PDF for the share sheet on a phone, and prints in a browser. */
-  sendPdf(report: {baseName: string; html: string}): Promise<void>;
+  sendPdf(report: HtmlReport): Promise<void>;
   /** Null when the user cancels. */
   pickCsv(): Promise<PickedFile | null>;
 }

@@ -1,0 +1,27 @@
+import type {HtmlReport} from '../../services/ports';
+
+const FRAME_ID = 'printed-report';
+
+/** Opens the browser's print dialog, which can save a PDF, on the report alone. */
+export async function printReport({baseName, html}: HtmlReport): Promise<void> {
+  // Phone browsers print after `print` has returned, so a frame stays until the next report.
+  document.getElementById(FRAME_ID)?.remove();
+
+  const frame = document.createElement('iframe');
+  frame.id = FRAME_ID;
+  frame.title = baseName;
+  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
+  // Firefox prints a frame with `display: none` as blank pages.
+  frame.style.cssText = 'position:fixed;width:0;height:0;visibility:hidden';
+  frame.srcdoc = html;
+  await new Promise(resolve => {
+    frame.addEventListener('load', resolve);
+    document.body.append(frame);
+  });
+
+  // Chromium names the PDF after the title of the page, not of the frame.
+  const pageTitle = document.title;
+  document.title = baseName;
+  frame.contentWindow?.print();
+  document.title = pageTitle;
+}
