@@ -12,9 +12,9 @@ const byStart = (a: OwnedRun, b: OwnedRun): number =>
 /** Keeps one athlete's results current: by a step where it can, else anew when next asked. */
 export class AthleteBook {
   /** The stints that may hold a run of this athlete. */
-  readonly sources = new Set<StintLog>();
+  private readonly sources: StintLog[] = [];
   /** The chips that the athlete holds now, each with its last stint. */
-  readonly chips = new Map<string, StintLog>();
+  private readonly chips = new Map<string, StintLog>();
   private currentLedger: AthleteLedger | null = null;
   private currentFigures: AthleteFigures | null = null;
 
@@ -40,6 +40,15 @@ export class AthleteBook {
     return this.currentFigures;
   }
 
+  /** Takes the stints of a chip with which the athlete may have run. */
+  follow(chipId: string, stints: StintLog[]): void {
+    this.sources.push(...stints);
+    const last = stints.at(-1);
+    if (last?.stint.athleteId === this.athlete.athleteId) {
+      this.chips.set(chipId, last);
+    }
+  }
+
   /** Takes a trip that has just gained a pass. */
   enter(run: OwnedRun, trip: Trip): void {
     const lastRun = this.currentLedger?.lastRun;
@@ -62,10 +71,10 @@ export class AthleteBook {
   private get ledger(): AthleteLedger {
     if (!this.currentLedger) {
       const ledger = new AthleteLedger(this.lapDistanceM);
-      const runs = [...this.sources]
+      const runs = this.sources
         .flatMap(source => source.runs)
         .filter(({athleteId}) => athleteId === this.athlete.athleteId);
-      for (const run of this.sources.size > 1 ? runs.sort(byStart) : runs) {
+      for (const run of this.sources.length > 1 ? runs.sort(byStart) : runs) {
         run.trips.forEach(trip => ledger.enter(run, trip));
       }
       this.currentLedger = ledger;

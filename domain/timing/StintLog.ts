@@ -1,6 +1,6 @@
 import type {Detection, TimingRules} from '../model';
 import {passKey} from '../model';
-import type {PassMarks, Stint} from './attribution';
+import type {Mark, Stint} from './attribution';
 import type {Position, Run, Step, Trip} from './RunTracker';
 import {RunTracker} from './RunTracker';
 import {insertSorted} from './sorted';
@@ -11,8 +11,8 @@ export const byTime = (a: Detection, b: Detection): number =>
 /** A run with the user's corrections applied. */
 export interface OwnedRun extends Run {
   athleteId: string | null;
-  excluded: boolean;
-  excludedTrips: Trip[];
+  /** In the order they were made. */
+  marks: (Mark & {trip: Trip})[];
 }
 
 export interface Logged {
@@ -33,7 +33,7 @@ export class StintLog {
   constructor(
     readonly stint: Stint,
     private readonly rules: TimingRules,
-    private readonly marks: ReadonlyMap<string, PassMarks>,
+    private readonly marks: ReadonlyMap<string, Mark[]>,
   ) {
     this.tracker = new RunTracker(rules);
   }
@@ -65,8 +65,7 @@ export class StintLog {
       run = {
         ...step.run,
         athleteId: this.stint.athleteId,
-        excluded: false,
-        excludedTrips: [],
+        marks: [],
       };
       this.runs.push(run);
     }
@@ -75,11 +74,12 @@ export class StintLog {
     if (!marks) {
       return {step, run, rewritten: false};
     }
-    if (marks.lapExcluded) {
-      run.excludedTrips.push(step.trip);
+    run.marks.push(...marks.map(mark => ({...mark, trip: step.trip})));
+    for (const {correction} of run.marks.sort((a, b) => a.order - b.order)) {
+      if (correction.kind === 'giveRun') {
+        run.athleteId = correction.athleteId;
+      }
     }
-    run.excluded ||= marks.runExcluded ?? false;
-    run.athleteId = marks.runGivenTo ?? run.athleteId;
     return {step, run, rewritten: true};
   }
 }

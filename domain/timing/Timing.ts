@@ -8,7 +8,7 @@ import type {
 import {passKey} from '../model';
 import {AthleteBook} from './AthleteBook';
 import type {Attribution} from './attribution';
-import {attribute, byReceiverOrder} from './attribution';
+import {attribute, byReceiverOrder, UNKNOWN} from './attribution';
 import {lapDistanceM} from './course';
 import type {
   AthleteFigures,
@@ -31,6 +31,8 @@ export type TimingSetup = Pick<
 interface Chip {
   /** In the receiver's order, the first from the start of the workout. */
   stints: StintLog[];
+  /** Of every athlete who may have one of its runs. */
+  books: AthleteBook[];
   lastHeard: PassRef | null;
 }
 
@@ -55,7 +57,7 @@ export class Timing {
     }
     this.attribution = attribute(setup.roster, setup.corrections);
     for (const chipId of this.attribution.stints.keys()) {
-      this.chip(chipId);
+      this.addChip(chipId);
     }
     const passes = detections.filter(detection => this.isNew(detection));
     inTimeOrder(passes).forEach(pass => this.record(pass));
@@ -160,7 +162,7 @@ export class Timing {
   private record(
     pass: Detection,
   ): Pick<Logged, 'step'> & {athleteId: string | null} {
-    const chip = this.chip(pass.chipId);
+    const chip = this.chips.get(pass.chipId) ?? this.addChip(pass.chipId);
     if (byReceiverOrder(chip.lastHeard, pass) < 0) {
       chip.lastHeard = pass;
     }
@@ -169,34 +171,28 @@ export class Timing {
     );
     const {step, run, rewritten} = log.add(pass);
     const athleteId = (run ?? log.stint).athleteId;
-    const book = this.books.get(athleteId);
-    book?.sources.add(log);
     if (rewritten) {
-      this.books.forEach(each => each.sources.has(log) && each.forgetLaps());
+      chip.books.forEach(book => book.forgetLaps());
     } else if (run && 'trip' in step) {
-      book?.enter(run, step.trip);
+      this.books.get(athleteId)?.enter(run, step.trip);
     }
     this.books.get(log.stint.athleteId)?.forgetFigures();
     return {step, athleteId};
   }
 
-  private chip(chipId: string): Chip {
-    let chip = this.chips.get(chipId);
-    if (!chip) {
-      const stints = (
-        this.attribution.stints.get(chipId) ?? [{after: null, athleteId: null}]
-      ).map(
-        stint =>
-          new StintLog(stint, this.setup.exercise, this.attribution.marks),
-      );
-      stints
-        .slice(-1)
-        .forEach(last =>
-          this.books.get(last.stint.athleteId)?.chips.set(chipId, last),
-        );
-      chip = {stints, lastHeard: null};
-      this.chips.set(chipId, chip);
-    }
+  private addChip(chipId: string): Chip {
+    const {stints, marks, recipients} = this.attribution;
+    const logs = (stints.get(chipId) ?? [UNKNOWN]).map(
+      stint => new StintLog(stint, this.setup.exercise, marks),
+    );
+    const athleteIds = new Set([
+      ...logs.map(({stint}) => stint.athleteId),
+      ...(recipients.get(chipId) ?? []),
+    ]);
+    const books = [...athleteIds].flatMap(id => this.books.get(id) ?? []);
+    books.forEach(book => book.follow(chipId, logs));
+    const chip = {stints: logs, books, lastHeard: null};
+    this.chips.set(chipId, chip);
     return chip;
   }
 

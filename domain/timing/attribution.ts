@@ -1,10 +1,12 @@
 import type {Correction, PassRef, RosterEntry} from '../model';
 import {passKey} from '../model';
+import type {LapCorrection} from './results';
 
-export interface PassMarks {
-  lapExcluded?: boolean;
-  runExcluded?: boolean;
-  runGivenTo?: string;
+/** A correction of the lap or run that a pass is in. */
+export interface Mark {
+  correction: LapCorrection;
+  /** Its place among the workout's corrections. */
+  order: number;
 }
 
 /** A stretch of a workout in which one athlete wears a chip. */
@@ -15,11 +17,16 @@ export interface Stint {
   athleteId: string | null;
 }
 
+export const UNKNOWN: Stint = {after: null, athleteId: null};
+
 /** The roster and the corrections, indexed for the questions that each pass raises. */
 export interface Attribution {
   /** Each chip's stints in order, the first from the start of the workout. */
   stints: Map<string, Stint[]>;
-  marks: Map<string, PassMarks>;
+  /** By `passKey`. */
+  marks: Map<string, Mark[]>;
+  /** For each chip, the athletes who were given one of its runs. */
+  recipients: Map<string, string[]>;
   hiddenChips: Set<string>;
 }
 
@@ -36,21 +43,19 @@ export function attribute(
   corrections: readonly Correction[],
 ): Attribution {
   const stints = new Map<string, Stint[]>();
-  const marks = new Map<string, PassMarks>();
+  const marks = new Map<string, Mark[]>();
+  const recipients = new Map<string, string[]>();
   const hiddenChips = new Set<string>();
   const athleteIds = new Set(roster.map(({athleteId}) => athleteId));
 
   const addStint = (chipId: string, stint: Stint): void => {
-    const others = (
-      stints.get(chipId) ?? [{after: null, athleteId: null}]
-    ).filter(({after}) => byReceiverOrder(after, stint.after) !== 0);
+    const others = (stints.get(chipId) ?? [UNKNOWN]).filter(
+      ({after}) => byReceiverOrder(after, stint.after) !== 0,
+    );
     stints.set(
       chipId,
       [...others, stint].sort((a, b) => byReceiverOrder(a.after, b.after)),
     );
-  };
-  const mark = (pass: PassRef, added: PassMarks): void => {
-    marks.set(passKey(pass), {...marks.get(passKey(pass)), ...added});
   };
 
   for (const {athleteId, chipId} of roster) {
@@ -58,7 +63,7 @@ export function attribute(
       addStint(chipId, {after: null, athleteId});
     }
   }
-  for (const correction of corrections) {
+  for (const [order, correction] of corrections.entries()) {
     if ('athleteId' in correction && !athleteIds.has(correction.athleteId)) {
       continue;
     }
@@ -78,16 +83,17 @@ export function attribute(
       case 'hideChip':
         hiddenChips.add(correction.chipId);
         break;
-      case 'excludeLap':
-        mark(correction.pass, {lapExcluded: true});
-        break;
-      case 'excludeRun':
-        mark(correction.pass, {runExcluded: true});
-        break;
       case 'giveRun':
-        mark(correction.pass, {runGivenTo: correction.athleteId});
+        append(recipients, correction.pass.chipId, correction.athleteId);
+        append(marks, passKey(correction.pass), {correction, order});
         break;
+      default:
+        append(marks, passKey(correction.pass), {correction, order});
     }
   }
-  return {stints, marks, hiddenChips};
+  return {stints, marks, recipients, hiddenChips};
+}
+
+function append<T>(lists: Map<string, T[]>, key: string, item: T): void {
+  lists.set(key, [...(lists.get(key) ?? []), item]);
 }

@@ -1,4 +1,9 @@
-import type {PassRef, RosterEntry} from '../model';
+import type {Correction, PassRef, RosterEntry} from '../model';
+
+export type LapCorrection = Extract<
+  Correction,
+  {kind: 'excludeLap' | 'excludeRun' | 'giveRun'}
+>;
 
 /** One trip along the course. Times are raw milliseconds, and a missing figure is null. */
 export interface Lap {
@@ -21,6 +26,8 @@ export interface Lap {
   segmentSplitsMs: (number | null)[];
   /** Whether the user left out this lap alone, or its whole run. */
   excluded: 'lap' | 'run' | null;
+  /** The workout's corrections that bear on this lap or its run. */
+  corrections: LapCorrection[];
 }
 
 /** A lap with a time that is not excluded: the only kind that enters a figure or an export. */
