@@ -27,7 +27,11 @@ export function formatDistance(
     .replace(/\.?0+$/, '');
 }
 
-/** Metres from a typed distance with a decimal point or comma: null if blank, NaN if no number. */
+/** In metres or yards, `1,500` is as likely fifteen hundred as one and a half. */
+const mayBeThousands = (typed: string, unit: DistanceUnit): boolean =>
+  DECIMALS[unit] < 3 && /^[1-9]\d{0,2},\d{3}$/.test(typed.trim());
+
+/** Metres from a typed distance with a decimal point or comma: null if blank, NaN if unclear. */
 export function parseDistance(
   typed: string,
   unit: DistanceUnit,
@@ -36,8 +40,9 @@ export function parseDistance(
   if (text === '') {
     return null;
   }
+  if (mayBeThousands(typed, unit) || !/^-?(\d+\.?\d*|\.\d+)$/.test(text)) {
+    return NaN;
+  }
   // Twelve digits drop the noise of the multiplication: 1.1 km is 1100 m, not 1100.0000000000002.
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(text)
-    ? Number((Number(text) * METRES_IN[unit]).toPrecision(12))
-    : NaN;
+  return Number((Number(text) * METRES_IN[unit]).toPrecision(12));
 }

@@ -12,7 +12,7 @@ const segmentSchema: ObjectSchema<Segment> = object({
   fromTx: transmitterField,
   toTx: transmitterField,
   distanceM: number()
-    .typeError('Enter a number, like 30 or 2.5')
+    .typeError('Enter a number, like 1500 or 2.5')
     .moreThan(0, 'Enter a distance above 0')
     .max(LIMITS.distanceM, `Enter at most ${formatCount(LIMITS.distanceM)} m`)
     .nullable()
