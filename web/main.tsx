@@ -1,0 +1,4 @@
+import {createWebPlatform} from '../src/platform/web';
+import {mount} from './mount';
+
+mount(createWebPlatform());
