@@ -2,7 +2,35 @@ const transformed = (...packages) => [
   `node_modules/(?!(${packages.join('|')}))`,
 ];
 
+const phone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/support/setupReactNative.ts'],
+  // Jest cannot run `import()`, with which the screens are loaded.
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
+  },
+  transformIgnorePatterns: transformed(
+    '@react-native',
+    '@react-navigation',
+    '@reduxjs/toolkit',
+    '@shopify/flash-list',
+    'immer',
+    'react-native',
+    'react-redux',
+    'toggle-switch-react-native',
+  ),
+});
+
 module.exports = {
+  // On a cold cache, the first test to open a screen waits for Babel.
+  testTimeout: 60000,
   projects: [
     {
       displayName: 'node',
@@ -12,5 +40,7 @@ module.exports = {
       ],
       transformIgnorePatterns: transformed('jose'),
     },
+    phone('android'),
+    phone('ios'),
   ],
 };

@@ -1,0 +1,10 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// The view libraries that have native code, replaced by the mocks that they ship.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
