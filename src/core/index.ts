@@ -1,0 +1,9 @@
+export * from './core';
+export * from './CoreProvider';
+export {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useServices,
+} from './hooks';
+export type {RootState} from './rootReducer';

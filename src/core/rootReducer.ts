@@ -1,0 +1,24 @@
+import {combineReducers} from '@reduxjs/toolkit';
+import type {Reducer} from '@reduxjs/toolkit';
+import type {Settings} from '../../domain/model';
+import {settingsSlice} from '../screens/Settings/settings.slice';
+import type {Services} from '../services/createServices';
+import type {StorageHealth} from '../services/disk';
+import type {Mirror} from './mirrors';
+
+export interface RootState {
+  settings: Settings;
+  storageHealth: StorageHealth;
+}
+
+/** The slices that outlive a launch. Keep them small: all are rewritten when one changes. */
+export const KEPT_SLICES: (keyof RootState)[] = ['settings'];
+
+export const createRootReducer = (
+  services: Services,
+  mirror: Mirror,
+): Reducer<RootState> =>
+  combineReducers({
+    settings: settingsSlice.reducer,
+    storageHealth: mirror('storageHealth', services.disk.health),
+  });

@@ -1,0 +1,4 @@
+export * from './createDisk';
+export type {Change} from './journal';
+export type {Refusal, SafeStorage} from './SafeStorage';
+export type {WriteState} from './WriteQueue';

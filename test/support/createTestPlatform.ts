@@ -1,0 +1,35 @@
+import type {Platform} from '../../src/services/ports';
+import {MemoryDisk} from './MemoryDisk';
+import {
+  createTestClock,
+  createTestFiles,
+  createTestKeepAwake,
+  createTestKeystore,
+  createTestNetwork,
+  createTestNotifier,
+  createTestPermissions,
+  createTestSpeech,
+} from './standIns';
+
+/**
+ * One launch of the app on a device in memory. To launch again on the same device, call
+ * `disk.kill()` and hand `disk` and `keystore` to a new platform.
+ */
+export function createTestPlatform<
+  Overrides extends Partial<Platform> & {disk?: MemoryDisk} = {},
+>(overrides = {} as Overrides) {
+  const disk = overrides.disk ?? new MemoryDisk();
+  return {
+    disk,
+    openStorage: disk.mount(),
+    clock: createTestClock(),
+    files: createTestFiles(),
+    keepAwake: createTestKeepAwake(),
+    keystore: createTestKeystore(),
+    network: createTestNetwork(),
+    notifier: createTestNotifier(),
+    permissions: createTestPermissions(),
+    speech: createTestSpeech(),
+    ...overrides,
+  };
+}
