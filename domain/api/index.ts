@@ -1,0 +1,5 @@
+export * from './account';
+export * from './errors';
+export * from './limits';
+export * from './paths';
+export * from './support';

@@ -1,0 +1,14 @@
+import {Migrator} from 'kysely';
+import type {Db} from './database';
+import {MIGRATIONS} from './migrations';
+
+/** One transaction under an advisory lock, so instances that start together take turns. */
+export async function migrate(db: Db): Promise<void> {
+  const {error} = await new Migrator({
+    db,
+    provider: {getMigrations: async () => MIGRATIONS},
+  }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
