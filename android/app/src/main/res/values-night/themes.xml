@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#101317</color>
+</resources>
