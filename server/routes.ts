@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {API_LIMITS} from '../domain/api';
+import {accountRoutes} from './account/routes';
 import {requireSession} from './auth/authenticate';
 import {authRoutes} from './auth/routes';
 import type {Routes} from './context';
@@ -7,7 +8,7 @@ import {limitRate} from './http/rateLimits';
 import {supportRoutes} from './support/routes';
 
 const ANONYMOUS: Routes[] = [authRoutes, supportRoutes];
-const SIGNED_IN: Routes[] = [];
+const SIGNED_IN: Routes[] = [accountRoutes];
 
 export const apiRoutes: Routes = async (api, context) => {
   limitRate(api, 'network');

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {Client, DatabaseError, escapeIdentifier} from 'pg';
+import {databaseAdvice} from './databaseAdvice';
 import {databaseUrl} from './environment';
 
 const NO_SUCH_DATABASE = '3D000';
@@ -50,7 +51,9 @@ export async function ensureDatabase(url: string): Promise<void> {
 /** An empty database beside the development one, for a test or a benchmark. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `lapbeam_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name}`).catch(error => {
+    throw new Error(databaseAdvice(error));
+  });
   return {
     name,
     url: urlOf(name, databaseUrl),

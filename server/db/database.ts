@@ -48,3 +48,10 @@ export function isDatabaseOutage(error: Error & {code?: string}): boolean {
     : SOCKET_CODES.test(error.code ?? '') ||
         LOST_CONNECTION.test(error.message);
 }
+
+export function reasonOf(error: unknown): string {
+  // A host name with several addresses fails once for each, with no message of its own.
+  const first: unknown =
+    error instanceof AggregateError ? error.errors[0] : error;
+  return String(first).replace(/^error: /i, '');
+}
