@@ -22,3 +22,17 @@ export interface Speech {
   say(words: string): Promise<void>;
   stop(): void;
 }
+
+export interface SessionNotice {
+  title: string;
+  body: string;
+  /** Unix milliseconds. */
+  startedAt: number;
+}
+
+/** Keeps the app running with the screen off, behind a notification. Neither call rejects. */
+export interface ForegroundService {
+  /** Starts the service, or changes its notification. */
+  show(notice: SessionNotice): Promise<void>;
+  stop(): Promise<void>;
+}

@@ -1,0 +1,75 @@
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+} from 'react-native-notify-kit';
+import type {ForegroundService, SessionNotice} from '../../services/ports';
+import {displayNotification} from './notification';
+import {permissions} from './permissions';
+
+const CHANNEL = {
+  id: 'session',
+  name: 'Running session',
+  importance: AndroidImportance.LOW,
+  vibration: false,
+};
+
+const display = ({title, body, startedAt}: SessionNotice): Promise<void> =>
+  displayNotification(CHANNEL, {
+    id: 'session',
+    title,
+    body,
+    android: {
+      asForegroundService: true,
+      onlyAlertOnce: true,
+      showChronometer: true,
+      timestamp: startedAt,
+      visibility: AndroidVisibility.PUBLIC,
+    },
+  });
+
+export function createForegroundService(): ForegroundService {
+  let shown: SessionNotice | null = null;
+  let endTask = () => {};
+  let steps = Promise.resolve();
+
+  // With the screen off, JavaScript timers run only while this task does.
+  notifee.registerForegroundService(async () => {
+    if (shown) {
+      await new Promise<void>(resolve => (endTask = resolve));
+    }
+  });
+
+  // In order, so that a late change cannot start a stopped service again. Android refuses to
+  // start one from the background: timing goes on, and the next notice tries again.
+  const inTurn = (step: () => Promise<void>): Promise<void> =>
+    (steps = steps.then(step).catch(() => {}));
+
+  // The service runs without this permission, but unseen.
+  async function askToBeSeen(): Promise<void> {
+    await notifee.requestPermission();
+    await inTurn(async () => (shown ? display(shown) : undefined));
+  }
+
+  async function show(notice: SessionNotice): Promise<void> {
+    // Android 14 ends an app that starts this type of service without Bluetooth permission.
+    if (!(await permissions.hasBluetooth())) {
+      return;
+    }
+    const starting = !shown;
+    shown = notice;
+    await display(notice);
+    if (starting) {
+      askToBeSeen().catch(() => {});
+    }
+  }
+
+  async function stop(): Promise<void> {
+    if (shown) {
+      shown = null;
+      await notifee.stopForegroundService();
+      endTask();
+    }
+  }
+
+  return {show: notice => inTurn(() => show(notice)), stop: () => inTurn(stop)};
+}
