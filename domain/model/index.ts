@@ -1,4 +1,5 @@
 export * from './athlete';
+export * from './copy';
 export * from './detection';
 export * from './exercise';
 export * from './id';

@@ -1,3 +1,4 @@
 export * from './athlete';
 export * from './exercise';
 export * from './fields';
+export * from './workout';

@@ -1,0 +1,3 @@
+export {BATCH_SIZE, countInBatch, unpackBatch} from './batch';
+export * from './batches';
+export {PackingError} from './varints';

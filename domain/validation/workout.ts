@@ -1,0 +1,105 @@
+import {array, lazy, number, object, string} from 'yup';
+import type {ISchema, ObjectSchema, StringSchema} from 'yup';
+import {formatCount} from '../format/count';
+import type {
+  AthleteSummary,
+  Correction,
+  PassRef,
+  RosterEntry,
+  Workout,
+} from '../model';
+import {LIMITS} from '../model';
+import {exercisePlanSchema} from './exercise';
+import {
+  chipIdField,
+  idField,
+  maxHrField,
+  nameField,
+  wholeNumberField,
+} from './fields';
+
+/** The range of a JavaScript date. */
+const FURTHEST_DATE_MS = 8.64e15;
+const COARSEST_RESOLUTION_MS = 60_000;
+
+const atMost = (limit: number, things: string): [number, string] => [
+  limit,
+  `A workout has at most ${formatCount(limit)} ${things}`,
+];
+
+const countField = number().integer().min(0).required();
+const durationField = number().min(0).max(FURTHEST_DATE_MS).required();
+const dateField = wholeNumberField(-FURTHEST_DATE_MS, FURTHEST_DATE_MS);
+const chipId = chipIdField.required('A chip id is missing');
+
+const pass: ObjectSchema<PassRef> = object({
+  epoch: countField,
+  chipId,
+  seq: countField,
+});
+
+const kind = <Kind extends string>(name: Kind): StringSchema<Kind> =>
+  string<Kind>().defined().oneOf([name], 'A correction is of an unknown kind');
+
+const CORRECTIONS: Record<Correction['kind'], ISchema<Correction>> = {
+  excludeLap: object({kind: kind('excludeLap'), pass}),
+  excludeRun: object({kind: kind('excludeRun'), pass}),
+  giveRun: object({kind: kind('giveRun'), pass, athleteId: idField}),
+  assignChip: object({kind: kind('assignChip'), chipId, athleteId: idField}),
+  handOver: object({kind: kind('handOver'), pass, athleteId: idField}),
+  hideChip: object({kind: kind('hideChip'), chipId}),
+};
+const correctionsByKind = new Map(Object.entries(CORRECTIONS));
+const correctionSchema = lazy(
+  value => correctionsByKind.get(value?.kind) ?? CORRECTIONS.hideChip,
+);
+
+const rosterEntrySchema: ObjectSchema<RosterEntry> = object({
+  athleteId: idField,
+  name: nameField,
+  chipId: chipIdField,
+  maxHr: maxHrField,
+});
+
+const athleteSummarySchema: ObjectSchema<AthleteSummary> = object({
+  athleteId: idField,
+  lapCount: countField,
+  bestMs: durationField,
+  slowestMs: durationField,
+  averageMs: durationField,
+});
+
+/** A workout that has ended. The end may lie before the start: a phone's clock can be set back. */
+export const workoutSchema: ObjectSchema<Workout> = object({
+  id: idField,
+  title: nameField,
+  note: string()
+    .defined()
+    .max(
+      LIMITS.noteLength,
+      `Use at most ${formatCount(LIMITS.noteLength)} characters`,
+    ),
+  exerciseId: idField.nullable(),
+  exercise: exercisePlanSchema,
+  teamId: idField.nullable(),
+  teamName: nameField.nullable(),
+  roster: array(rosterEntrySchema)
+    .required()
+    .max(...atMost(LIMITS.rosterSize, 'athletes')),
+  startedAt: dateField,
+  endedAt: dateField,
+  localDate: string()
+    .required()
+    .matches(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/),
+  localTime: string()
+    .required()
+    .matches(/^([01]\d|2[0-3]):[0-5]\d$/),
+  resolutionMs: wholeNumberField(1, COARSEST_RESOLUTION_MS),
+  corrections: array(correctionSchema)
+    .required()
+    .max(...atMost(LIMITS.corrections, 'corrections')),
+  detectionCount: countField.max(...atMost(LIMITS.detections, 'detections')),
+  summary: array(athleteSummarySchema)
+    .required()
+    .max(...atMost(LIMITS.rosterSize, 'athletes')),
+});
