@@ -7,3 +7,4 @@ export {
   useServices,
 } from './hooks';
 export type {RootState} from './rootReducer';
+export * from './selectors';

@@ -4,9 +4,11 @@ import type {Settings} from '../../domain/model';
 import {settingsSlice} from '../screens/Settings/settings.slice';
 import type {Services} from '../services/createServices';
 import type {StorageHealth} from '../services/disk';
+import type {RecordsSnapshot} from '../services/storage';
 import type {Mirror} from './mirrors';
 
 export interface RootState {
+  records: RecordsSnapshot;
   settings: Settings;
   storageHealth: StorageHealth;
 }
@@ -19,6 +21,7 @@ export const createRootReducer = (
   mirror: Mirror,
 ): Reducer<RootState> =>
   combineReducers({
+    records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),
   });

@@ -14,6 +14,13 @@ import {WriteQueue} from './WriteQueue';
 /** Why a whole storage is left untouched. */
 export type Refusal = 'cannotOpen' | 'newerFormat';
 
+export const REFUSAL_MESSAGES: Record<Refusal, string> = {
+  cannotOpen:
+    'Lapbeam cannot open its data on this device, so nothing can be saved. Close Lapbeam and open it again.',
+  newerFormat:
+    'A newer version of Lapbeam saved the data on this device. Update Lapbeam to use it.',
+};
+
 /** Throws if the text is not what it should be. */
 export type Parse<T> = (text: string, key: string) => T;
 
@@ -44,8 +51,11 @@ export class SafeStorage {
     const unwritten = this.queue.unwrittenKeys();
     const stored = await this.storage
       .getAllKeys()
-      .catch(() => this.storage.getAllKeys());
-    return [...new Set([...stored, ...unwritten])];
+      .catch(() => this.storage.getAllKeys())
+      .catch(() => this.refuse('cannotOpen'));
+    return stored && !this.refusal
+      ? [...new Set([...stored, ...unwritten])]
+      : [];
   }
 
   /** A key that holds nothing is left out, and so is an unreadable one, which is reported. */
@@ -102,10 +112,12 @@ export class SafeStorage {
           if (text === undefined) {
             throw new Error(`The device did not read ${key}`);
           }
+          if (this.unreadable.get(key) === null) {
+            this.unreadable.delete(key);
+          }
           if (text) {
             values.set(key, parse(text, key));
           }
-          this.unreadable.delete(key);
         } catch {
           this.unreadable.set(key, text ?? null);
         }

@@ -1,4 +1,5 @@
 import type {
+  AnyRecord,
   Detection,
   RecordKind,
   RecordTypes,
@@ -7,7 +8,10 @@ import type {
 import type {Observable} from '../observable';
 import type {ReceiverCursor} from '../ports';
 
-/** Records without the deleted ones: workouts newest first, the rest by name. */
+/**
+ * Records without the deleted ones: workouts newest first, the rest by name. A team lists only
+ * athletes who exist, so it may be empty.
+ */
 export type RecordLists = {
   [Kind in RecordKind]: readonly Stored<RecordTypes[Kind]>[];
 };
@@ -15,6 +19,11 @@ export type RecordLists = {
 export interface RecordsSnapshot extends RecordLists {
   /** `recent` is the whole library, a running workout and the newest ones; older ones follow. */
   loaded: 'nothing' | 'recent' | 'all';
+}
+
+export interface Entry {
+  kind: RecordKind;
+  record: Stored<AnyRecord>;
 }
 
 export type Edits = {[Kind in RecordKind]?: RecordTypes[Kind][]} & {
@@ -28,7 +37,7 @@ export type Edits = {[Kind in RecordKind]?: RecordTypes[Kind][]} & {
  */
 export interface LocalStore {
   records: Observable<RecordsSnapshot>;
-  /** Adds or replaces records, all or none. */
+  /** Adds or replaces records, all or none. The store keeps `detectionCount` true itself. */
   save(edits: Edits): Promise<void>;
   remove(kind: RecordKind, id: string): Promise<void>;
   /** Adds to a running workout. The cursor is written in the same step as the detections. */
@@ -37,6 +46,7 @@ export interface LocalStore {
     detections: readonly Detection[],
     cursor: ReceiverCursor,
   ): Promise<void>;
+  /** In the order they were added. Rejects with UnreadableDataError rather than give a part. */
   loadDetections(workoutId: string): Promise<Detection[]>;
   loadCursor(workoutId: string): Promise<ReceiverCursor | null>;
 }

@@ -1,0 +1,173 @@
+import type {
+  AnyRecord,
+  Detection,
+  RecordKind,
+  Stored,
+  Workout,
+} from '../../../domain/model';
+import {
+  contentOf,
+  isRunning,
+  RECORD_KINDS,
+  sameContent,
+} from '../../../domain/model';
+import type {Change} from '../disk';
+import {REFUSAL_MESSAGES} from '../disk';
+import type {Observable} from '../observable';
+import type {ReceiverCursor} from '../ports';
+import {readDetections} from './batches';
+import {receiverCursorKey} from './keys';
+import type {Ledger} from './Ledger';
+import {Recording} from './Recording';
+import type {Edits, Entry, LocalStore, RecordsSnapshot} from './types';
+
+/** What the user does to one account's data, or to the guest's. Use it once `opened` resolves. */
+export class AccountStore implements LocalStore {
+  readonly records: Observable<RecordsSnapshot>;
+  readonly opened: Promise<void>;
+  readonly loaded: Promise<void>;
+  private readonly recordings = new Map<string, Recording>();
+
+  constructor(
+    readonly ledger: Ledger,
+    private readonly syncs: boolean,
+  ) {
+    this.records = ledger.table.snapshot;
+    this.opened = ledger.loadFirst().then(() => this.show('recent'));
+    this.loaded = this.opened
+      .then(() => ledger.loadRest())
+      .then(() => this.show('all'));
+  }
+
+  async save(edits: Edits): Promise<void> {
+    if (this.ledger.storage.refusal) {
+      throw new Error(REFUSAL_MESSAGES[this.ledger.storage.refusal]);
+    }
+    if (
+      edits.workout?.some(one => !isRunning(one) && this.mayBeUnread(one.id))
+    ) {
+      await this.loaded;
+    }
+    // Packing is the one step that can throw, so it comes before any change.
+    const also: Change[] = [];
+    const workouts = (edits.workout ?? []).map(workout => {
+      const fresh = new Recording(workout.id);
+      const held = this.heldWorkout(workout.id);
+      if (!held || held.sync.deleted) {
+        also.push(...fresh.append(edits.detections?.[workout.id] ?? []));
+      }
+      const {detectionCount} = held && !fresh.detectionCount ? held : fresh;
+      return {fresh, workout: {...workout, detectionCount}};
+    });
+    for (const {workout, fresh} of workouts) {
+      if (!isRunning(workout)) {
+        also.push(...this.endRecording(workout.id));
+      } else if (!this.heldWorkout(workout.id)) {
+        this.recordings.set(workout.id, fresh);
+      }
+    }
+    const counted = {...edits, workout: workouts.map(({workout}) => workout)};
+    const put = RECORD_KINDS.flatMap(kind =>
+      (counted[kind] ?? []).flatMap(record => this.edited(kind, record)),
+    );
+    await this.ledger.commit({put, also});
+  }
+
+  async remove(kind: RecordKind, id: string): Promise<void> {
+    if (kind === 'workout' && this.mayBeUnread(id)) {
+      await this.loaded;
+    }
+    const record =
+      kind === 'workout'
+        ? this.heldWorkout(id)
+        : this.ledger.table.get(kind, id);
+    if (!record || record.sync.deleted) {
+      return;
+    }
+    const sync = {...this.ledger.pending(record.sync), deleted: true};
+    await this.ledger.commit(
+      this.ledger.neverLeftDevice(record.sync)
+        ? {purge: [{kind, record}], also: this.endRecording(id)}
+        : {put: [{kind, record: {...record, sync}}]},
+    );
+  }
+
+  async appendDetections(
+    workoutId: string,
+    detections: readonly Detection[],
+    cursor: ReceiverCursor,
+  ): Promise<void> {
+    const recording = this.recordings.get(workoutId);
+    if (!recording) {
+      throw new Error(`The workout ${workoutId} is not running`);
+    }
+    await this.ledger.commit({
+      also: [
+        ...recording.append(detections),
+        [receiverCursorKey(workoutId), JSON.stringify(cursor)],
+      ],
+    });
+  }
+
+  async loadDetections(workoutId: string): Promise<Detection[]> {
+    if (this.mayBeUnread(workoutId)) {
+      await this.loaded;
+    }
+    const workout = this.heldWorkout(workoutId);
+    return workout ? readDetections(this.ledger.storage, workout) : [];
+  }
+
+  async loadCursor(workoutId: string): Promise<ReceiverCursor | null> {
+    const cursor = await this.ledger.storage.readOne<ReceiverCursor>(
+      receiverCursorKey(workoutId),
+      text => JSON.parse(text),
+    );
+    return cursor ?? null;
+  }
+
+  private async show(loaded: RecordsSnapshot['loaded']): Promise<void> {
+    const {table, storage} = this.ledger;
+    for (const id of table.where(isRunning).map(({record}) => record.id)) {
+      if (!this.recordings.has(id)) {
+        this.recordings.set(id, await Recording.resume(storage, id));
+      }
+    }
+    table.publish(loaded);
+  }
+
+  private mayBeUnread(workoutId: string): boolean {
+    return this.records.get().loaded !== 'all' && !this.heldWorkout(workoutId);
+  }
+
+  /** With the count of the detections that it has now. */
+  private heldWorkout(id: string): Stored<Workout> | undefined {
+    const workout = this.ledger.table.get('workout', id);
+    const recording = this.recordings.get(id);
+    return workout && recording
+      ? {...workout, detectionCount: recording.detectionCount}
+      : workout;
+  }
+
+  private endRecording(workoutId: string): Change[] {
+    return this.recordings.delete(workoutId)
+      ? [[receiverCursorKey(workoutId), null]]
+      : [];
+  }
+
+  /** Saving a record as it is makes no edit, and so no conflict with another device's. */
+  private edited(kind: RecordKind, edit: AnyRecord): Entry[] {
+    const held = this.ledger.table.get(kind, edit.id);
+    if (
+      held &&
+      !held.sync.deleted &&
+      sameContent(contentOf(held), contentOf(edit))
+    ) {
+      return [];
+    }
+    const sync =
+      this.syncs && !isRunning(edit)
+        ? this.ledger.pending(held?.sync)
+        : this.ledger.local();
+    return [{kind, record: {...edit, sync}}];
+  }
+}

@@ -1,0 +1,3 @@
+export {UnreadableDataError} from './batches';
+export * from './createDeviceStore';
+export type * from './types';
