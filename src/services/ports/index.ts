@@ -38,4 +38,5 @@ export type * from './network';
 export type * from './notifier';
 export type * from './receiver';
 export type * from './storage';
+export type * from './transport';
 export type * from './watch';
