@@ -8,6 +8,7 @@ const phone = platform => ({
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test'],
   setupFiles: ['<rootDir>/test/support/setupReactNative.ts'],
   // Jest cannot run `import()`, with which the screens are loaded.
   transform: {
@@ -38,7 +39,10 @@ module.exports = {
       testMatch: [
         '<rootDir>/test/{domain,services,server,sync,dev}/**/*.test.ts',
       ],
-      transformIgnorePatterns: transformed('jose'),
+      transformIgnorePatterns: transformed(
+        '@react-native-async-storage',
+        'jose',
+      ),
     },
     phone('android'),
     phone('ios'),

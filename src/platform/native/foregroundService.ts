@@ -29,6 +29,7 @@ const display = ({title, body, startedAt}: SessionNotice): Promise<void> =>
 
 export function createForegroundService(): ForegroundService {
   let shown: SessionNotice | null = null;
+  let asked = false;
   let endTask = () => {};
   let steps = Promise.resolve();
 
@@ -55,10 +56,10 @@ export function createForegroundService(): ForegroundService {
     if (!(await permissions.hasBluetooth())) {
       return;
     }
-    const starting = !shown;
     shown = notice;
     await display(notice);
-    if (starting) {
+    if (!asked) {
+      asked = true;
       askToBeSeen().catch(() => {});
     }
   }
