@@ -7,6 +7,7 @@ import {API_LIMITS, ApiError} from '../domain/api';
 import {openDatabase} from './db/database';
 import {migrate} from './db/migrate';
 import {sweeper} from './db/sweep';
+import {hangUpWhenClosing} from './http/draining';
 import {sendError} from './http/errors';
 import type {LogStream} from './http/logging';
 import {loggerOptions} from './http/logging';
@@ -36,6 +37,7 @@ export function createApp(
   const context = {db, settings, mailer: createMailer(settings)};
 
   app.addHook('onClose', () => db.destroy());
+  hangUpWhenClosing(app);
   // A form on another site can post plain text, but not JSON.
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(sendError);

@@ -1,0 +1,61 @@
+import type {SessionReply, User} from '../../../domain/api';
+import type {SafeStorage} from '../disk';
+import type {Keystore} from '../ports';
+import type {Tokens} from './Login';
+
+const KEY = 'account';
+const FORMAT = 1;
+
+interface Remembered {
+  user: User | null;
+  /** The server has not heard of a sign-out, so a browser still holds its cookie. */
+  signOutOwed?: boolean;
+}
+
+/** What outlives a launch: who is signed in, on the disk, and their tokens, in the keystore. */
+export interface AccountMemory {
+  read(): Promise<Remembered>;
+  write(remembered: Remembered): Promise<void>;
+  /** Null when the keystore has lost them. */
+  readTokens(user: User): Promise<Tokens | null>;
+  writeTokens(reply: SessionReply | null): Promise<void>;
+}
+
+export const createAccountMemory = (
+  storage: SafeStorage,
+  keystore: Keystore | undefined,
+): AccountMemory => ({
+  read: async () =>
+    (await storage.readOne<Remembered>(KEY, text => JSON.parse(text))) ?? {
+      user: null,
+    },
+
+  write: remembered =>
+    storage.write([[KEY, JSON.stringify({format: FORMAT, ...remembered})]]),
+
+  async readTokens(user) {
+    if (!keystore) {
+      return {};
+    }
+    try {
+      const {userId, ...tokens} = JSON.parse((await keystore.read()) ?? '{}');
+      return userId === user.id ? tokens : null;
+    } catch {
+      return null;
+    }
+  },
+
+  async writeTokens(reply) {
+    const written = reply
+      ? keystore?.write(
+          JSON.stringify({
+            userId: reply.user.id,
+            accessToken: reply.accessToken,
+            refreshToken: reply.refreshToken,
+          }),
+        )
+      : keystore?.clear();
+    // The tokens in memory serve this launch. At worst, the next one asks for a sign-in.
+    await written?.catch(() => {});
+  },
+});
