@@ -21,6 +21,8 @@ export interface SessionReply {
 /** With this header a browser asks for its refresh token as a cookie that no script can read. */
 export const COOKIE_SESSION = {header: 'lapbeam-session', value: 'cookie'};
 
+export const EXPORT_FILE_NAME = 'lapbeam-data.json';
+
 const {emailLength, shortestPassword, longestPassword, codeDigits} = API_LIMITS;
 const EMAIL_RULE = 'Enter an e-mail address, like name@example.com';
 const CODE_RULE = `Enter the ${codeDigits} digits from the e-mail`;

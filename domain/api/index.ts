@@ -2,4 +2,5 @@ export * from './account';
 export * from './errors';
 export * from './limits';
 export * from './paths';
+export * from './shares';
 export * from './support';

@@ -2,12 +2,14 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {Reducer} from '@reduxjs/toolkit';
 import type {Settings} from '../../domain/model';
 import {settingsSlice} from '../screens/Settings/settings.slice';
+import type {AccountState} from '../services/account';
 import type {Services} from '../services/createServices';
 import type {StorageHealth} from '../services/disk';
 import type {RecordsSnapshot} from '../services/storage';
 import type {Mirror} from './mirrors';
 
 export interface RootState {
+  account: AccountState;
   records: RecordsSnapshot;
   settings: Settings;
   storageHealth: StorageHealth;
@@ -21,6 +23,7 @@ export const createRootReducer = (
   mirror: Mirror,
 ): Reducer<RootState> =>
   combineReducers({
+    account: mirror('account', services.account.state),
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),

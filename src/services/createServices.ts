@@ -1,3 +1,8 @@
+import type {Account} from './account';
+import {createAccount} from './account';
+import {createApiClient} from './api/client';
+import type {SupportApi} from './api/support.api';
+import {supportApi} from './api/support.api';
 import type {Disk} from './disk';
 import {createDisk} from './disk';
 import type {Platform} from './ports';
@@ -9,15 +14,19 @@ export interface Services {
   platform: Platform;
   disk: Disk;
   store: DeviceStore;
+  account: Account;
+  support: SupportApi;
 }
 
 export function createServices(platform: Platform): Services {
   const disk = createDisk(platform);
   const store = createDeviceStore(disk, platform.clock);
-  void store.open(null);
+  const account = createAccount(platform, disk, store);
   return {
     platform,
     disk,
     store,
+    account,
+    support: supportApi(createApiClient(platform.network)),
   };
 }

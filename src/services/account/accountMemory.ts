@@ -15,7 +15,8 @@ interface Remembered {
 /** What outlives a launch: who is signed in, on the disk, and their tokens, in the keystore. */
 export interface AccountMemory {
   read(): Promise<Remembered>;
-  write(remembered: Remembered): Promise<void>;
+  /** Not waited for: the disk retries it, and a full one must not block a sign-out. */
+  write(remembered: Remembered): void;
   /** Null when the keystore has lost them. */
   readTokens(user: User): Promise<Tokens | null>;
   writeTokens(reply: SessionReply | null): Promise<void>;
@@ -30,8 +31,11 @@ export const createAccountMemory = (
       user: null,
     },
 
-  write: remembered =>
-    storage.write([[KEY, JSON.stringify({format: FORMAT, ...remembered})]]),
+  write(remembered) {
+    void storage.write([
+      [KEY, JSON.stringify({format: FORMAT, ...remembered})],
+    ]);
+  },
 
   async readTokens(user) {
     if (!keystore) {

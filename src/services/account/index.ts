@@ -1,0 +1,2 @@
+export * from './createAccount';
+export type * from './types';
