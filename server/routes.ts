@@ -6,9 +6,10 @@ import {authRoutes} from './auth/routes';
 import type {Routes} from './context';
 import {limitRate} from './http/rateLimits';
 import {supportRoutes} from './support/routes';
+import {syncRoutes} from './sync/routes';
 
 const ANONYMOUS: Routes[] = [authRoutes, supportRoutes];
-const SIGNED_IN: Routes[] = [accountRoutes];
+const SIGNED_IN: Routes[] = [accountRoutes, syncRoutes];
 
 export const apiRoutes: Routes = async (api, context) => {
   limitRate(api, 'network');

@@ -4,3 +4,4 @@ export * from './limits';
 export * from './paths';
 export * from './shares';
 export * from './support';
+export * from './sync';

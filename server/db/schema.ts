@@ -1,4 +1,5 @@
 import type {Generated} from 'kysely';
+import type {SyncTables} from '../sync/tables';
 
 export interface UsersTable {
   id: Generated<string>;
@@ -34,7 +35,7 @@ interface AttemptsTable {
   expires_at: Date;
 }
 
-export interface Tables {
+export interface Tables extends SyncTables {
   attempts: AttemptsTable;
   codes: CodesTable;
   sessions: SessionsTable;

@@ -1,5 +1,5 @@
 import {derivedId} from '../../../domain/model';
-import {inSlices} from '../inSlices';
+import {inSlices} from '../../../domain/inSlices';
 import type {KeyValueStorage} from '../ports';
 import type {Change} from './journal';
 import {

@@ -1,4 +1,4 @@
-import {inSlices} from '../inSlices';
+import {inSlices} from '../../../domain/inSlices';
 import type {KeyValueStorage} from '../ports';
 
 /** SQLite takes 999 parameters in a statement. */

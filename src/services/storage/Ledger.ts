@@ -1,7 +1,7 @@
 import type {SyncInfo} from '../../../domain/model';
 import {isWorkout, newId} from '../../../domain/model';
 import type {Change, SafeStorage} from '../disk';
-import {inSlices} from '../inSlices';
+import {inSlices} from '../../../domain/inSlices';
 import type {Clock} from '../ports';
 import {batchKeysOf} from './batches';
 import {parseEntry, upgrade} from './format';

@@ -1,0 +1,111 @@
+import {sql} from 'kysely';
+import type {BatchRun} from '../../domain/api';
+import {SYNC_LIMITS} from '../../domain/api';
+import {batchSizeAt, countInBatch} from '../../domain/packing';
+import type {Db} from '../db/database';
+import {lockRevision} from './counter';
+import {anyOf, findRows} from './records';
+import type {BatchRow} from './tables';
+
+export async function saveBatches(trx: Db, rows: BatchRow[]): Promise<void> {
+  if (rows.length > 0) {
+    await sql`
+      insert into detection_batches
+      select * from json_populate_recordset(null::detection_batches, ${JSON.stringify(rows)})
+      on conflict (owner_id, workout_id, index) do update set
+        detection_count = excluded.detection_count,
+        packed = excluded.packed
+    `.execute(trx);
+  }
+}
+
+export async function deleteBatches(
+  trx: Db,
+  ownerId: string,
+  workoutIds: string[],
+): Promise<void> {
+  if (workoutIds.length > 0) {
+    await trx
+      .deleteFrom('detection_batches')
+      .where('owner_id', '=', ownerId)
+      .where('workout_id', '=', anyOf(workoutIds))
+      .execute();
+  }
+}
+
+/** By workout id, in their order. */
+export async function readBatches(
+  db: Db,
+  ownerId: string,
+  workoutIds: string[],
+  from?: number,
+): Promise<Map<string, string[]>> {
+  let query = db
+    .selectFrom('detection_batches')
+    .select(['workout_id', 'packed'])
+    .where('owner_id', '=', ownerId)
+    .where('workout_id', '=', anyOf(workoutIds))
+    .orderBy('index');
+  if (from !== undefined) {
+    query = query
+      .where('index', '>=', from)
+      .limit(SYNC_LIMITS.batchesPerRequest);
+  }
+  const batches = new Map(workoutIds.map(id => [id, Array.of<string>()]));
+  for (const row of await query.execute()) {
+    batches.get(row.workout_id)?.push(row.packed);
+  }
+  return batches;
+}
+
+/** The first batch that a workout still lacks. Any that were sent ahead and do not fit are dropped. */
+export async function firstMissingBatch(
+  trx: Db,
+  ownerId: string,
+  {id, detectionCount}: {id: string; detectionCount: number},
+): Promise<number> {
+  const ofWorkout = {owner_id: ownerId, workout_id: id};
+  const held = await trx
+    .selectFrom('detection_batches')
+    .select(['index', 'detection_count'])
+    .where(({and}) => and(ofWorkout))
+    .orderBy('index')
+    .execute();
+  const misfit = held.findIndex(
+    (row, index) =>
+      row.index !== index ||
+      row.detection_count !== batchSizeAt(index, detectionCount),
+  );
+  if (misfit < 0) {
+    return held.length;
+  }
+  await trx
+    .deleteFrom('detection_batches')
+    .where(({and}) => and(ofWorkout))
+    .where('index', '>=', misfit)
+    .execute();
+  return misfit;
+}
+
+/** Keeps batches for a workout that is yet to be pushed. One that is here already never changes. */
+export async function receiveAhead(
+  db: Db,
+  ownerId: string,
+  workoutId: string,
+  {from, batches}: BatchRun,
+): Promise<void> {
+  const rows = batches.map((packed, offset) => ({
+    owner_id: ownerId,
+    workout_id: workoutId,
+    index: from + offset,
+    detection_count: countInBatch(packed),
+    packed,
+  }));
+  await db.transaction().execute(async trx => {
+    await lockRevision(trx, ownerId);
+    const stored = await findRows(trx, ownerId, [workoutId]);
+    if (!stored.get(workoutId)?.data) {
+      await saveBatches(trx, rows);
+    }
+  });
+}

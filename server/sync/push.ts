@@ -1,0 +1,31 @@
+import type {PushReply} from '../../domain/api';
+import type {Db} from '../db/database';
+import {applyChanges} from './applyChanges';
+import {readCursor, writeCursor} from './cursor';
+import {readChanges} from './readChanges';
+
+export async function push(
+  db: Db,
+  ownerId: string,
+  {since, changes}: {since: string | null; changes: unknown[]},
+): Promise<PushReply> {
+  const read = await readChanges(changes);
+  const {results, revisionBefore, revision} = await db
+    .transaction()
+    .execute(trx =>
+      applyChanges(
+        trx,
+        ownerId,
+        read.filter(item => 'draft' in item),
+      ),
+    );
+  // A device that was up to date need not pull back what it has just pushed.
+  const wasUpToDate =
+    readCursor(since, revisionBefore).position === revisionBefore;
+  return {
+    results: read.flatMap(item =>
+      'draft' in item ? (results.get(item) ?? []) : item,
+    ),
+    cursor: wasUpToDate ? writeCursor(revision) : since,
+  };
+}

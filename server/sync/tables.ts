@@ -1,0 +1,37 @@
+import type {Draft, RecordKind} from '../../domain/model';
+
+/** What became of a draft that was accepted. */
+export interface Receipt extends Draft {
+  revision: number;
+  chipTaken?: boolean;
+}
+
+export interface RecordRow {
+  owner_id: string;
+  id: string;
+  kind: RecordKind;
+  revision: number;
+  created_revision: number;
+  updated_at: Date;
+  /** JSON as text, since jsonb refuses a NUL or half an emoji. Null in a tombstone. */
+  data: string | null;
+  chip_id: string | null;
+  detection_count: number;
+  /** The latest first. */
+  receipts: Receipt[];
+}
+
+/** No foreign key ties it to its workout, since a large one's batches arrive first. */
+export interface BatchRow {
+  owner_id: string;
+  workout_id: string;
+  index: number;
+  detection_count: number;
+  packed: string;
+}
+
+export interface SyncTables {
+  sync_counters: {owner_id: string; revision: number};
+  records: RecordRow;
+  detection_batches: BatchRow;
+}
