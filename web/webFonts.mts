@@ -1,13 +1,19 @@
 import {readFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
+import {join} from 'node:path';
 import subsetFont from 'subset-font';
-import type {Plugin} from 'vite';
-import {fonts} from '../src/utils/fonts.ts';
-import {ICON_NAMES} from '../src/utils/icons.ts';
+import {type Plugin, runnerImport} from 'vite';
+import type * as Fonts from '../src/utils/fonts';
+import type * as Icons from '../src/utils/icons';
 
 const MODULE_ID = 'virtual:fonts.css';
 const RESOLVED_ID = `\0${MODULE_ID}`;
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+
+const fromRoot = (path: string): string =>
+  join(import.meta.dirname, '..', path);
+const FONT_LIST = fromRoot('src/utils/fonts.ts');
+const ICON_LIST = fromRoot('src/utils/icons.ts');
 
 const require = createRequire(import.meta.url);
 
@@ -16,12 +22,16 @@ const range = (first: number, last: number): string =>
     ...Array.from({length: last - first + 1}, (_, index) => first + index),
   );
 
-// Latin letters, punctuation and signs. The browser's own fonts draw other scripts.
+// Latin letters, punctuation and signs.
 const LATIN = range(0x20, 0x24f) + range(0x2010, 0x2265);
+
+// Without this, a browser draws a Greek or Cyrillic name in its serif font.
+const OTHER_SCRIPTS =
+  "src: local('Arial'), local('Roboto'), local('Liberation Sans'); unicode-range: U+250-1FFF;";
 
 async function fontFace(
   family: string,
-  file: string | URL,
+  file: string,
   characters: string,
 ): Promise<string> {
   const woff2 = await subsetFont(await readFile(file), characters, {
@@ -31,19 +41,22 @@ async function fontFace(
   return `@font-face {font-family: '${family}'; src: url(${source}) format('woff2');}`;
 }
 
-const textFace = (family: string): Promise<string> =>
-  fontFace(
-    family,
-    new URL(`../assets/fonts/${family}.ttf`, import.meta.url),
-    LATIN,
-  );
+async function textFaces(): Promise<string> {
+  const {module} = await runnerImport<typeof Fonts>(FONT_LIST);
+  const faces = Object.values(module.fonts).flatMap(family => [
+    `@font-face {font-family: '${family}'; ${OTHER_SCRIPTS}}`,
+    fontFace(family, fromRoot(`assets/fonts/${family}.ttf`), LATIN),
+  ]);
+  return (await Promise.all(faces)).join('');
+}
 
-function iconFace(): Promise<string> {
+async function iconFace(): Promise<string> {
+  const {module} = await runnerImport<typeof Icons>(ICON_LIST);
   const glyphs = require(`${ICON_PACKAGE}/glyphmaps/MaterialDesignIcons.json`);
   return fontFace(
     'MaterialDesignIcons',
     require.resolve(`${ICON_PACKAGE}/fonts/MaterialDesignIcons.ttf`),
-    String.fromCodePoint(...ICON_NAMES.map(name => glyphs[name])),
+    String.fromCodePoint(...module.ICON_NAMES.map(name => glyphs[name])),
   );
 }
 
@@ -58,7 +71,7 @@ export const webFonts = (): Plugin => ({
     if (id !== RESOLVED_ID) {
       return null;
     }
-    const faces = [...Object.values(fonts).map(textFace), iconFace()];
-    return (await Promise.all(faces)).join('\n');
+    this.addWatchFile(ICON_LIST);
+    return (await textFaces()) + (await iconFace());
   },
 });

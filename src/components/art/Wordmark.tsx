@@ -1,0 +1,32 @@
+import type {FC} from 'react';
+import {View} from 'react-native';
+import Svg, {G, Path} from 'react-native-svg';
+import {useTheme} from '../../utils';
+import {LETTERS} from './letters';
+import {Mark} from './Mark';
+
+/** For a dark ground. It shrinks where its parent is narrower than 142. */
+export const Wordmark: FC = () => {
+  const {colors} = useTheme();
+  return (
+    <View accessible role="img" aria-label="Lapbeam">
+      <Svg
+        width="100%"
+        height={28}
+        viewBox="0 0 142 28"
+        preserveAspectRatio="xMinYMid meet">
+        <Mark transform="translate(-6 -7.5) scale(0.084)" />
+        <G transform="translate(35 21.5) scale(0.021 -0.021)">
+          {LETTERS.map(({x, color, outline}) => (
+            <Path
+              key={x}
+              transform={`translate(${x} 0)`}
+              fill={colors[color]}
+              d={outline}
+            />
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+};

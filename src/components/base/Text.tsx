@@ -1,0 +1,41 @@
+import type {FC} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+} from 'react-native';
+import {
+  type ColorName,
+  type TextVariant,
+  typography,
+  useTheme,
+} from '../../utils';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Makes the text a heading of this level, for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export const Text: FC<TextProps> = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  level,
+  style,
+  ...props
+}) => {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(level && {role: 'heading', 'aria-level': level})}
+      {...props}
+      style={[styles[variant], {color: colors[color], textAlign: align}, style]}
+    />
+  );
+};
+
+const styles = StyleSheet.create(typography);

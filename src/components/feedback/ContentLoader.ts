@@ -1,0 +1,1 @@
+export {default as ContentLoader} from 'react-content-loader/native';

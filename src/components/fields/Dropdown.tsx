@@ -1,0 +1,114 @@
+import {type ReactNode, useId, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {Dropdown as ElementDropdown} from 'react-native-element-dropdown';
+import {
+  type IconName,
+  makeStyles,
+  radius,
+  size,
+  space,
+  useTheme,
+} from '../../utils';
+import {asListbox, moveWithArrows} from '../base/keys';
+import {Text} from '../base/Text';
+import type {ChoiceProps, Option} from '../controls/option';
+import {DropdownOption} from './DropdownOption';
+import {Field, type FieldProps} from './Field';
+import {PickerPill} from './PickerPill';
+import {SearchField} from './SearchField';
+
+interface DropdownProps<Value> extends ChoiceProps<Value>, FieldProps {
+  placeholder?: string;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+/** Up to this many options, which is the list of sports, scrolling beats typing. */
+const LONGEST_WITHOUT_SEARCH = 12;
+
+export const Dropdown = <Value extends string>({
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  icon,
+  disabled,
+  ...field
+}: DropdownProps<Value>): ReactNode => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const listId = useId();
+  const noteId = useId();
+  const [query, setQuery] = useState('');
+  // The library writes an index into each option that it is given.
+  const data = useMemo(() => options.map(option => ({...option})), [options]);
+
+  return (
+    <Field {...field} noteId={noteId}>
+      <ElementDropdown
+        mode="auto"
+        data={data}
+        value={value}
+        labelField="label"
+        valueField="value"
+        accessibilityLabel={field.label}
+        inverted={false}
+        autoScroll={false}
+        search={options.length > LONGEST_WITHOUT_SEARCH}
+        activeColor={colors.tint}
+        containerStyle={styles.list}
+        modalProps={{'aria-label': field.label, ...moveWithArrows}}
+        flatListProps={{
+          ...asListbox,
+          id: listId,
+          accessibilityLabel: field.label,
+          initialNumToRender: LONGEST_WITHOUT_SEARCH,
+          ListEmptyComponent: (
+            <Text color="quiet" style={styles.empty}>
+              {query ? 'Nothing matches.' : 'Nothing to choose yet.'}
+            </Text>
+          ),
+        }}
+        onChange={(option: Option<Value>) => onChange(option.value)}
+        onChangeText={setQuery}
+        renderTrigger={(open, toggle) => (
+          <PickerPill
+            role="combobox"
+            aria-label={field.label}
+            aria-controls={open ? listId : undefined}
+            aria-describedby={noteId}
+            chosen={options.find(option => option.value === value)}
+            endIcon={open ? 'chevron-up' : 'chevron-down'}
+            invalid={Boolean(field.error)}
+            onPress={toggle}
+            {...{open, placeholder, icon, disabled}}
+          />
+        )}
+        renderItem={(option, chosen) => (
+          <DropdownOption option={option} chosen={chosen} />
+        )}
+        renderInputSearch={search => (
+          <View style={styles.search}>
+            <SearchField label="Search" value={query} onChangeText={search} />
+          </View>
+        )}
+      />
+    </Field>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  list: {
+    marginTop: 2,
+    marginBottom: 6,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    borderWidth: size.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    shadowOpacity: 0,
+    elevation: 0,
+  },
+  search: {padding: space.sm},
+  empty: {padding: 14},
+}));

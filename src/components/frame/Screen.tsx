@@ -1,0 +1,114 @@
+import {
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from 'react';
+import {View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  makeStyles,
+  size,
+  space,
+  useLayout,
+  useTheme,
+  washStops,
+} from '../../utils';
+import {Gradient} from '../base/Gradient';
+import {ActionBar} from './ActionBar';
+import {ChromeContext} from './chrome';
+import {Header} from './Header';
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** `false` for content that fills the page and scrolls by itself, such as a list. */
+  scroll?: boolean;
+  /** Lets the content span a wide window, instead of keeping to one column. */
+  fullWidth?: boolean;
+  /** The buttons of the action bar. */
+  actions?: ReactNode;
+  /** Takes the place of going back in the stack. */
+  onBack?: () => void;
+}
+
+/** Keeps a field's error line, and the start of what follows, above the keyboard. */
+const ABOVE_KEYBOARD = 72;
+
+export const Screen: FC<ScreenProps> = ({
+  title,
+  scroll = true,
+  fullWidth,
+  actions,
+  onBack,
+  children,
+}) => {
+  const styles = useStyles();
+  const {dark} = useTheme();
+  const {gutter, wide} = useLayout();
+  const insets = useSafeAreaInsets();
+  const {
+    tabs,
+    banner,
+    accountArea,
+    onTitle,
+    onBack: goBack,
+  } = useContext(ChromeContext);
+
+  useEffect(() => onTitle?.(title), [onTitle, title]);
+
+  const bottomInset = tabs === 'bar' ? 0 : insets.bottom;
+  const sides = {
+    paddingLeft: insets.left + (tabs === 'rail' ? size.rail : 0),
+    paddingRight: insets.right,
+  };
+  const column = [
+    styles.column,
+    !fullWidth && {maxWidth: size.column + 2 * gutter},
+  ];
+  const gutters = {paddingHorizontal: gutter};
+  const content = [
+    column,
+    gutters,
+    styles.content,
+    {paddingTop: gutter, paddingBottom: gutter + (actions ? 0 : bottomInset)},
+  ];
+
+  return (
+    <View style={styles.page}>
+      <Gradient direction="down" stops={washStops(dark)} />
+      <Header
+        title={title}
+        onBack={onBack ?? goBack}
+        accountArea={accountArea}
+      />
+      <View role="main" style={[styles.fill, sides]}>
+        <View style={[column, gutters]}>{banner}</View>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={ABOVE_KEYBOARD}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={content}>
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[content, styles.fill]}>{children}</View>
+        )}
+        {actions && (
+          <View style={[column, wide && gutters]}>
+            <ActionBar bottomInset={bottomInset}>{actions}</ActionBar>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  page: {flex: 1, backgroundColor: colors.page},
+  fill: {flex: 1},
+  column: {width: '100%', alignSelf: 'center'},
+  content: {flexGrow: 1, gap: space.xl},
+}));

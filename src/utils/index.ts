@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './fonts';
+export type {IconName} from './icons';
+export * from './layout';
+export * from './metrics';
+export * from './theme';
