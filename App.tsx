@@ -1,12 +1,41 @@
-import type {FC} from 'react';
-import {Text} from 'react-native';
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {type FC, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {LayoutProvider, ModalQueue, Toasts} from './src/components';
+import {CoreProvider} from './src/core';
+import {Navigation} from './src/navigation/Navigation';
+import {ThemeContainer} from './src/screens/Shell/ThemeContainer';
 import type {Platform} from './src/services/ports';
-import {typography} from './src/utils/fonts';
 
 interface AppProps {
   platform: Platform;
 }
 
-export const App: FC<AppProps> = () => (
-  <Text style={typography.title}>Lapbeam</Text>
-);
+export const App: FC<AppProps> = ({platform}) => {
+  const [queryClient] = useState(() => new QueryClient());
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <LayoutProvider>
+            <CoreProvider platform={platform}>
+              <QueryClientProvider client={queryClient}>
+                <ThemeContainer>
+                  <ModalQueue>
+                    <Navigation />
+                  </ModalQueue>
+                  <Toasts />
+                </ThemeContainer>
+              </QueryClientProvider>
+            </CoreProvider>
+          </LayoutProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

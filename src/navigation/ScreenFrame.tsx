@@ -1,0 +1,50 @@
+import type {ParamListBase, RouteProp} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {type FC, type ReactElement, useMemo} from 'react';
+import {type Chrome, ChromeContext, ErrorBoundary} from '../components';
+import {StorageBannerContainer} from '../screens/Shell/StorageBannerContainer';
+import {useLayout} from '../utils';
+import {Routes} from './routes';
+import {WITHOUT_TAB_BAR} from './tabs';
+
+interface ScreenFrameProps {
+  route: RouteProp<ParamListBase>;
+  navigation: NativeStackNavigationProp<ParamListBase>;
+  children: ReactElement;
+}
+
+const ScreenFrame: FC<ScreenFrameProps> = ({route, navigation, children}) => {
+  const {wide} = useLayout();
+  const pushed = navigation.getState().routes[0]?.key !== route.key;
+  const phoneTabs = WITHOUT_TAB_BAR.has(route.name) ? 'none' : 'bar';
+  const shownTabs = wide ? 'rail' : phoneTabs;
+
+  const chrome = useMemo(
+    (): Chrome => ({
+      tabs: navigation.getParent() ? shownTabs : 'none',
+      onBack: pushed ? navigation.goBack : undefined,
+      onTitle: title => navigation.setOptions({title}),
+      banner: <StorageBannerContainer />,
+    }),
+    [navigation, pushed, shownTabs],
+  );
+
+  const leave = (): void =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.navigate(Routes.TABS, {screen: Routes.SESSION_TAB});
+
+  return (
+    <ChromeContext value={chrome}>
+      <ErrorBoundary onLeave={leave}>{children}</ErrorBoundary>
+    </ChromeContext>
+  );
+};
+
+/** What every stack navigator is given. */
+export const stackProps = {
+  screenOptions: {headerShown: false},
+  screenLayout: (props: ScreenFrameProps): ReactElement => (
+    <ScreenFrame {...props} />
+  ),
+};

@@ -1,0 +1,31 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {FC, ReactNode} from 'react';
+import {Platform} from 'react-native';
+import {LibraryStack} from './LibraryStack';
+import {Routes, type TabParams} from './routes';
+import {SessionStack} from './SessionStack';
+import {SettingsStack} from './SettingsStack';
+import {TabBar} from './TabBar';
+import {WorkoutsStack} from './WorkoutsStack';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactNode => (
+  <TabBar {...props} />
+);
+
+export const TabNavigator: FC = () => (
+  // With the full history, the browser's Back retraces every change of tab.
+  <Tab.Navigator
+    backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+    screenOptions={{headerShown: false}}
+    tabBar={renderTabBar}>
+    <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
+    <Tab.Screen name={Routes.SESSION_TAB} component={SessionStack} />
+    <Tab.Screen name={Routes.LIBRARY_TAB} component={LibraryStack} />
+    <Tab.Screen name={Routes.SETTINGS_TAB} component={SettingsStack} />
+  </Tab.Navigator>
+);
