@@ -1,0 +1,122 @@
+import type {Formatter} from '../format';
+import {countOf, formatCount} from '../format';
+import type {Lap, Standing} from '../timing';
+import {counts} from '../timing';
+import {drawBand} from './band';
+import {drawBars} from './bars';
+import {frameFor} from './frame';
+import {measureFor} from './measure';
+import type {Chart, ChartSize, Point, Series} from './types';
+
+const NARROWEST_SLOT = 6;
+const BAND_MARGIN = 0.25;
+
+interface Subject {
+  laps: readonly Lap[];
+  /** Follows the measure's name in the title. */
+  caption: string;
+  groupOf(lap: Lap, index: number): number;
+  namesAt: Series['namesAt'];
+}
+
+const hasRoomForBars = (count: number, {width}: ChartSize): boolean =>
+  count * NARROWEST_SLOT <= width;
+
+/** Excluded laps set the scale only where none counts: a bad read must not flatten the rest. */
+function axisRange(
+  points: Point[],
+  fromZero: boolean,
+): [number, number] | null {
+  const anyCounts = points.some(({role}) => role === 'fastest');
+  let [low, high] = [Infinity, 0];
+  for (const {value, role} of points) {
+    if (value !== null && !(anyCounts && role === 'excluded')) {
+      low = Math.min(low, value);
+      high = Math.max(high, value);
+    }
+  }
+  if (high === 0) {
+    return null;
+  }
+  const margin = Math.max(high - low, high / 50) * BAND_MARGIN;
+  return fromZero ? [0, high] : [Math.max(0, low - margin), high + margin];
+}
+
+function draw(
+  {laps, caption, groupOf, namesAt}: Subject,
+  format: Formatter,
+  size: ChartSize,
+): Chart | null {
+  const measure = measureFor(laps, format);
+  const counted = laps.filter(counts);
+  const fastest = counted.reduce(
+    (best, lap) => (best && best.lapMs <= lap.lapMs ? best : lap),
+    counted[0],
+  );
+  const points = laps.map((lap, index): Point => ({
+    value: measure.valueOf(lap),
+    role: lap.excluded ? 'excluded' : lap === fastest ? 'fastest' : 'lap',
+    group: groupOf(lap, index),
+  }));
+  const asBars = hasRoomForBars(laps.length, size);
+  const range = axisRange(points, asBars);
+  if (!range) {
+    return null;
+  }
+  const figureOf = (lap?: Lap): string => (lap ? measure.figureOf(lap) : '');
+  const frame = frameFor(range, measure.onClock, size);
+  const {shapes, labels} = (asBars ? drawBars : drawBand)(
+    {points, namesAt, figureAt: index => figureOf(laps[index])},
+    frame,
+  );
+  const title = `${measure.name} ${caption}`;
+  return {
+    ...size,
+    title,
+    unit: measure.unit,
+    lowerIsFaster: measure.lowerIsFaster,
+    description: fastest
+      ? `${title}: the fastest of ${countOf(counted.length, 'lap')} is ${figureOf(fastest)} ${measure.unit}`
+      : `${title}: no lap counts`,
+    shapes: [...frame.shapes, ...shapes],
+    labels: [...frame.labels, ...labels],
+  };
+}
+
+/** One athlete's laps, grouped by run. Null where no lap has a time. */
+export function lapChart(
+  laps: readonly Lap[],
+  format: Formatter,
+  size: ChartSize,
+): Chart | null {
+  const byRun =
+    laps[0]?.run !== laps.at(-1)?.run && hasRoomForBars(laps.length, size);
+  const groupOf = (lap?: Lap): number => (byRun ? lap?.run : lap?.number) ?? 0;
+  const namesAt: Series['namesAt'] = index => {
+    const number = formatCount(groupOf(laps[index]));
+    return [`${byRun ? 'Run' : 'Lap'} ${number}`, number];
+  };
+  return draw({laps, caption: 'per lap', groupOf, namesAt}, format, size);
+}
+
+/** Each athlete's best lap in the order of the standings, under their name or else their rank. */
+export function teamChart(
+  standings: readonly Standing[],
+  format: Formatter,
+  size: ChartSize,
+): Chart | null {
+  const timed = standings.filter(({bestLap}) => bestLap);
+  return draw(
+    {
+      laps: timed.flatMap(({bestLap}) => bestLap ?? []),
+      caption: 'of each athlete’s best lap, by rank',
+      groupOf: (_, index) => index,
+      namesAt: index => [
+        timed[index]?.athlete.name ?? '',
+        String(timed[index]?.rank),
+      ],
+    },
+    format,
+    size,
+  );
+}

@@ -1,0 +1,9 @@
+export * from './charts';
+export * from './ticks';
+export type {
+  Chart,
+  ChartLabel,
+  ChartShape,
+  ChartSize,
+  ShapeRole,
+} from './types';
