@@ -1,0 +1,49 @@
+import moment from 'moment';
+import {countOf, SPORT_LABELS} from '../../../../domain/format';
+import type {Workout} from '../../../../domain/model';
+import type {Report} from '../report';
+import {chartOf} from './chart';
+import type {Markup} from './markup';
+import {markup, typed} from './markup';
+import {pagedTables} from './pagedTables';
+import {STYLES} from './styles';
+import {summaryOf} from './summary';
+import {tablesOf} from './tables';
+
+/** The height of the title, summary and chart, in table rows. */
+const OPENING_ROWS = 20;
+
+function aboutOf({
+  exercise,
+  teamName,
+  roster,
+  localDate,
+  localTime,
+}: Workout): Markup {
+  const solo = roster.length === 1 ? roster[0] : undefined;
+  const who = solo?.name ?? teamName ?? countOf(roster.length, 'athlete');
+  const day = moment(localDate).format('ddd D MMM YYYY');
+  return markup`${typed(who)} · ${typed(exercise.name)} · ${SPORT_LABELS[exercise.sport]} · ${day}, ${localTime}`;
+}
+
+/** A whole page, to be printed on A4. It loads nothing and runs nothing. */
+export function toHtml(report: Report): string {
+  const {title, note} = report.workout;
+  return markup`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>${title}</title>
+        ${STYLES}
+      </head>
+      <body>
+        <header><i>Lap<span>beam</span></i><h1>${typed(title)}</h1></header>
+        <p class="about">${aboutOf(report.workout)}</p>
+        ${summaryOf(report)}
+        ${chartOf(report)}
+        ${pagedTables(tablesOf(report), OPENING_ROWS)}
+        ${note && markup`<h2>Note</h2><p class="note">${note}</p>`}
+      </body>
+    </html>`.source;
+}
