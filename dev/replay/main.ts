@@ -1,29 +1,45 @@
-import {readFileSync} from 'node:fs';
-import {resolve} from 'node:path';
+import {readFile, stat} from 'node:fs/promises';
+import {basename, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
+import {readCsvSession} from './csvSession';
 import {replay} from './replay';
+import type {RecordedSession} from './session';
 import {readJsonSession} from './session';
 import {toTable} from './table';
 
-try {
+async function readSession(path: string): Promise<RecordedSession> {
+  const read = (): Promise<Uint8Array> => readFile(path);
+  return /\.json$/i.test(path)
+    ? readJsonSession(await read())
+    : readCsvSession({
+        name: basename(path),
+        sizeBytes: (await stat(path)).size,
+        read,
+      });
+}
+
+async function main(): Promise<void> {
   const {
     values,
     positionals: [file],
   } = parseArgs({options: {json: {type: 'boolean'}}, allowPositionals: true});
   if (!file) {
-    throw new Error('Usage: npm run replay -- FILE [--json]');
+    throw new Error('Usage: npm run replay -- FILE.json|FILE.csv [--json]');
   }
   // npm runs a script in the project's root, wherever it was called from.
-  const session = readJsonSession(
-    readFileSync(resolve(process.env.INIT_CWD ?? '', file)),
-  );
+  const session = await readSession(resolve(process.env.INIT_CWD ?? '', file));
   const athletes = replay(session);
   console.log(
     values.json
       ? JSON.stringify({athletes})
-      : toTable(athletes, session.resolutionMs),
+      : [
+          toTable(athletes, session.resolutionMs),
+          ...(session.notes ?? []),
+        ].join('\n'),
   );
-} catch (error) {
+}
+
+main().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
-}
+});

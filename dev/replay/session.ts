@@ -11,6 +11,7 @@ import type {TimingSetup} from '../../domain/timing';
 export interface RecordedSession extends TimingSetup {
   detections: Detection[];
   chipIds?: Map<string, string | null>;
+  notes?: string[];
 }
 
 const whole = number().integer().min(0);

@@ -1,0 +1,40 @@
+import {RECEIVER_RESOLUTION_MS} from '../../domain/model';
+import {previewImport, readImport} from '../../src/services/import';
+import type {PickedFile} from '../../src/services/ports';
+import type {RecordedSession} from './session';
+
+/** What the app would import into an empty library. A roster is athletes without laps. */
+export async function readCsvSession(
+  file: PickedFile,
+): Promise<RecordedSession> {
+  const preview = previewImport(await readImport(file), {
+    loaded: 'all',
+    athlete: [],
+    team: [],
+    exercise: [],
+    workout: [],
+  });
+  if (!preview?.edits) {
+    throw new Error(
+      preview?.problems
+        .map(({line, message}) => `Line ${line}: ${message}`)
+        .join('\n'),
+    );
+  }
+  const {workout, detections, athletes, notes} = preview;
+  const setup = workout?.record ?? {
+    exercise: {
+      segments: [],
+      rankBy: 'best' as const,
+      lapsPerRun: null,
+      restAfterS: null,
+    },
+    roster: athletes.map(({record: {id, ...athlete}}) => ({
+      athleteId: id,
+      ...athlete,
+    })),
+    corrections: [],
+    resolutionMs: RECEIVER_RESOLUTION_MS,
+  };
+  return {...setup, detections, notes};
+}
