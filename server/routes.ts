@@ -5,11 +5,12 @@ import {requireSession} from './auth/authenticate';
 import {authRoutes} from './auth/routes';
 import type {Routes} from './context';
 import {limitRate} from './http/rateLimits';
+import {shareRoutes} from './shares/routes';
 import {supportRoutes} from './support/routes';
 import {syncRoutes} from './sync/routes';
 
 const ANONYMOUS: Routes[] = [authRoutes, supportRoutes];
-const SIGNED_IN: Routes[] = [accountRoutes, syncRoutes];
+const SIGNED_IN: Routes[] = [accountRoutes, shareRoutes, syncRoutes];
 
 export const apiRoutes: Routes = async (api, context) => {
   limitRate(api, 'network');

@@ -1,8 +1,10 @@
+import {Readable} from 'node:stream';
 import type {FastifyRequest} from 'fastify';
 import {
   ApiError,
   changePasswordSchema,
   deleteAccountSchema,
+  EXPORT_FILE_NAME,
   profileSchema,
 } from '../../domain/api';
 import {hashPassword} from '../auth/passwords';
@@ -10,6 +12,7 @@ import type {UserRow} from '../auth/users';
 import {loadUser, toUser, tryPassword} from '../auth/users';
 import type {Routes} from '../context';
 import {parse} from '../http/parse';
+import {exportData} from './exportData';
 
 const wrongPassword = (): ApiError =>
   new ApiError(
@@ -42,6 +45,17 @@ export const accountRoutes: Routes = async (app, {db}) => {
       .where('id', '=', userId)
       .execute();
     return toUser(await loadUser(db, userId));
+  });
+
+  app.get('/me/export', async ({userId}, reply) => {
+    const user = toUser(await loadUser(db, userId));
+    return reply
+      .type('application/json; charset=utf-8')
+      .header(
+        'content-disposition',
+        `attachment; filename="${EXPORT_FILE_NAME}"`,
+      )
+      .send(Readable.from(exportData(db, user), {objectMode: false}));
   });
 
   app.post('/me/password', async (request, reply) => {

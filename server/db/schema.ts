@@ -1,4 +1,5 @@
 import type {Generated} from 'kysely';
+import type {SharesTable} from '../shares/tables';
 import type {SyncTables} from '../sync/tables';
 
 export interface UsersTable {
@@ -39,5 +40,6 @@ export interface Tables extends SyncTables {
   attempts: AttemptsTable;
   codes: CodesTable;
   sessions: SessionsTable;
+  shares: SharesTable;
   users: UsersTable;
 }

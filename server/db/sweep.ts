@@ -9,9 +9,10 @@ async function sweep(db: Db): Promise<void> {
   for (const table of EXPIRING) {
     await db.deleteFrom(table).where('expires_at', '<', NOW).execute();
   }
+  await db.deleteFrom('shares').where('to_user_id', 'is', null).execute();
 }
 
-/** Deletes expired rows. No query relies on it: each checks expiry itself. */
+/** Deletes rows that nobody can use any more. No query relies on it: each checks expiry itself. */
 export const sweeper: Routes = async (app, {db}) => {
   const run = (): Promise<void> =>
     sweep(db).catch(err =>

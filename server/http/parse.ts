@@ -1,6 +1,7 @@
 import {ValidationError} from 'yup';
 import type {AnySchema, InferType} from 'yup';
-import {ApiError} from '../../domain/api';
+import {API_LIMITS, ApiError} from '../../domain/api';
+import {formatCount} from '../../domain/format/count';
 
 export const unreadable = (field?: string): ApiError =>
   new ApiError(
@@ -26,5 +27,22 @@ export function parse<Schema extends AnySchema>(
     throw error.type === 'typeError'
       ? unreadable(field)
       : new ApiError('invalid', error.message, field);
+  }
+}
+
+/** yup reads every item of a list before it minds the length, which takes minutes for millions. */
+export function refuseLongLists(body: unknown): void {
+  const unseen = [body];
+  while (unseen.length > 0) {
+    const value = unseen.pop();
+    const items =
+      typeof value === 'object' && value ? Object.values(value) : [];
+    if (items.length > API_LIMITS.listItems) {
+      throw new ApiError(
+        'tooLarge',
+        `That is too much to send. A list has at most ${formatCount(API_LIMITS.listItems)} items.`,
+      );
+    }
+    unseen.push(...items);
   }
 }

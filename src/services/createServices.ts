@@ -6,6 +6,8 @@ import {supportApi} from './api/support.api';
 import type {Disk} from './disk';
 import {createDisk} from './disk';
 import type {Platform} from './ports';
+import type {Inbox, Sharing} from './sharing';
+import {createInbox, createSharing} from './sharing';
 import type {DeviceStore} from './storage';
 import {createDeviceStore} from './storage';
 
@@ -15,6 +17,8 @@ export interface Services {
   disk: Disk;
   store: DeviceStore;
   account: Account;
+  inbox: Inbox;
+  sharing: Sharing;
   support: SupportApi;
 }
 
@@ -22,11 +26,14 @@ export function createServices(platform: Platform): Services {
   const disk = createDisk(platform);
   const store = createDeviceStore(disk, platform.clock);
   const account = createAccount(platform, disk, store);
+  const inbox = createInbox(account, platform.notifier, disk);
   return {
     platform,
     disk,
     store,
     account,
+    inbox,
+    sharing: createSharing(account, store),
     support: supportApi(createApiClient(platform.network)),
   };
 }

@@ -1,0 +1,68 @@
+import type {ShareKind, SharePreview, WorkoutPayload} from '../../domain/api';
+import {
+  ApiError,
+  exerciseShareSchema,
+  workoutShareSchema,
+} from '../../domain/api';
+import type {Detection, Exercise, Workout} from '../../domain/model';
+import {newId} from '../../domain/model';
+import {
+  checkBatches,
+  packBatches,
+  PackingError,
+  unpackBatches,
+} from '../../domain/packing';
+import {
+  previewExercise,
+  previewWorkout,
+  takeSnapshot,
+} from '../../domain/sharing';
+import {Timing} from '../../domain/timing';
+import {parse, refuseLongLists} from '../http/parse';
+
+/** The recipient's copy, ready to be added. */
+export interface SharedRecord {
+  kind: ShareKind;
+  data: Exercise | Workout;
+  batches?: string[];
+}
+
+interface CleanShare {
+  record: SharedRecord;
+  preview: SharePreview;
+}
+
+function unpack({workout, batches}: WorkoutPayload): Detection[] {
+  try {
+    checkBatches(batches, workout.detectionCount);
+    return unpackBatches(batches);
+  } catch (error) {
+    throw error instanceof PackingError
+      ? new ApiError('invalid', error.message, 'payload.batches')
+      : error;
+  }
+}
+
+function readExercise(body: unknown): CleanShare {
+  const data = {...parse(exerciseShareSchema, body).payload, id: newId()};
+  return {record: {kind: 'exercise', data}, preview: previewExercise(data)};
+}
+
+function readWorkout(body: unknown): CleanShare {
+  const {payload} = parse(workoutShareSchema, body);
+  const {workout, detections} = takeSnapshot(
+    {workout: payload.workout, detections: unpack(payload)},
+    payload,
+  );
+  const data = {...workout, summary: new Timing(workout, detections).summary()};
+  return {
+    record: {kind: 'workout', data, batches: packBatches(detections)},
+    preview: previewWorkout(data),
+  };
+}
+
+/** Takes nothing on trust: ids, chips and figures are all made anew. */
+export function readShare(kind: ShareKind, body: unknown): CleanShare {
+  refuseLongLists(body);
+  return kind === 'exercise' ? readExercise(body) : readWorkout(body);
+}

@@ -1,0 +1,2 @@
+export * from './createInbox';
+export * from './createSharing';
