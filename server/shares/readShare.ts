@@ -17,7 +17,6 @@ import {
   previewWorkout,
   takeSnapshot,
 } from '../../domain/sharing';
-import {Timing} from '../../domain/timing';
 import {parse, refuseLongLists} from '../http/parse';
 
 /** The recipient's copy, ready to be added. */
@@ -54,14 +53,13 @@ function readWorkout(body: unknown): CleanShare {
     {workout: payload.workout, detections: unpack(payload)},
     payload,
   );
-  const data = {...workout, summary: new Timing(workout, detections).summary()};
   return {
-    record: {kind: 'workout', data, batches: packBatches(detections)},
-    preview: previewWorkout(data),
+    record: {kind: 'workout', data: workout, batches: packBatches(detections)},
+    preview: previewWorkout(workout),
   };
 }
 
-/** Takes nothing on trust: ids, chips and figures are all made anew. */
+/** Does not trust the sender's snapshot to be clean, and takes its own. */
 export function readShare(kind: ShareKind, body: unknown): CleanShare {
   refuseLongLists(body);
   return kind === 'exercise' ? readExercise(body) : readWorkout(body);

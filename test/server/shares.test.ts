@@ -126,7 +126,7 @@ test.each([false, true])(
       {roster: rosterOf([athlete]), exerciseId: newId(), teamId: newId()},
       detections,
     );
-    workout.summary[0].bestMs = 9_580;
+    workout.summary.unshift({...workout.summary[0], athleteId: newId()});
     const body = workoutShare(recipient.email, detections, workout);
     body.payload.withHeartRate = withHeartRate;
     await sender.call('POST', '/shares', body);
