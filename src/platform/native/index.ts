@@ -3,6 +3,8 @@ import 'react-native-get-random-values';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform as System} from 'react-native';
 import type {Platform} from '../../services/ports';
+import {createReceiver} from '../../services/receiver';
+import {createBluetooth} from './bluetooth';
 import {files} from './files';
 import {createForegroundService} from './foregroundService';
 import {createKeepAwake} from './keepAwake';
@@ -18,8 +20,9 @@ export function createNativePlatform(
   serverUrl: string,
   given: Partial<Platform> = {},
 ): Platform {
+  const clock = {now: () => Date.now()};
   return {
-    clock: {now: () => Date.now()},
+    clock,
     files,
     foregroundService:
       System.OS === 'android' ? createForegroundService() : undefined,
@@ -29,6 +32,7 @@ export function createNativePlatform(
     notifier: createNotifier(),
     openStorage: createAsyncStorage,
     permissions,
+    receiver: createReceiver(createBluetooth(), {clock, permissions}),
     speech,
     watch: createWatchLink(),
     ...given,

@@ -52,6 +52,8 @@ export interface Receiver {
   /** Lets go of the receiver, and lists those nearby for `choose`. */
   findOthers(): Promise<void>;
   choose(device: ReceiverDevice): Promise<void>;
+  /** Names the receiver of an earlier launch, which is then taken without asking. */
+  remember(device: Promise<ReceiverDevice | undefined>): void;
   /** For an app that leaves the screen: outside a session, drops the link to spare the batteries. */
   release(): void;
   /** For an app that resumes: at once tries a link that was lost, barred or released. No prompt. */
