@@ -5,11 +5,16 @@ import {settingsSlice} from '../screens/Settings/settings.slice';
 import type {AccountState} from '../services/account';
 import type {Services} from '../services/createServices';
 import type {StorageHealth} from '../services/disk';
+import type {ReceiverState} from '../services/ports';
+import {receiverStateOf} from '../services/receiver';
+import type {LiveSession} from '../services/recorder';
 import type {RecordsSnapshot} from '../services/storage';
 import type {Mirror} from './mirrors';
 
 export interface RootState {
   account: AccountState;
+  live: LiveSession | null;
+  receiver: ReceiverState;
   records: RecordsSnapshot;
   settings: Settings;
   storageHealth: StorageHealth;
@@ -24,6 +29,8 @@ export const createRootReducer = (
 ): Reducer<RootState> =>
   combineReducers({
     account: mirror('account', services.account.state),
+    live: mirror('live', services.recorder.live),
+    receiver: mirror('receiver', receiverStateOf(services.platform.receiver)),
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),

@@ -8,6 +8,9 @@ import {createDisk} from './disk';
 import type {Platform} from './ports';
 import type {Inbox, Sharing} from './sharing';
 import {createInbox, createSharing} from './sharing';
+import {keepLastReceiver} from './receiver';
+import type {Recorder} from './recorder';
+import {createRecorder} from './recorder';
 import type {DeviceStore} from './storage';
 import {createDeviceStore} from './storage';
 
@@ -16,6 +19,7 @@ export interface Services {
   platform: Platform;
   disk: Disk;
   store: DeviceStore;
+  recorder: Recorder;
   account: Account;
   inbox: Inbox;
   sharing: Sharing;
@@ -27,10 +31,15 @@ export function createServices(platform: Platform): Services {
   const store = createDeviceStore(disk, platform.clock);
   const account = createAccount(platform, disk, store);
   const inbox = createInbox(account, platform.notifier, disk);
+  if (platform.receiver) {
+    keepLastReceiver(platform.receiver, disk.open('preferences'));
+  }
+  const recorder = createRecorder({...platform, disk, store});
   return {
     platform,
     disk,
     store,
+    recorder,
     account,
     inbox,
     sharing: createSharing(account, store),

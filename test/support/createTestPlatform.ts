@@ -1,5 +1,6 @@
 import type {Platform} from '../../src/services/ports';
 import {MemoryDisk} from './MemoryDisk';
+import {createScriptedReceiver} from './scriptedReceiver';
 import {
   createTestClock,
   createTestFiles,
@@ -19,6 +20,7 @@ export function createTestPlatform<
   Overrides extends Partial<Platform> & {disk?: MemoryDisk} = {},
 >(overrides = {} as Overrides) {
   const disk = overrides.disk ?? new MemoryDisk();
+  const permissions = createTestPermissions();
   return {
     disk,
     openStorage: disk.mount(),
@@ -28,7 +30,8 @@ export function createTestPlatform<
     keystore: createTestKeystore(),
     network: createTestNetwork(),
     notifier: createTestNotifier(),
-    permissions: createTestPermissions(),
+    permissions,
+    receiver: createScriptedReceiver(overrides.permissions ?? permissions),
     speech: createTestSpeech(),
     ...overrides,
   };

@@ -1,0 +1,10 @@
+import type {RootState} from '../../core';
+import type {ReceiverState} from '../../services/ports';
+
+// The slice mirrors the receiver: to change it, call `services.platform.receiver`.
+
+export const selectReceiver = (state: RootState): ReceiverState =>
+  state.receiver;
+
+export const selectIsConnected = (state: RootState): boolean =>
+  state.receiver.link === 'connected';

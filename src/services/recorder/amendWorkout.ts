@@ -1,0 +1,39 @@
+import type {Workout} from '../../../domain/model';
+import {isRunning} from '../../../domain/model';
+import {Timing} from '../../../domain/timing';
+import {workoutSchema} from '../../../domain/validation';
+import type {LocalStore} from '../storage';
+import type {Amendment} from './types';
+
+export const timesDiffer = (a: Workout, b: Workout): boolean =>
+  a.roster !== b.roster || a.corrections !== b.corrections;
+
+/** Checks and saves a change. A finished workout has its cached summary derived again. */
+export async function amendWorkout(
+  store: LocalStore,
+  workoutId: string,
+  amendment: Amendment,
+): Promise<void> {
+  const amendLatest = (): {before: Workout; after: Workout} => {
+    const before = store.records.get().workout.find(({id}) => id === workoutId);
+    if (!before) {
+      throw new Error('This workout has been deleted.');
+    }
+    const changes = Object.entries(amendment(before)).map(([field, value]) => [
+      field,
+      workoutSchema.validateSyncAt(field, {[field]: value}),
+    ]);
+    return {before, after: {...before, ...Object.fromEntries(changes)}};
+  };
+
+  const {before, after} = amendLatest();
+  if (isRunning(after) || !timesDiffer(before, after)) {
+    void store.save({workout: [after]});
+    return;
+  }
+  const detections = await store.loadDetections(workoutId);
+  // Sync, or another amendment, may have changed the workout while they loaded.
+  const workout = amendLatest().after;
+  const summary = new Timing(workout, detections).summary();
+  void store.save({workout: [{...workout, summary}]});
+}

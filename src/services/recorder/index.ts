@@ -1,0 +1,5 @@
+export * from './amendments';
+export * from './createRecorder';
+export {newWorkout} from './newWorkout';
+export type * from './types';
+export * from './whyNoTime';
