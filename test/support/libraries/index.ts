@@ -1,6 +1,7 @@
 // Import this before any adapter. It puts a double in place of each device library, and gives a
 // test the phone behind them, which is new for each test.
 import {databases} from './asyncStorage';
+import {bluetooth} from './blePlx';
 import {documentPicker} from './documentPicker';
 import {fileSystem} from './fs';
 import {keychain} from './keychain';
@@ -20,6 +21,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./netinfo'));
 jest.mock('@react-native-documents/picker', () => require('./documentPicker'));
 jest.mock('@sayem314/react-native-keep-awake', () => require('./keepAwake'));
+jest.mock('react-native-ble-plx', () => require('./blePlx'));
 jest.mock('react-native-html-to-pdf', () => require('./htmlToPdf'));
 jest.mock('react-native-keychain', () => require('./keychain'));
 jest.mock('react-native-notify-kit', () => require('./notifyKit'));
@@ -30,6 +32,7 @@ jest.mock('react-native-wear-connectivity', () =>
 );
 
 export {
+  bluetooth,
   connection,
   databases,
   documentPicker,
