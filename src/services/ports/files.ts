@@ -13,6 +13,7 @@ export interface HtmlReport {
 
 export interface PickedFile {
   name: string;
+  /** Zero where the system cannot tell before reading. */
   sizeBytes: number;
   read(): Promise<Uint8Array>;
 }
