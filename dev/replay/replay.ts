@@ -7,6 +7,7 @@ type ReplayedLap = Pick<
   'lapMs' | 'splitMs' | 'restMs' | 'speedMps' | 'segmentsMs' | 'segmentSplitsMs'
 > & {
   gapMs: number | null;
+  excluded?: true;
 };
 
 export interface ReplayedAthlete extends Pick<
@@ -45,6 +46,7 @@ export function replay(session: RecordedSession): ReplayedAthlete[] {
         speedMps: lap.speedMps,
         segmentsMs: lap.segmentsMs,
         segmentSplitsMs: lap.segmentSplitsMs,
+        ...(lap.excluded && {excluded: true}),
       })),
     }));
 }

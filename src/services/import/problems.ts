@@ -1,3 +1,4 @@
+const MOST_LINES_CITED = 10;
 const LONGEST_QUOTE = 40;
 
 /** The file as a whole cannot be imported. The message is for the user. */
@@ -37,4 +38,22 @@ export function readRows<Row extends {line: number}, Value>(
     }
   }
   return {values, problems};
+}
+
+/** One note for all of these rows, or none if there are none. */
+export function noteOn(
+  rows: readonly {line: number}[],
+  remark: string,
+): string[] {
+  const lines = rows
+    .slice(0, MOST_LINES_CITED)
+    .map(({line}) => line)
+    .join(', ');
+  const more =
+    rows.length > MOST_LINES_CITED
+      ? ` and ${rows.length - MOST_LINES_CITED} more`
+      : '';
+  return lines
+    ? [`${rows.length > 1 ? 'Lines' : 'Line'} ${lines}${more}: ${remark}`]
+    : [];
 }

@@ -36,12 +36,15 @@ test('a chip that is taken says whose it is', async () => {
 });
 
 test('an athlete on two rows joins two teams, and a team keeps its members', async () => {
-  const {athletes, teams} = await preview(
+  const {athletes, teams, notes} = await preview(
     'Name,Team\nCleo,relay\nCleo,Hurdles',
     library,
   );
   const [{record: cleo}] = athletes;
   expect(athletes).toHaveLength(1);
+  expect(notes).toEqual([
+    expect.stringMatching(/^Line 3: .* the same athlete/),
+  ]);
   expect(teams).toMatchObject([
     {
       status: 'changed',

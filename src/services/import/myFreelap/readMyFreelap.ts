@@ -1,4 +1,4 @@
-import {ImportRefusal, readRows} from '../problems';
+import {ImportRefusal, noteOn, readRows} from '../problems';
 import type {Table} from '../table';
 import {cellAt, checkWidth} from '../table';
 import type {Findings} from '../types';
@@ -8,8 +8,6 @@ import type {Details} from './details';
 import {readDetails} from './details';
 import type {Run} from './runs';
 import {readRun} from './runs';
-
-const MOST_LINES_CITED = 10;
 
 export interface TimedRun extends Run {
   timeMs: number;
@@ -23,26 +21,13 @@ export interface WorkoutFile extends Details, Findings {
   runs: TimedRun[];
 }
 
-function noteOn(runs: readonly Run[], remark: string): string[] {
-  const lines = runs
-    .slice(0, MOST_LINES_CITED)
-    .map(({line}) => line)
-    .join(', ');
-  const more =
-    runs.length > MOST_LINES_CITED
-      ? ` and ${runs.length - MOST_LINES_CITED} more`
-      : '';
-  return lines
-    ? [`${runs.length > 1 ? 'Lines' : 'Line'} ${lines}${more}: ${remark}`]
-    : [];
-}
-
 export function readMyFreelap(table: Table, fileName: string): WorkoutFile {
   const columns = findColumns(table);
   const {values, problems} = readRows(table.rows, row => {
     checkWidth(row, table);
-    const repeatsHeader =
-      cellAt(row, columns.time) === cellAt(table.header, columns.time);
+    const repeatsHeader = table.header.cells.every(
+      (heading, column) => heading === cellAt(row, column),
+    );
     return repeatsHeader ? null : readRun(row, columns);
   });
   const timed = values.flatMap(({timeMs, ...run}) =>

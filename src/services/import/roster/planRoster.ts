@@ -3,7 +3,7 @@ import {chipClash} from '../../../../domain/validation';
 import type {RecordLists} from '../../storage/types';
 import {importedId, matcher} from '../matching';
 import type {RowProblem} from '../problems';
-import {readRows, RowError} from '../problems';
+import {noteOn, readRows, RowError} from '../problems';
 import type {Plan, Planned} from '../types';
 import {planTeams} from './planTeams';
 import type {RosterRow} from './readRoster';
@@ -87,13 +87,18 @@ export function planRoster(
 ): Plan {
   const findAthlete = matcher('athlete', library.athlete);
   const entries = new Map<string, Entry>();
+  const repeats: RosterRow[] = [];
   const members = readRows(rows, row => {
     const known = findAthlete(
       row.name,
       ({chipId}) => chipId !== null && chipId === row.chipId,
     );
     const id = known?.id ?? importedId('athlete', row.name);
-    entries.set(id, merged(entries.get(id) ?? {...row, id, known}, row));
+    const earlier = entries.get(id);
+    entries.set(id, earlier ? merged(earlier, row) : {...row, id, known});
+    if (earlier) {
+      repeats.push(row);
+    }
     return row.teamName === null
       ? null
       : {line: row.line, teamName: row.teamName, athleteId: id};
@@ -110,6 +115,9 @@ export function planRoster(
       ...chipProblems(entries, library.athlete),
       ...problems,
     ],
-    notes: [],
+    notes: noteOn(
+      repeats,
+      'a name that is also on an earlier line is taken as the same athlete.',
+    ),
   };
 }
