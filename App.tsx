@@ -9,6 +9,7 @@ import {
 import {LayoutProvider, ModalQueue, Toasts} from './src/components';
 import {CoreProvider} from './src/core';
 import {Navigation} from './src/navigation/Navigation';
+import {ResumeContainer} from './src/screens/Shell/ResumeContainer';
 import {ThemeContainer} from './src/screens/Shell/ThemeContainer';
 import type {Platform} from './src/services/ports';
 
@@ -24,6 +25,7 @@ export const App: FC<AppProps> = ({platform}) => {
         <KeyboardProvider>
           <LayoutProvider>
             <CoreProvider platform={platform}>
+              <ResumeContainer />
               <QueryClientProvider client={queryClient}>
                 <ThemeContainer>
                   <ModalQueue>

@@ -1,3 +1,4 @@
+export {byReceiverOrder} from './attribution';
 export * from './course';
 export * from './doubt';
 export * from './results';

@@ -2,6 +2,8 @@ import type {Persistor} from 'redux-persist';
 import type {Services} from '../services/createServices';
 import {createServices} from '../services/createServices';
 import type {Platform} from '../services/ports';
+import {relaySessions} from '../services/relay';
+import {observeState} from './observeState';
 import type {AppStore} from './store';
 import {createAppStore} from './store';
 
@@ -23,6 +25,10 @@ export function coreOf(platform: Platform): Core {
   if (!core) {
     const services = createServices(platform);
     core = {services, ...createAppStore(services)};
+    relaySessions(
+      services,
+      observeState(core.store, ({settings}) => settings.timeFormat),
+    );
     cores.set(platform, core);
   }
   return core;

@@ -6,6 +6,7 @@ import {ReceiverSection} from './ReceiverSection';
 import {SampleSection} from './SampleSection';
 import type {Tools} from './tools';
 import {useValue} from './tools';
+import {WatchSection} from './WatchSection';
 
 const unfolded = keptObservable('unfolded', true);
 
@@ -24,6 +25,7 @@ export const Panel: FC<Tools> = tools => {
       </div>
       <div hidden={!isOpen}>
         <PassesSection {...tools} />
+        <WatchSection {...tools} />
         <ReceiverSection {...tools} />
         <DeviceSection {...tools} />
         <SampleSection {...tools} />

@@ -1,14 +1,21 @@
 import type {FC} from 'react';
 import type {RecordKind} from '../../../domain/model';
-import {selectRecords, useAppDispatch, useAppSelector} from '../../core';
+import {
+  selectRecords,
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../core';
 import {selectSettings, settingsChanged} from './settings.slice';
 import {SettingsView} from './SettingsView';
+import {WatchTileContainer} from './WatchTileContainer';
 
 const useCount = (kind: RecordKind): number =>
   useAppSelector(state => selectRecords(state, kind).length);
 
 export const SettingsContainer: FC = () => {
   const dispatch = useAppDispatch();
+  const {watch} = useServices().platform;
   const settings = useAppSelector(selectSettings);
   const workoutCount = useCount('workout');
   const athleteCount = useCount('athlete');
@@ -17,7 +24,8 @@ export const SettingsContainer: FC = () => {
   return (
     <SettingsView
       {...{settings, workoutCount, athleteCount, exerciseCount}}
-      onChange={change => dispatch(settingsChanged(change))}
-    />
+      onChange={change => dispatch(settingsChanged(change))}>
+      {watch && <WatchTileContainer link={watch} />}
+    </SettingsView>
   );
 };
