@@ -1,0 +1,2 @@
+// Metro reads Babel's settings from its own root.
+module.exports = require('../../babel.config');
