@@ -2,6 +2,7 @@ import {documentPicker, fileSystem, shareSheet} from '../support/libraries';
 import {browser} from '../support/libraries/browser';
 import {files as phoneFiles} from '../../src/platform/native/files';
 import {files as webFiles} from '../../src/platform/web/files';
+import {settled} from '../support/settled';
 
 const csv = {
   name: '4x100 #2 à 90%.csv',
@@ -93,6 +94,7 @@ describe('a report', () => {
 
   test('prints alone in a browser, under its own name and without scripts', async () => {
     await webFiles.sendPdf({baseName: 'Laps', html: '<h1>Laps</h1>'});
+    await settled();
     expect(browser.printed).toEqual([
       {
         title: 'Laps',

@@ -4,7 +4,7 @@ const FRAME_ID = 'printed-report';
 
 /** Opens the browser's print dialog, which can save a PDF, on the report alone. */
 export async function printReport({baseName, html}: HtmlReport): Promise<void> {
-  // Phone browsers print after `print` has returned, so a frame stays until the next report.
+  // A browser may print after `print` has returned, so a frame stays until the next report.
   document.getElementById(FRAME_ID)?.remove();
 
   const frame = document.createElement('iframe');
@@ -22,6 +22,8 @@ export async function printReport({baseName, html}: HtmlReport): Promise<void> {
   // Chromium names the PDF after the title of the page, not of the frame.
   const pageTitle = document.title;
   document.title = baseName;
+  frame.contentWindow?.addEventListener('afterprint', () => {
+    document.title = pageTitle;
+  });
   frame.contentWindow?.print();
-  document.title = pageTitle;
 }

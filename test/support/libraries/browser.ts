@@ -1,6 +1,7 @@
 // Import this before any web adapter: a page from jsdom, and doubles of what jsdom lacks.
 import {resolveObjectURL} from 'node:buffer';
 import {JSDOM} from 'jsdom';
+import {settled} from '../settled';
 import {perTest} from './perTest';
 
 const {window} = new JSDOM('<title>Lapbeam</title>');
@@ -55,12 +56,16 @@ document.addEventListener(
   'load',
   ({target: frame}) => {
     if (frame instanceof window.HTMLIFrameElement) {
-      frame.contentWindow!.print = () =>
+      // Chromium prints a frame that has only just loaded after `print` has returned.
+      frame.contentWindow!.print = async () => {
+        await settled();
         browser.printed.push({
           title: document.title,
           html: frame.srcdoc,
           sandbox: frame.getAttribute('sandbox'),
         });
+        frame.contentWindow!.dispatchEvent(new window.Event('afterprint'));
+      };
     }
   },
   true,
