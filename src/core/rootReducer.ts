@@ -9,6 +9,7 @@ import type {ReceiverState} from '../services/ports';
 import {receiverStateOf} from '../services/receiver';
 import type {LiveSession} from '../services/recorder';
 import type {RecordsSnapshot} from '../services/storage';
+import type {SyncStatus} from '../services/sync';
 import type {Mirror} from './mirrors';
 
 export interface RootState {
@@ -18,6 +19,7 @@ export interface RootState {
   records: RecordsSnapshot;
   settings: Settings;
   storageHealth: StorageHealth;
+  sync: SyncStatus;
 }
 
 /** The slices that outlive a launch. Keep them small: all are rewritten when one changes. */
@@ -34,4 +36,5 @@ export const createRootReducer = (
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),
+    sync: mirror('sync', services.sync.status),
   });

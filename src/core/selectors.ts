@@ -1,7 +1,8 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {RecordKind, RecordTypes, Stored} from '../../domain/model';
+import {RECORD_KINDS} from '../../domain/model';
 import type {StorageHealth} from '../services/disk';
-import type {RecordLists, RecordsSnapshot} from '../services/storage';
+import type {Entry, RecordLists, RecordsSnapshot} from '../services/storage';
 import type {RootState} from './rootReducer';
 
 const indexById = weakMapMemoize(
@@ -34,6 +35,20 @@ export const selectRecord = <Kind extends RecordKind>(
 
 export const selectLoaded = (state: RootState): RecordsSnapshot['loaded'] =>
   state.records.loaded;
+
+export const selectPendingCount = (state: RootState): number =>
+  state.records.pendingCount;
+
+/** Each has its reason in `record.sync.conflict`. */
+export const selectConflicts = createSelector(
+  (state: RootState) => state.records,
+  (records): Entry[] =>
+    RECORD_KINDS.flatMap(kind =>
+      records[kind]
+        .filter(({sync}) => sync.conflict)
+        .map(record => ({kind, record})),
+    ),
+);
 
 export const selectStorageHealth = (state: RootState): StorageHealth =>
   state.storageHealth;

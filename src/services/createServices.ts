@@ -13,6 +13,8 @@ import type {Recorder} from './recorder';
 import {createRecorder} from './recorder';
 import type {DeviceStore} from './storage';
 import {createDeviceStore} from './storage';
+import type {Sync} from './sync';
+import {createSync} from './sync';
 
 /** The app's long-lived parts. Containers and hooks reach them through `useServices`. */
 export interface Services {
@@ -23,6 +25,7 @@ export interface Services {
   account: Account;
   inbox: Inbox;
   sharing: Sharing;
+  sync: Sync;
   support: SupportApi;
 }
 
@@ -43,6 +46,7 @@ export function createServices(platform: Platform): Services {
     account,
     inbox,
     sharing: createSharing(account, store),
+    sync: createSync({account, store, clock: platform.clock}),
     support: supportApi(createApiClient(platform.network)),
   };
 }

@@ -1,5 +1,6 @@
 import {derivedId} from '../../../domain/model';
 import {inSlices} from '../../../domain/inSlices';
+import type {Unsubscribe} from '../observable';
 import type {KeyValueStorage} from '../ports';
 import type {Change} from './journal';
 import {
@@ -43,6 +44,11 @@ export class SafeStorage {
 
   get writeState(): WriteState {
     return this.queue.state.get();
+  }
+
+  /** Hears every attempt that fails, retries too. */
+  onWriteFailure(listener: () => void): Unsubscribe {
+    return this.queue.failures.subscribe(listener);
   }
 
   /** May include keys that hold nothing. */

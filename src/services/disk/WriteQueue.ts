@@ -1,4 +1,4 @@
-import {createObservable} from '../observable';
+import {createEmitter, createObservable} from '../observable';
 import type {Change} from './journal';
 
 export type WriteState = 'ok' | 'failing' | 'full';
@@ -13,6 +13,7 @@ const isFull = (error: unknown): boolean =>
 /** Writes one lot of changes at a time, with only the last text of each key, until it succeeds. */
 export class WriteQueue {
   readonly state = createObservable<WriteState>('ok');
+  readonly failures = createEmitter<void>();
   private waiting = new Map<string, string | null>();
   private underWay = new Map<string, string | null>();
   private onWritten: (() => void)[] = [];
@@ -62,6 +63,7 @@ export class WriteQueue {
       this.retryMs = Math.min(this.retryMs * 2, LONGEST_RETRY_MS);
       this.busy = false;
       this.state.set(isFull(error) ? 'full' : 'failing');
+      this.failures.emit();
     }
   }
 

@@ -5,8 +5,13 @@ import {inSlices} from '../../../domain/inSlices';
 import type {Clock} from '../ports';
 import {batchKeysOf} from './batches';
 import {parseEntry, upgrade} from './format';
-import {FIRST_KEYS_KEY, kindOfKey, recordKey} from './keys';
-import {RecordTable} from './RecordTable';
+import {
+  FIRST_KEYS_KEY,
+  kindOfKey,
+  recordKey,
+  workoutIdOfBatchKey,
+} from './keys';
+import {isPending, RecordTable} from './RecordTable';
 import type {Entry} from './types';
 
 /** Few enough to parse between two frames. */
@@ -27,6 +32,7 @@ export class Ledger {
   /** Shared by the drafts begun since the last push. No server has seen it. */
   private unsentDraftId = newId();
   private firstKeysText: string | null = null;
+  private strayBatchKeys: string[] = [];
   private erased = false;
 
   constructor(
@@ -54,6 +60,15 @@ export class Ledger {
     for (const slice of inSlices(keys, RECORDS_PER_STEP)) {
       await this.load(slice);
     }
+    this.strayBatchKeys = stored.filter(key => this.isStrayBatch(key));
+  }
+
+  /** Removes what broken-off downloads left. After a complete pull, none of them will resume. */
+  takeStrayBatches(): Change[] {
+    return this.strayBatchKeys
+      .splice(0)
+      .filter(key => this.isStrayBatch(key))
+      .map(removal);
   }
 
   /** The sync info of a record after an edit that has to be pushed. */
@@ -79,10 +94,15 @@ export class Ledger {
     );
   }
 
+  /** From now on, the server may know of any record that is pending. */
+  closeDraft(): void {
+    this.unsentDraftId = newId();
+  }
+
   /** The pending records, once they are on the device: a crash must not unsay what was sent. */
   async takeForPush(): Promise<Entry[]> {
-    const entries = this.table.where(({sync}) => sync.state === 'pending');
-    this.unsentDraftId = newId();
+    const entries = this.table.where(isPending);
+    this.closeDraft();
     await this.storage.write([]);
     return entries;
   }
@@ -125,6 +145,15 @@ export class Ledger {
         this.table.set(kind, record.id, record);
       }
     }
+  }
+
+  private isStrayBatch(key: string): boolean {
+    const id = workoutIdOfBatchKey(key);
+    return (
+      id !== undefined &&
+      !this.table.get('workout', id) &&
+      !this.storage.unreadable.has(recordKey('workout', id))
+    );
   }
 
   private firstKeysChange(): Change[] {

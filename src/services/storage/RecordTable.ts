@@ -10,15 +10,20 @@ const RECENT_WORKOUTS = 20;
 
 export const NO_RECORDS: RecordsSnapshot = {
   loaded: 'nothing',
+  pendingCount: 0,
   athlete: [],
   team: [],
   exercise: [],
   workout: [],
 };
 
+export const isPending = (record?: Stored<unknown> | null): boolean =>
+  record?.sync.state === 'pending';
+
 /** One store's records in memory. */
 export class RecordTable {
   readonly snapshot = createObservable(NO_RECORDS);
+  pendingCount = 0;
   private readonly shelves: {[Kind in RecordKind]: Shelf<RecordTypes[Kind]>} = {
     athlete: new Shelf(),
     team: new Shelf(),
@@ -40,6 +45,8 @@ export class RecordTable {
     id: string,
     record: Stored<RecordTypes[Kind]> | null,
   ): void {
+    this.pendingCount +=
+      Number(isPending(record)) - Number(isPending(this.get(kind, id)));
     this.shelves[kind].set(id, record);
   }
 
@@ -70,6 +77,7 @@ export class RecordTable {
     const {athlete, exercise, workout} = this.shelves;
     this.snapshot.set({
       loaded,
+      pendingCount: this.pendingCount,
       team: this.teamsAsShown(),
       athlete: athlete.list(),
       exercise: exercise.list(),

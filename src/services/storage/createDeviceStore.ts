@@ -7,7 +7,7 @@ import {MOVING_TO_KEY, storageNameOf} from './keys';
 import {Ledger} from './Ledger';
 import {moveGuestData} from './moveGuestData';
 import {NO_RECORDS} from './RecordTable';
-import type {LocalStore, RecordLists} from './types';
+import type {LocalStore} from './types';
 
 /** Acts as the store of whichever account is open. Calls made before one is open wait for it. */
 export interface DeviceStore extends LocalStore {
@@ -16,8 +16,7 @@ export interface DeviceStore extends LocalStore {
     accountId: string | null,
     options?: {takeGuestData?: boolean},
   ): Promise<void>;
-  /** What was made without an account. */
-  guestRecords(): Promise<RecordLists>;
+  /** How many records were made without an account. */
   guestRecordCount(): Promise<number>;
   /** Removes an account's data from this device. If it was open, the guest's is opened. */
   erase(accountId: string): Promise<void>;
@@ -72,8 +71,6 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
     return lastSwitch;
   };
 
-  const guestRecords = async () => (await ledgerOf(null)).table.snapshot.get();
-
   const using = <T>(act: (store: LocalStore) => Promise<T>): Promise<T> =>
     current
       ? act(current)
@@ -89,7 +86,6 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
     loadCursor: id => using(store => store.loadCursor(id)),
     open,
     ledgerOf,
-    guestRecords,
     guestRecordCount: async () =>
       (await ledgerOf(null)).table.where(() => true).length,
     async erase(accountId) {

@@ -5,6 +5,7 @@ export const FORMAT_KEY = 'format';
 /** The keys of the records that the first screen needs. */
 export const FIRST_KEYS_KEY = 'first';
 export const PULL_CURSOR_KEY = 'pullCursor';
+export const LAST_SYNC_KEY = 'lastSync';
 /** In the guest's store: the account into which its data is on the way. */
 export const MOVING_TO_KEY = 'movingTo';
 

@@ -19,6 +19,8 @@ export type RecordLists = {
 export interface RecordsSnapshot extends RecordLists {
   /** `recent` is the whole library, a running workout and the newest ones; older ones follow. */
   loaded: 'nothing' | 'recent' | 'all';
+  /** Records that wait to be pushed, deleted ones too. */
+  pendingCount: number;
 }
 
 export interface Entry {

@@ -1,0 +1,38 @@
+import type {
+  BatchRun,
+  PullReply,
+  PushBody,
+  PushReply,
+} from '../../../domain/api';
+import type {ApiClient} from './client';
+
+export interface SyncApi {
+  push(body: PushBody): Promise<PushReply>;
+  pull(since: string | null): Promise<PullReply>;
+  sendBatches(workoutId: string, run: BatchRun): Promise<void>;
+  fetchBatches(workoutId: string, from: number): Promise<BatchRun>;
+}
+
+/** Time for a full page at 5 kB a second, as at the far end of a ski slope. */
+const TIMEOUT_MS = 120_000;
+
+export function syncApi(client: ApiClient, signal?: AbortSignal): SyncApi {
+  const patience = {signal, timeoutMs: TIMEOUT_MS};
+  return {
+    push: body => client.request('POST', '/sync/push', {...patience, body}),
+    pull: since =>
+      client.request(
+        'GET',
+        `/sync/pull?since=${encodeURIComponent(since ?? '')}`,
+        patience,
+      ),
+    sendBatches: (workoutId, body) =>
+      client.request('PUT', `/sync/batches/${workoutId}`, {...patience, body}),
+    fetchBatches: (workoutId, from) =>
+      client.request(
+        'GET',
+        `/sync/batches/${workoutId}?from=${from}`,
+        patience,
+      ),
+  };
+}

@@ -1,0 +1,2 @@
+export * from './createSync';
+export type * from './types';
