@@ -19,7 +19,9 @@ export function openDatabase(
     application_name: 'lapbeam',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    // Notices a database that vanishes without closing its connections.
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
   });
   // An unheard error event ends the process. The pool hears idle connections only.
   pool.on('error', err => log.warn({err}, 'lost an idle database connection'));

@@ -8,12 +8,14 @@ import type {StorageHealth} from '../services/disk';
 import type {ReceiverState} from '../services/ports';
 import {receiverStateOf} from '../services/receiver';
 import type {LiveSession} from '../services/recorder';
+import type {InboxState} from '../services/sharing';
 import type {RecordsSnapshot} from '../services/storage';
 import type {SyncStatus} from '../services/sync';
 import type {Mirror} from './mirrors';
 
 export interface RootState {
   account: AccountState;
+  inbox: InboxState;
   live: LiveSession | null;
   receiver: ReceiverState;
   records: RecordsSnapshot;
@@ -31,6 +33,7 @@ export const createRootReducer = (
 ): Reducer<RootState> =>
   combineReducers({
     account: mirror('account', services.account.state),
+    inbox: mirror('inbox', services.inbox.state),
     live: mirror('live', services.recorder.live),
     receiver: mirror('receiver', receiverStateOf(services.platform.receiver)),
     records: mirror('records', services.store.records),

@@ -1,16 +1,8 @@
-import {createObservable} from '../../src/services/observable';
+import {createTestNetwork} from './standIns';
 
 /** The Network port, to a real server. `online.set(false)` cuts it off. */
-export function networkTo(url: string) {
-  const online = createObservable(true);
-  return {
-    online,
-    request: (path: string, init: RequestInit) =>
-      online.get()
-        ? fetch(url + path, init)
-        : Promise.reject(new TypeError('Network request failed')),
-  };
-}
+export const networkTo = (url: string) =>
+  createTestNetwork((path, init) => fetch(url + path, init));
 
 /** A plain HTTP client, which shows an answer as it came. */
 export const callTo =

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {keptObservable} from '../acrossReloads';
 import {DeviceSection} from './DeviceSection';
+import {MailSection} from './MailSection';
 import {PassesSection} from './PassesSection';
 import {ReceiverSection} from './ReceiverSection';
 import {SampleSection} from './SampleSection';
@@ -29,6 +30,7 @@ export const Panel: FC<Tools> = tools => {
         <ReceiverSection {...tools} />
         <DeviceSection {...tools} />
         <SampleSection {...tools} />
+        <MailSection />
       </div>
     </aside>
   );

@@ -48,6 +48,24 @@
     font-size: 13px;
   }
 
+  code {
+    color: var(--text);
+    font-weight: 700;
+    user-select: all;
+  }
+
+  details {
+    padding-bottom: 8px;
+    border-bottom: 1px solid var(--ground);
+    overflow-wrap: anywhere;
+    white-space: pre-line;
+  }
+
+  summary small {
+    display: block;
+    color: var(--quiet);
+  }
+
   .problem {
     color: var(--danger);
   }
@@ -91,7 +109,7 @@
     font: inherit;
   }
 
-  :is(button, .switch, .modes label) {
+  :is(button, summary, .switch, .modes label) {
     cursor: pointer;
   }
 
