@@ -1,6 +1,6 @@
 import type {Detection} from '../model';
 import {speedMps} from './course';
-import type {AthleteFigures, CountedLap, Lap, LapCorrection} from './results';
+import type {AthleteFigures, CountedLap, Lap} from './results';
 import {counts} from './results';
 import type {Trip} from './RunTracker';
 import {insertSorted} from './sorted';
@@ -13,13 +13,6 @@ const between = (
   toMs?: number | null,
 ): number | null =>
   typeof fromMs === 'number' && typeof toMs === 'number' ? toMs - fromMs : null;
-
-function exclusionBy(corrections: LapCorrection[]): Lap['excluded'] {
-  if (corrections.some(({kind}) => kind === 'excludeRun')) {
-    return 'run';
-  }
-  return corrections.some(({kind}) => kind === 'excludeLap') ? 'lap' : null;
-}
 
 type Place = Pick<Lap, 'number' | 'run' | 'numberInRun' | 'restMs'>;
 export type Totals = Omit<AthleteFigures, 'athlete' | 'chipIds' | 'activity'>;
@@ -119,11 +112,8 @@ export class AthleteLedger {
     const endsMs = stampsMs.slice(1);
     const splitMs = between(run.start.tMs, endsMs.at(-1));
     const lapMs = between(stampsMs[0], endsMs.at(-1));
-    const corrections = run.marks
-      .filter(
-        mark => mark.trip === trip || mark.correction.kind !== 'excludeLap',
-      )
-      .map(({correction}) => correction);
+    const exclusions = run.exclusions?.get(trip);
+    const lapExcluded = exclusions ? 'lap' : null;
     return {
       number: place.number,
       run: place.run,
@@ -137,8 +127,8 @@ export class AthleteLedger {
       hr: (splitMs !== null && lastPass.hr) || null,
       segmentsMs: endsMs.map((endMs, index) => between(stampsMs[index], endMs)),
       segmentSplitsMs: endsMs.map(endMs => between(run.start.tMs, endMs)),
-      excluded: exclusionBy(corrections),
-      corrections,
+      excluded: run.excluded ? 'run' : lapExcluded,
+      corrections: exclusions?.concat(run.corrections) ?? run.corrections,
     };
   }
 

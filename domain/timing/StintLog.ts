@@ -1,6 +1,8 @@
 import type {Detection, TimingRules} from '../model';
 import {passKey} from '../model';
 import type {Mark, Stint} from './attribution';
+import {append} from './attribution';
+import type {LapCorrection} from './results';
 import type {Position, Run, Step, Trip} from './RunTracker';
 import {RunTracker} from './RunTracker';
 import {insertSorted} from './sorted';
@@ -11,8 +13,11 @@ export const byTime = (a: Detection, b: Detection): number =>
 /** A run with the user's corrections applied. */
 export interface OwnedRun extends Run {
   athleteId: string | null;
-  /** In the order they were made. */
-  marks: (Mark & {trip: Trip})[];
+  /** The `order` of the correction that gave it to its athlete. */
+  givenAt: number;
+  excluded: boolean;
+  corrections: LapCorrection[];
+  exclusions?: Map<Trip, LapCorrection[]>;
 }
 
 export interface Logged {
@@ -65,7 +70,9 @@ export class StintLog {
       run = {
         ...step.run,
         athleteId: this.stint.athleteId,
-        marks: [],
+        givenAt: -1,
+        excluded: false,
+        corrections: [],
       };
       this.runs.push(run);
     }
@@ -74,12 +81,23 @@ export class StintLog {
     if (!marks) {
       return {step, run, rewritten: false};
     }
-    run.marks.push(...marks.map(mark => ({...mark, trip: step.trip})));
-    for (const {correction} of run.marks.sort((a, b) => a.order - b.order)) {
-      if (correction.kind === 'giveRun') {
-        run.athleteId = correction.athleteId;
-      }
+    for (const mark of marks) {
+      apply(mark, run, step.trip);
     }
     return {step, run, rewritten: true};
+  }
+}
+
+function apply({correction, order}: Mark, run: OwnedRun, trip: Trip): void {
+  if (correction.kind === 'excludeLap') {
+    append((run.exclusions ??= new Map()), trip, correction);
+    return;
+  }
+  run.corrections.push(correction);
+  if (correction.kind === 'excludeRun') {
+    run.excluded = true;
+  } else if (order > run.givenAt) {
+    run.givenAt = order;
+    run.athleteId = correction.athleteId;
   }
 }

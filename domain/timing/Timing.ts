@@ -19,6 +19,7 @@ import type {
 } from './results';
 import {counts} from './results';
 import {shownGapMs} from './rounding';
+import {countLeading} from './sorted';
 import {rankAthletes} from './standings';
 import type {Logged} from './StintLog';
 import {byTime, StintLog} from './StintLog';
@@ -166,9 +167,11 @@ export class Timing {
     if (byReceiverOrder(chip.lastHeard, pass) < 0) {
       chip.lastHeard = pass;
     }
-    const log = chip.stints.reduce((found, later) =>
-      byReceiverOrder(later.stint.after, pass) < 0 ? later : found,
+    const begun = countLeading(
+      chip.stints,
+      ({stint}) => byReceiverOrder(stint.after, pass) < 0,
     );
+    const log = chip.stints[begun - 1] as StintLog;
     const {step, run, rewritten} = log.add(pass);
     const athleteId = (run ?? log.stint).athleteId;
     if (rewritten) {

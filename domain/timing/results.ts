@@ -27,7 +27,7 @@ export interface Lap {
   /** Whether the user left out this lap alone, or its whole run. */
   excluded: 'lap' | 'run' | null;
   /** The workout's corrections that bear on this lap or its run. */
-  corrections: LapCorrection[];
+  corrections: readonly LapCorrection[];
 }
 
 /** A lap with a time that is not excluded: the only kind that enters a figure or an export. */

@@ -1,25 +1,34 @@
-/** Inserts into a sorted list, after any equal items, and returns the place. */
-export function insertSorted<T>(
-  list: T[],
-  item: T,
-  compare: (a: T, b: T) => number,
+/** How many items at the head of a sorted list pass the test. */
+export function countLeading<T>(
+  list: readonly T[],
+  leads: (item: T) => boolean,
 ): number {
   let low = 0;
   let high = list.length;
-  // Nearly every item belongs at the end, so the search looks there first.
+  // The answer is nearly always "all of them", so the search looks at the end first.
   let middle = high - 1;
   while (low < high) {
-    if (compare(list[middle] as T, item) <= 0) {
+    if (leads(list[middle] as T)) {
       low = middle + 1;
     } else {
       high = middle;
     }
     middle = Math.floor((low + high) / 2);
   }
-  if (low === list.length) {
+  return low;
+}
+
+/** Inserts into a sorted list, after any equal items, and returns the place. */
+export function insertSorted<T>(
+  list: T[],
+  item: T,
+  compare: (a: T, b: T) => number,
+): number {
+  const place = countLeading(list, other => compare(other, item) <= 0);
+  if (place === list.length) {
     list.push(item);
   } else {
-    list.splice(low, 0, item);
+    list.splice(place, 0, item);
   }
-  return low;
+  return place;
 }
