@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import {useTheme} from '../../utils';
-import {LETTERS} from './letters';
+import {LETTERS, WORDMARK} from '../../utils/wordmark';
 import {Mark} from './Mark';
 
 /** For a dark ground. It shrinks where its parent is narrower than 142. */
@@ -13,10 +13,10 @@ export const Wordmark: FC = () => {
       <Svg
         width="100%"
         height={28}
-        viewBox="0 0 142 28"
+        viewBox={WORDMARK.viewBox}
         preserveAspectRatio="xMinYMid meet">
-        <Mark transform="translate(-6 -7.5) scale(0.084)" />
-        <G transform="translate(35 21.5) scale(0.021 -0.021)">
+        <Mark transform={WORDMARK.markTransform} />
+        <G transform={WORDMARK.lettersTransform}>
           {LETTERS.map(({x, color, outline}) => (
             <Path
               key={x}

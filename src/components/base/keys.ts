@@ -5,5 +5,3 @@ export const pressOnSpace = (_onPress: () => void): object => ({});
 export const moveWithArrows: object = {};
 
 export const outOfTabOrder: object = {};
-
-export const asListbox: object = {};

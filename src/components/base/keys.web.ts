@@ -37,6 +37,3 @@ export const moveWithArrows: object = {
 };
 
 export const outOfTabOrder: object = {inert: true};
-
-/** React Native knows the role of an option, but not that of the list around it. */
-export const asListbox: object = {role: 'listbox'};

@@ -9,11 +9,12 @@ import {
   space,
   useTheme,
 } from '../../utils';
-import {asListbox, moveWithArrows} from '../base/keys';
+import {moveWithArrows} from '../base/keys';
 import {Text} from '../base/Text';
 import type {ChoiceProps, Option} from '../controls/option';
 import {DropdownOption} from './DropdownOption';
 import {Field, type FieldProps} from './Field';
+import {asListbox} from './listRoles';
 import {PickerPill} from './PickerPill';
 import {SearchField} from './SearchField';
 
@@ -51,7 +52,6 @@ export const Dropdown = <Value extends string>({
         value={value}
         labelField="label"
         valueField="value"
-        accessibilityLabel={field.label}
         inverted={false}
         autoScroll={false}
         search={options.length > LONGEST_WITHOUT_SEARCH}

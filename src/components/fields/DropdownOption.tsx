@@ -5,6 +5,7 @@ import {Icon} from '../base/Icon';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 import type {Option} from '../controls/option';
+import {asOption} from './listRoles';
 
 interface DropdownOptionProps {
   option: Option<string>;
@@ -15,7 +16,7 @@ export const DropdownOption: FC<DropdownOptionProps> = ({
   option: {label, detail, icon},
   chosen,
 }) => (
-  <Row style={styles.option}>
+  <Row {...asOption(chosen)} style={styles.option}>
     {icon && <Icon name={icon} color="link" />}
     <View style={styles.words}>
       <Text variant={chosen ? 'strong' : 'value'}>{label}</Text>

@@ -56,7 +56,9 @@ export const Screen: FC<ScreenProps> = ({
     onBack: goBack,
   } = useContext(ChromeContext);
 
-  useEffect(() => onTitle?.(title), [onTitle, title]);
+  useEffect(() => {
+    onTitle?.(title);
+  }, [onTitle, title]);
 
   const bottomInset = tabs === 'bar' ? 0 : insets.bottom;
   const sides = {
@@ -77,7 +79,9 @@ export const Screen: FC<ScreenProps> = ({
 
   return (
     <View style={styles.page}>
-      <Gradient direction="down" stops={washStops(dark)} />
+      <View style={styles.wash}>
+        <Gradient direction="down" stops={washStops(dark)} />
+      </View>
       <Header
         title={title}
         onBack={onBack ?? goBack}
@@ -107,7 +111,9 @@ export const Screen: FC<ScreenProps> = ({
 };
 
 const useStyles = makeStyles(colors => ({
-  page: {flex: 1, backgroundColor: colors.page},
+  page: {flex: 1, overflow: 'hidden', backgroundColor: colors.page},
+  // On a short screen too, its dark top must reach behind the medallion's white figures.
+  wash: {position: 'absolute', width: '100%', height: '100%', minHeight: 780},
   fill: {flex: 1},
   column: {width: '100%', alignSelf: 'center'},
   content: {flexGrow: 1, gap: space.xl},

@@ -1,4 +1,19 @@
-import type {ColorName} from '../../utils';
+import type {ColorName} from './colors';
+
+/** Two lanes and a chip, on a square of 512. */
+export const MARK = {
+  lanes: {transform: 'translate(256 256) skewX(-12)', strokeWidth: 34},
+  outerLane: 'M-118-152V8a126 126 0 0 0 126 126H150',
+  innerLane: 'M-64-152V8a72 72 0 0 0 72 72H150',
+  chip: {cx: 372, cy: 246, r: 40},
+};
+
+/** Where the mark and the letters stand in the wordmark. */
+export const WORDMARK = {
+  viewBox: '0 0 142 28',
+  markTransform: 'translate(-6 -7.5) scale(0.084)',
+  lettersTransform: 'translate(35 21.5) scale(0.021 -0.021)',
+};
 
 const OUTLINES = {
   L: 'M205 130L429 130L406 0L11 0L135 702L306 702Z',
