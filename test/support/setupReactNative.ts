@@ -8,3 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Nothing is laid out in Jest, and a dropdown opens only once it knows where it stands.
+require('react-native').View.prototype.measureInWindow = report =>
+  report(20, 200, 350, 44);

@@ -1,0 +1,36 @@
+import {defineConfig} from '@playwright/test';
+import {environment} from './dev/server/environment';
+import {launchOptions} from './test/browser/support/chromium';
+
+const port = Number(environment.TEST_PORT || 5174);
+const baseURL = `http://127.0.0.1:${port}`;
+const devEntry =
+  '--config dev/vite.config.mts --mode development --logLevel error';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(environment.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    baseURL,
+    launchOptions,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    // A phone of 400, with the development panel beside it.
+    viewport: {width: 760, height: 844},
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  // A development build keeps React's warnings, and loads faster than Vite's unbundled modules.
+  webServer: {
+    command: `npx vite build ${devEntry} --minify false && npx vite preview ${devEntry} --host 127.0.0.1 --port ${port}`,
+    env: {NODE_ENV: 'development'},
+    url: baseURL,
+    timeout: 180_000,
+    // With TEST_PORT at a running `npm run dev`, a test starts without the build.
+    reuseExistingServer: Boolean(environment.TEST_PORT),
+  },
+});

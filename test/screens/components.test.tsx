@@ -1,0 +1,137 @@
+import {render, screen, userEvent} from '@testing-library/react-native';
+import {useState} from 'react';
+import {
+  Button,
+  ConfirmDialog,
+  DateField,
+  Dropdown,
+  ErrorBoundary,
+  ModalQueue,
+  Sheet,
+  showToast,
+  Text,
+  Toasts,
+  Toggle,
+} from '../../src/components';
+
+jest.useFakeTimers();
+
+// The picker is a native view. This one confirms the last day that it is allowed.
+jest.mock('react-native-date-picker', () => {
+  const {Pressable} = require('react-native');
+  return ({maximumDate, onConfirm}) => (
+    <Pressable
+      role="button"
+      aria-label="Confirm"
+      onPress={() => onConfirm(maximumDate)}
+    />
+  );
+});
+
+const press = async (role, name) =>
+  userEvent.press(await screen.findByRole(role, {name}));
+
+test('a dialog waits until the sheet before it has gone, as iOS needs', async () => {
+  const Flow = () => {
+    const [step, setStep] = useState('sheet');
+    const close = () => setStep('none');
+    return (
+      <ModalQueue>
+        <Sheet visible={step === 'sheet'} title="Run 3" onClose={close}>
+          <Button label="Remove" onPress={() => setStep('dialog')} />
+        </Sheet>
+        <ConfirmDialog
+          visible={step === 'dialog'}
+          title="Remove this run?"
+          message="It will not count."
+          confirmLabel="Yes"
+          onConfirm={close}
+          onClose={close}
+        />
+      </ModalQueue>
+    );
+  };
+  render(<Flow />);
+
+  await press('button', 'Remove');
+  expect(screen.queryByText('Remove this run?')).toBeNull();
+
+  expect(await screen.findByText('Remove this run?')).toBeOnTheScreen();
+  expect(screen.queryByText('Run 3', {includeHiddenElements: true})).toBeNull();
+});
+
+test('a screen reader can work a dropdown, a toggle and a date', async () => {
+  const onChange = jest.fn();
+  render(
+    <>
+      <Dropdown
+        label="Sport"
+        options={[{value: 'bmx', label: 'BMX'}]}
+        value="bmx"
+        onChange={onChange}
+      />
+      <Toggle label="Speed" checked={false} onChange={onChange} />
+      <DateField
+        label="From"
+        value={null}
+        max="2027-04-22"
+        onChange={onChange}
+      />
+    </>,
+  );
+  expect(screen.getByRole('combobox')).toHaveAccessibilityValue({text: 'BMX'});
+
+  await press('combobox', 'Sport');
+  await press('option', 'BMX');
+  await press('switch', 'Speed');
+  await press('button', 'From');
+  await press('button', 'Confirm');
+
+  expect(onChange.mock.calls).toEqual([['bmx'], [true], ['2027-04-22']]);
+});
+
+test('a toast offers Undo once', async () => {
+  const onPress = jest.fn();
+  render(
+    <>
+      <Button
+        label="Exclude"
+        onPress={() =>
+          showToast('Run 3 excluded', {action: {label: 'Undo', onPress}})
+        }
+      />
+      <Toasts />
+    </>,
+  );
+
+  await press('button', 'Exclude');
+  await press('button', 'Undo');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Run 3 excluded')).toBeNull();
+});
+
+test('a screen that throws offers a way back, and another try', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  const onLeave = jest.fn();
+  let broken = true;
+  const Fragile = () => {
+    if (broken) {
+      throw new Error('Broken');
+    }
+    return <Text>Mended</Text>;
+  };
+  render(
+    <ErrorBoundary onLeave={onLeave}>
+      <Fragile />
+    </ErrorBoundary>,
+  );
+
+  await press('button', 'Go back');
+  expect(onLeave).toHaveBeenCalled();
+
+  broken = false;
+  await press('button', 'Try again');
+  expect(screen.getByText('Mended')).toBeOnTheScreen();
+  logged.mockRestore();
+});
