@@ -199,6 +199,18 @@ describe('in a browser', () => {
     },
   );
 
+  test("a session refuses a neighbour's receiver, and takes none of its passes", async () => {
+    const receiver = receiverOn(createInBrowser());
+    hear(0);
+    receiver.remember(Promise.resolve({id: 'earlier', name: 'Trackside 9'}));
+    receiver.resumeSession({bootId: 9, epoch: 0, nextSeq: 0, lostPasses: 0});
+    expect(await receiver.tapConnect()).toMatchObject({
+      link: 'reconnecting',
+      problem: expect.stringContaining('runs on Trackside 9'),
+    });
+    expect(receiver.heard).toEqual([]);
+  });
+
   test('after a reload only a tap opens the chooser, and the session then catches up', async () => {
     const receiver = receiverOn(createInBrowser());
     const {device, memory} = bluetooth.receiver;

@@ -30,7 +30,7 @@ export interface ReceiverState {
   batteryPercent: number | null;
   /** Passes that the receiver is known to have heard, and that have yet to arrive. */
   awaitedPasses: number;
-  /** For the user, while `link` is `failed`. */
+  /** For the user: why `link` is `failed`. It stays while a session goes on `reconnecting`. */
   problem: string | null;
 }
 
@@ -49,7 +49,7 @@ export interface Receiver {
   connect(): Promise<void>;
   /** For a screen that needs the receiver: as `connect`, but it opens no chooser. */
   autoConnect(): Promise<void>;
-  /** Lets go of the receiver, and lists those nearby for `choose`. */
+  /** Lets go of the receiver, and lists those nearby for `choose`. A session keeps its own. */
   findOthers(): Promise<void>;
   choose(device: ReceiverDevice): Promise<void>;
   /** Names the receiver of an earlier launch, which is then taken without asking. */

@@ -8,7 +8,7 @@ import type {
 } from '../ports';
 import {throwIfAborted} from './abort';
 import {findReceiver} from './findReceiver';
-import {LinkError, unreachable} from './LinkError';
+import {LinkError, wrongReceiver, unreachable} from './LinkError';
 import type {FrameEvents, Link} from './openLink';
 import {openLink} from './openLink';
 import type {MutableReceiverState} from './state';
@@ -58,6 +58,7 @@ export class Connection {
 
   begin(attempt: Attempt): Promise<void> {
     this.retries = 0;
+    this.parts.state.update({problem: null});
     return this.run(attempt);
   }
 
@@ -99,7 +100,6 @@ export class Connection {
       state.update({
         link: again ? 'reconnecting' : 'connecting',
         device,
-        problem: null,
       });
       // In a session the attempt stays open: iOS then wakes the app when the receiver is back.
       if (!this.inSession) {
@@ -117,7 +117,7 @@ export class Connection {
       this.phaseBeganAt = clock.now();
       this.remembered = Promise.resolve(device);
       events.onLink(link);
-      state.update({link: 'connected', nearby: []});
+      state.update({link: 'connected', nearby: [], problem: null});
     } catch (error) {
       onDrop(error);
     }
@@ -147,20 +147,27 @@ export class Connection {
     throwIfAborted(signal);
     const scans = transport.hasChooser
       ? by === 'tap'
-      : userChooses || !this.inSession || !remembered;
+      : !this.inSession || !remembered;
     if (!scans) {
       if (remembered && (this.inSession || state.get().device)) {
         return remembered;
       }
       throw new LinkError('idle');
     }
-    state.update({link: 'scanning', device: null, nearby: [], problem: null});
+    state.update({link: 'scanning', device: null, nearby: []});
     const onChoice = (nearby: ReceiverDevice[]): void => {
       if (!signal.aborted) {
         state.update({link: 'choosing', nearby});
       }
     };
-    return findReceiver(transport, {remembered, userChooses, onChoice}, signal);
+    const search = {remembered, userChooses, onChoice};
+    const found = await findReceiver(transport, search, signal);
+    // Another receiver would look like ours restarted, and pour all it holds into the session.
+    // Names are compared because a browser's ids do not outlast a reload.
+    if (this.inSession && remembered && found.name !== remembered.name) {
+      throw wrongReceiver(remembered);
+    }
+    return found;
   }
 
   private takeRadio(radio: RadioState): void {
@@ -193,7 +200,11 @@ export class Connection {
     }
     const {link, problem} =
       known ?? (goesOn ? new LinkError('reconnecting') : unreachable(device));
-    state.update({link, problem, batteryPercent: null});
+    state.update({
+      link,
+      problem: problem ?? state.get().problem,
+      batteryPercent: null,
+    });
   }
 
   /**

@@ -17,3 +17,9 @@ export const unreachable = (device: ReceiverDevice | null): LinkError =>
       ? `${device.name} does not answer. Check that it is on and close by, then connect again.`
       : 'Lapbeam could not look for receivers. Wait half a minute, then try again.',
   );
+
+export const wrongReceiver = ({name}: ReceiverDevice): LinkError =>
+  new LinkError(
+    'failed',
+    `This session runs on ${name}. Choose that receiver, or stop the session to use another.`,
+  );

@@ -1,5 +1,6 @@
 import type {Platform, Receiver, ReceiverTransport} from '../ports';
 import type {Status} from './codec';
+import type {Attempt} from './Connection';
 import {Connection} from './Connection';
 import {Feed} from './Feed';
 import {ReceiverClock} from './ReceiverClock';
@@ -50,6 +51,12 @@ export function createReceiver(
     connection.retry();
   };
 
+  const changeReceiver = async (how: Omit<Attempt, 'by'>): Promise<void> => {
+    if (!connection.inSession || state.get().link === 'choosing') {
+      await connection.begin({by: 'tap', ...how});
+    }
+  };
+
   return {
     async connect() {
       // A second tap must not spend another of Android's few scan starts.
@@ -62,8 +69,8 @@ export function createReceiver(
         await connection.begin({by: 'screen'});
       }
     },
-    findOthers: () => connection.begin({by: 'tap', userChooses: true}),
-    choose: device => connection.begin({by: 'tap', device}),
+    findOthers: () => changeReceiver({userChooses: true}),
+    choose: device => changeReceiver({device}),
     remember(device) {
       connection.remembered = device;
     },

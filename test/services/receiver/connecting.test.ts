@@ -132,6 +132,7 @@ test('an app off the screen lets go of the receiver, unless a session runs', asy
 
   await track.startSession();
   track.app.receiver.release();
+  await track.app.receiver.findOthers();
   expect(track.device.isLinked).toBe(true);
 });
 
