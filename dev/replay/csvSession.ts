@@ -9,6 +9,7 @@ export async function readCsvSession(
 ): Promise<RecordedSession> {
   const preview = previewImport(await readImport(file), {
     loaded: 'all',
+    pendingCount: 0,
     athlete: [],
     team: [],
     exercise: [],
