@@ -94,6 +94,6 @@ export function attribute(
   return {stints, marks, recipients, hiddenChips};
 }
 
-export function append<T>(lists: Map<string, T[]>, key: string, item: T): void {
+export function append<Key, T>(lists: Map<Key, T[]>, key: Key, item: T): void {
   lists.set(key, [...(lists.get(key) ?? []), item]);
 }
