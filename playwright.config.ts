@@ -4,8 +4,6 @@ import {launchOptions} from './test/browser/support/chromium';
 
 const port = Number(environment.TEST_PORT || 5174);
 const baseURL = `http://127.0.0.1:${port}`;
-const devEntry =
-  '--config dev/vite.config.mts --mode development --logLevel error';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -24,13 +22,5 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  // A development build keeps React's warnings, and loads faster than Vite's unbundled modules.
-  webServer: {
-    command: `npx vite build ${devEntry} --minify false && npx vite preview ${devEntry} --host 127.0.0.1 --port ${port}`,
-    env: {NODE_ENV: 'development'},
-    url: baseURL,
-    timeout: 180_000,
-    // With TEST_PORT at a running `npm run dev`, a test starts without the build.
-    reuseExistingServer: Boolean(environment.TEST_PORT),
-  },
+  globalSetup: './test/browser/support/serveApp.ts',
 });
