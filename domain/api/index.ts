@@ -1,4 +1,5 @@
 export * from './account';
+export * from './compactPush';
 export * from './errors';
 export * from './limits';
 export * from './paths';

@@ -56,7 +56,7 @@ export type PushResult =
   /** Send the workout's batches from this index on, then push it again. */
   | {outcome: 'incomplete'; nextBatch: number};
 
-/** POST /sync/push */
+/** POST /sync/push, as it is or in the form of `compactPush`. */
 export interface PushBody {
   since: string | null;
   changes: PushedChange[];

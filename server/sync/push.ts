@@ -4,12 +4,18 @@ import {applyChanges} from './applyChanges';
 import {readCursor, writeCursor} from './cursor';
 import {readChanges} from './readChanges';
 
+interface UnreadPush {
+  since: string | null;
+  changes: unknown[];
+  shared?: string[];
+}
+
 export async function push(
   db: Db,
   ownerId: string,
-  {since, changes}: {since: string | null; changes: unknown[]},
+  {since, changes, shared}: UnreadPush,
 ): Promise<PushReply> {
-  const read = await readChanges(changes);
+  const read = await readChanges(changes, shared);
   const {results, revisionBefore, revision} = await db
     .transaction()
     .execute(trx =>

@@ -2,7 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {boolean, mixed, number, object, string} from 'yup';
 import type {Schema} from 'yup';
 import type {PushedChange, PushResult} from '../../domain/api';
-import {ApiError} from '../../domain/api';
+import {ApiError, createExpander} from '../../domain/api';
 import type {AnyRecord, RecordKind} from '../../domain/model';
 import {isWorkout, RECORD_KINDS, sameContent} from '../../domain/model';
 import {checkBatches, PackingError} from '../../domain/packing';
@@ -38,7 +38,7 @@ const SCHEMAS: Record<RecordKind, Schema<AnyRecord>> = {
   workout: workoutSchema,
 };
 
-export const batchesField = mixed(
+export const textsField = mixed(
   (value): value is string[] =>
     Array.isArray(value) && value.every(item => typeof item === 'string'),
 );
@@ -54,14 +54,20 @@ const changeSchema = object({
   updatedAt: number().required(),
   deleted: boolean().required(),
   data: mixed().nullable(),
-  batches: batchesField,
+  batches: textsField,
 });
 
-function readChange(sent: unknown): Change {
-  const {deleted, data: typed, batches, ...change} = parse(changeSchema, sent);
+function readChange(sent: unknown, expanded: Schema): Change {
+  const {
+    deleted,
+    data: compact,
+    batches,
+    ...change
+  } = parse(changeSchema, sent);
   if (deleted) {
     return {...change, data: null};
   }
+  const typed = parse(expanded, compact);
   const data = parse(SCHEMAS[change.kind], typed);
   if (data.id !== change.id) {
     throw unreadable('id');
@@ -75,13 +81,15 @@ function readChange(sent: unknown): Change {
 /** Each change stands or falls alone. Other requests get their turn during a long list. */
 export async function readChanges(
   sent: unknown[],
+  shared: string[] = [],
 ): Promise<(Change | Refusal)[]> {
+  const expanded = mixed().transform(createExpander(shared));
   const read: (Change | Refusal)[] = [];
   const ids = new Set<string>();
   let turnBegan = performance.now();
   for (const item of sent) {
     try {
-      const change = readChange(item);
+      const change = readChange(item, expanded);
       read.push(
         ids.has(change.id) ? refusal('A push names a record once') : change,
       );

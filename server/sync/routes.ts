@@ -11,13 +11,14 @@ import {readBatches, receiveAhead} from './batches';
 import {cursorField} from './cursor';
 import {pull} from './pull';
 import {push} from './push';
-import {batchesField} from './readChanges';
+import {textsField} from './readChanges';
 
 const {requestBytes, changesPerPush, batchesPerRequest} = SYNC_LIMITS;
 const MOST_BATCHES = batchCountOf(LIMITS.detections);
 
 const pullQuery = object({since: cursorField});
 const pushBody = pullQuery.shape({
+  shared: textsField,
   changes: mixed<unknown[]>(Array.isArray)
     .required()
     .test(
@@ -30,7 +31,7 @@ const pushBody = pullQuery.shape({
 const workoutParams = object({workoutId: idField});
 const batchesQuery = object({from: wholeNumberField(0, MOST_BATCHES)});
 const batchesBody = batchesQuery.shape({
-  batches: batchesField
+  batches: textsField
     .required()
     .test(
       'count',

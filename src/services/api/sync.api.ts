@@ -4,6 +4,7 @@ import type {
   PushBody,
   PushReply,
 } from '../../../domain/api';
+import {compactPush} from '../../../domain/api';
 import type {ApiClient} from './client';
 
 export interface SyncApi {
@@ -19,7 +20,11 @@ const TIMEOUT_MS = 120_000;
 export function syncApi(client: ApiClient, signal?: AbortSignal): SyncApi {
   const patience = {signal, timeoutMs: TIMEOUT_MS};
   return {
-    push: body => client.request('POST', '/sync/push', {...patience, body}),
+    push: body =>
+      client.request('POST', '/sync/push', {
+        ...patience,
+        body: compactPush(body),
+      }),
     pull: since =>
       client.request(
         'GET',
