@@ -1,11 +1,11 @@
 import type {RecordKind} from '../../domain/model';
 import {RECORD_KINDS} from '../../domain/model';
 import {createApiClient} from '../../src/services/api/client';
-import {createDisk} from '../../src/services/disk';
 import {createObservable} from '../../src/services/observable';
-import {createDeviceStore} from '../../src/services/storage';
+import type {DeviceStore} from '../../src/services/storage';
 import {createSync} from '../../src/services/sync';
 import type {Backend, TestUser} from './backend';
+import {launchStore} from './launchStore';
 import {MemoryDisk} from './MemoryDisk';
 import {createTestNetwork} from './standIns';
 
@@ -19,7 +19,7 @@ export class SyncDevice {
   clockErrorMs = 0;
   /** Stands between the device and the server. `line` is like `POST /sync/push`. */
   intercept = (send: Send, _line: string) => send();
-  store!: ReturnType<typeof createDeviceStore>;
+  store!: DeviceStore;
   sync!: ReturnType<typeof createSync>;
 
   constructor(
@@ -29,12 +29,8 @@ export class SyncDevice {
 
   /** Starts the app, killing it first if it runs. */
   async launch() {
-    this.disk.kill();
     const clock = {now: () => Date.now() + this.clockErrorMs};
-    const store = createDeviceStore(
-      createDisk({openStorage: this.disk.mount()}),
-      clock,
-    );
+    const store = await launchStore(this.disk, this.user.id, clock);
     const account = {
       state: createObservable({status: 'signedIn' as const, user: this.user}),
       client: createObservable(
@@ -43,8 +39,6 @@ export class SyncDevice {
     };
     this.store = store;
     this.sync = createSync({account, store, clock});
-    await store.open(this.user.id);
-    await store.ledgerOf(this.user.id);
     return this;
   }
 

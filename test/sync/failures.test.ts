@@ -2,6 +2,7 @@ import {ERROR_STATUS} from '../../domain/api';
 import {LIMITS} from '../../domain/model';
 import {backendForTests} from '../support/backend';
 import {anAthlete, anExercise, course} from '../support/builders';
+import {diesDuring} from '../support/launchStore';
 import {aTimedWorkout} from '../support/manyPasses';
 import {devicesOfOneCoach, syncInTurn} from '../support/syncDevice';
 
@@ -143,10 +144,7 @@ test('killed at any storage write of a sync, a device ends as if it had not been
     await phone.edit('workout', both.id, {note: 'Wet'});
     await phone.store.save(mine.edits);
 
-    killed = await Promise.race([
-      phone.disk.dieAtWrite(++write).then(() => true),
-      phone.sync.run().then(() => false),
-    ]);
+    killed = await diesDuring(phone.disk, ++write, phone.sync.run);
     await syncInTurn(await phone.launch(), tablet);
 
     for (const {records, store} of [phone, tablet]) {

@@ -1,4 +1,7 @@
+import {gzipSync} from 'node:zlib';
+import {sampleSeason} from '../../dev/samples/season';
 import {LIMITS} from '../../domain/model';
+import {detectionId} from '../../domain/packing';
 import {backendForTests} from '../support/backend';
 import {anAthlete} from '../support/builders';
 import {aTimedWorkout} from '../support/manyPasses';
@@ -50,6 +53,33 @@ test('the largest workout resumes in both directions, and shows nowhere until it
   ]);
   const arrived = await tablet.store.loadDetections(id);
   expect(JSON.stringify(arrived) === JSON.stringify(detections)).toBe(true);
+});
+
+test('a sample season arrives whole, in under a quarter of the bytes of gzipped documents', async () => {
+  const sockets = [];
+  const {url} = await backend.start({}, app =>
+    app.server.on('connection', socket => sockets.push(socket)),
+  );
+  const [phone, tablet] = await devicesOfOneCoach(backend);
+  phone.url = tablet.url = url;
+  const season = sampleSeason({seed: 1, workoutCount: 40, detectionsEach: 300});
+  await phone.store.save(season);
+  await syncInTurn(phone, tablet);
+  expect(tablet.records).toEqual(phone.records);
+
+  const documents = season.workout.map(workout => ({
+    ...workout,
+    detections: season.detections[workout.id].map(pass => ({
+      id: detectionId(workout.id, pass),
+      ...pass,
+    })),
+  }));
+  const plainBytes = 2 * gzipSync(JSON.stringify(documents)).length;
+  const bytes = sockets.reduce(
+    (sum, socket) => sum + socket.bytesRead + socket.bytesWritten,
+    0,
+  );
+  expect(bytes).toBeLessThan(plainBytes / 4);
 });
 
 test('half a download is cleared away if its workout has been deleted', async () => {

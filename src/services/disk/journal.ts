@@ -26,7 +26,9 @@ export async function writeAtomically(
 ): Promise<void> {
   const journalKeys =
     changes.length > KEYS_PER_CALL ? await writeJournal(storage, changes) : [];
-  for (const slice of inSlices(changes, KEYS_PER_CALL)) {
+  // Finishing an old journal includes removing it, but the new one has to stay until the end.
+  const others = changes.filter(([key]) => !journalKeys.includes(key));
+  for (const slice of inSlices(others, KEYS_PER_CALL)) {
     await storage.setMany(
       Object.fromEntries(slice.map(([key, text]) => [key, text ?? ''])),
     );

@@ -12,7 +12,6 @@ import {
   sameContent,
 } from '../../../domain/model';
 import type {Change} from '../disk';
-import {REFUSAL_MESSAGES} from '../disk';
 import type {Observable} from '../observable';
 import type {ReceiverCursor} from '../ports';
 import {readDetections} from './batches';
@@ -40,15 +39,13 @@ export class AccountStore implements LocalStore {
   }
 
   async save(edits: Edits): Promise<void> {
-    if (this.ledger.storage.refusal) {
-      throw new Error(REFUSAL_MESSAGES[this.ledger.storage.refusal]);
-    }
     if (
       edits.workout?.some(one => !isRunning(one) && this.mayBeUnread(one.id))
     ) {
       await this.loaded;
     }
-    // Packing is the one step that can throw, so it comes before any change.
+    // Whatever can throw, packing too, comes before any change.
+    this.ledger.assertWritable(edits);
     const also: Change[] = [];
     const workouts = (edits.workout ?? []).map(workout => {
       const fresh = new Recording(workout.id);
@@ -66,9 +63,13 @@ export class AccountStore implements LocalStore {
         this.recordings.set(workout.id, fresh);
       }
     }
-    const counted = {...edits, workout: workouts.map(({workout}) => workout)};
+    const stored = {
+      ...edits,
+      team: edits.team?.map(team => this.ledger.table.teamAsStored(team)),
+      workout: workouts.map(({workout}) => workout),
+    };
     const put = RECORD_KINDS.flatMap(kind =>
-      (counted[kind] ?? []).flatMap(record => this.edited(kind, record)),
+      (stored[kind] ?? []).flatMap(record => this.edited(kind, record)),
     );
     await this.ledger.commit({put, also});
   }

@@ -1,9 +1,10 @@
 import type {SyncInfo} from '../../../domain/model';
-import {isWorkout, newId} from '../../../domain/model';
-import type {Change, SafeStorage} from '../disk';
+import {isWorkout, nameOf, newId, RECORD_KINDS} from '../../../domain/model';
 import {inSlices} from '../../../domain/inSlices';
+import type {Change, SafeStorage} from '../disk';
+import {REFUSAL_MESSAGES} from '../disk';
 import type {Clock} from '../ports';
-import {batchKeysOf} from './batches';
+import {batchKeysOf, UnreadableDataError} from './batches';
 import {parseEntry, upgrade} from './format';
 import {
   FIRST_KEYS_KEY,
@@ -12,7 +13,7 @@ import {
   workoutIdOfBatchKey,
 } from './keys';
 import {isPending, RecordTable} from './RecordTable';
-import type {Entry} from './types';
+import type {Edits, Entry} from './types';
 
 /** Few enough to parse between two frames. */
 const RECORDS_PER_STEP = 100;
@@ -105,6 +106,22 @@ export class Ledger {
     this.closeDraft();
     await this.storage.write([]);
     return entries;
+  }
+
+  /** Throws rather than let the user believe in a save that would be left unwritten. */
+  assertWritable(edits: Edits): void {
+    const {refusal, unreadable} = this.storage;
+    if (refusal) {
+      throw new Error(REFUSAL_MESSAGES[refusal]);
+    }
+    for (const kind of RECORD_KINDS) {
+      const locked = edits[kind]?.find(
+        ({id}) => unreadable.get(recordKey(kind, id)) === null,
+      );
+      if (locked) {
+        throw new UnreadableDataError(`The saved “${nameOf(locked)}”`);
+      }
+    }
   }
 
   /** Shows at once, and is written all or none. */

@@ -1,5 +1,10 @@
-import type {RecordKind, RecordTypes, Stored} from '../../../domain/model';
-import {RECORD_KINDS} from '../../../domain/model';
+import type {
+  RecordKind,
+  RecordTypes,
+  Stored,
+  Team,
+} from '../../../domain/model';
+import {RECORD_KINDS, sameContent} from '../../../domain/model';
 import {createObservable} from '../observable';
 import {recordKey} from './keys';
 import {Shelf} from './Shelf';
@@ -85,6 +90,18 @@ export class RecordTable {
     });
   }
 
+  /** A team that is saved with its members as shown keeps the list that it has. */
+  teamAsStored(team: Team): Team {
+    const stored = this.get('team', team.id)?.athleteIds;
+    return stored && sameContent(this.existing(stored), team.athleteIds)
+      ? {...team, athleteIds: stored}
+      : team;
+  }
+
+  private existing(athleteIds: string[]): string[] {
+    return athleteIds.filter(id => this.shelves.athlete.shows(id));
+  }
+
   /** Deleting an athlete edits no team, so it conflicts with no edit of that team elsewhere. */
   private teamsAsShown(): RecordLists['team'] {
     const {athlete, team} = this.shelves;
@@ -97,7 +114,7 @@ export class RecordTable {
     }
     this.publishedTeams = team.list();
     return this.publishedTeams.map(each => {
-      const athleteIds = each.athleteIds.filter(id => athlete.shows(id));
+      const athleteIds = this.existing(each.athleteIds);
       return athleteIds.length < each.athleteIds.length
         ? {...each, athleteIds}
         : each;

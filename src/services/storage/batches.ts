@@ -9,8 +9,10 @@ type Counted = Pick<Workout, 'id' | 'detectionCount'>;
 export class UnreadableDataError extends Error {
   override name = 'UnreadableDataError';
 
-  constructor() {
-    super("Some of this workout's passes cannot be read on this device.");
+  constructor(what = 'Some of this workout’s passes') {
+    super(
+      `${what} cannot be read on this device. Open Lapbeam again, or sync.`,
+    );
   }
 }
 

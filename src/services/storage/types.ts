@@ -39,7 +39,10 @@ export type Edits = {[Kind in RecordKind]?: RecordTypes[Kind][]} & {
  */
 export interface LocalStore {
   records: Observable<RecordsSnapshot>;
-  /** Adds or replaces records, all or none. The store keeps `detectionCount` true itself. */
+  /**
+   * Adds or replaces records, all or none, and keeps `detectionCount` true. Rejects, with words
+   * for the user, if the store is refused or the device would not read a record being replaced.
+   */
   save(edits: Edits): Promise<void>;
   remove(kind: RecordKind, id: string): Promise<void>;
   /** Adds to a running workout. The cursor is written in the same step as the detections. */
