@@ -4,3 +4,4 @@ export * from './formatter';
 export * from './labels';
 export * from './speed';
 export {formatElapsed, formatTime} from './time';
+export * from './workout';

@@ -1,4 +1,4 @@
-import moment from 'moment';
+import {wallClockOf} from '../../../domain/format/dates';
 import type {Athlete, RosterEntry, Workout} from '../../../domain/model';
 import {RECEIVER_RESOLUTION_MS} from '../../../domain/model';
 import type {SessionPlan} from './types';
@@ -23,7 +23,6 @@ export function newWorkout(
 ): Workout {
   const {name, sport, mode, metrics, segments, rankBy, lapsPerRun, restAfterS} =
     exercise;
-  const wallClock = moment(startedAt);
   return {
     id,
     title: name,
@@ -44,8 +43,7 @@ export function newWorkout(
     roster: athletes.map(rosterEntryOf),
     startedAt,
     endedAt: null,
-    localDate: wallClock.format('YYYY-MM-DD'),
-    localTime: wallClock.format('HH:mm'),
+    ...wallClockOf(startedAt),
     resolutionMs: RECEIVER_RESOLUTION_MS,
     corrections: [],
     detectionCount: 0,

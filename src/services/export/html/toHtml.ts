@@ -1,5 +1,5 @@
-import moment from 'moment';
-import {countOf, SPORT_LABELS} from '../../../../domain/format';
+import {SPORT_LABELS, whoTrained} from '../../../../domain/format';
+import {formatFullDate} from '../../../../domain/format/dates';
 import type {Workout} from '../../../../domain/model';
 import type {Report} from '../report';
 import {chartOf} from './chart';
@@ -13,17 +13,9 @@ import {tablesOf} from './tables';
 /** The height of the title, summary and chart, in table rows. */
 const OPENING_ROWS = 20;
 
-function aboutOf({
-  exercise,
-  teamName,
-  roster,
-  localDate,
-  localTime,
-}: Workout): Markup {
-  const solo = roster.length === 1 ? roster[0] : undefined;
-  const who = solo?.name ?? teamName ?? countOf(roster.length, 'athlete');
-  const day = moment(localDate).format('ddd D MMM YYYY');
-  return markup`${typed(who)} · ${typed(exercise.name)} · ${SPORT_LABELS[exercise.sport]} · ${day}, ${localTime}`;
+function aboutOf(workout: Workout): Markup {
+  const {name, sport} = workout.exercise;
+  return markup`${typed(whoTrained(workout))} · ${typed(name)} · ${SPORT_LABELS[sport]} · ${formatFullDate(workout)}`;
 }
 
 /** A whole page, to be printed on A4. It loads nothing and runs nothing. */
