@@ -1,4 +1,4 @@
-// The phone app with the simulated receiver: `npm run start:simulated`.
+// The phone app with the simulated receiver: `npm run android:simulated` or `ios:simulated`.
 import {registerApp} from '../../registerApp';
 import {coreOf} from '../../src/core';
 import {createNativePlatform} from '../../src/platform/native';

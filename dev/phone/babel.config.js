@@ -1,2 +1,0 @@
-// Metro reads Babel's settings from its own root.
-module.exports = require('../../babel.config');
