@@ -17,6 +17,7 @@ export interface RootState {
   account: AccountState;
   inbox: InboxState;
   live: LiveSession | null;
+  online: boolean;
   receiver: ReceiverState;
   records: RecordsSnapshot;
   settings: Settings;
@@ -35,6 +36,7 @@ export const createRootReducer = (
     account: mirror('account', services.account.state),
     inbox: mirror('inbox', services.inbox.state),
     live: mirror('live', services.recorder.live),
+    online: mirror('online', services.platform.network.online),
     receiver: mirror('receiver', receiverStateOf(services.platform.receiver)),
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,

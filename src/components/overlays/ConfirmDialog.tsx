@@ -4,7 +4,7 @@ import {Button} from '../controls/Button';
 import {Dialog} from './Dialog';
 import type {ModalProps} from './ModalContent';
 
-interface ConfirmDialogProps extends Omit<ModalProps, 'actions'> {
+export interface ConfirmDialogProps extends Omit<ModalProps, 'actions'> {
   message: string;
   /** Names the deed, such as "Delete". */
   confirmLabel: string;

@@ -1,0 +1,31 @@
+import {type FormikContextType, FormikProvider} from 'formik';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {FormProblem} from '../fields/FormProblem';
+import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
+
+interface FormDialogProps<Values> extends Omit<
+  ConfirmDialogProps,
+  'busy' | 'onConfirm'
+> {
+  form: FormikContextType<Values>;
+}
+
+/** Its children are the form's fields. */
+export const FormDialog = <Values,>({
+  form,
+  children,
+  ...dialog
+}: FormDialogProps<Values>): ReactElement => (
+  <ConfirmDialog
+    {...dialog}
+    busy={form.isSubmitting}
+    onConfirm={form.submitForm}>
+    <FormikProvider value={form}>
+      <View>
+        {children}
+        <FormProblem />
+      </View>
+    </FormikProvider>
+  </ConfirmDialog>
+);

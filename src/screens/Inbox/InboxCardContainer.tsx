@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {FC} from 'react';
+import {Card, CardHeading, Icon, IconDisc} from '../../components';
+import {useAppSelector} from '../../core';
+import {type LibraryStackParams, Routes} from '../../navigation/routes';
+import {selectReach} from '../Account/account.slice';
+import {selectInbox} from './inbox.slice';
+import {inboxSummary} from './inboxSummary';
+
+/** The way to the Shared inbox, at the top of the Library. */
+export const InboxCardContainer: FC = () => {
+  const navigation =
+    useNavigation<NativeStackNavigationProp<LibraryStackParams>>();
+  const inbox = useAppSelector(selectInbox);
+  const reach = useAppSelector(selectReach);
+
+  return (
+    <Card onPress={() => navigation.navigate(Routes.INBOX)}>
+      <CardHeading
+        title="Shared inbox"
+        detail={inboxSummary(inbox, reach)}
+        leading={
+          <IconDisc icon="inbox-arrow-down" count={inbox.shares?.length} />
+        }>
+        <Icon name="chevron-right" color="quiet" />
+      </CardHeading>
+    </Card>
+  );
+};
