@@ -1,6 +1,7 @@
 import type {Schema} from 'yup';
 import {ValidationError} from 'yup';
 import {LIMITS} from '../../../domain/model';
+import {nameKey} from '../../../domain/search';
 import {quoted, RowError} from './problems';
 
 /** Far above any value that is read. Normalising takes quadratic time on a long run of accents. */
@@ -14,16 +15,6 @@ export const tidy = (cell: string): string =>
     .trim()
     .slice(0, LONGEST_CELL)
     .normalize('NFC');
-
-/** Names are the same whatever their case, accents and punctuation. */
-export const nameKey = (name: string): string =>
-  name
-    .replace(/[‘’´`]/g, "'")
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\s.,\u2010-\u2015-]+/g, ' ')
-    .trim()
-    .toLowerCase();
 
 /** `Max. HR (bpm)` is `maxhr`. */
 export const headingKey = (heading: string): string =>

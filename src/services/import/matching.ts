@@ -1,5 +1,5 @@
 import {derivedId} from '../../../domain/model';
-import {nameKey} from './cells';
+import {nameKey} from '../../../domain/search';
 import {RowError} from './problems';
 
 interface Named {

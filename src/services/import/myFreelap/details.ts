@@ -1,5 +1,6 @@
+import {nameKey} from '../../../../domain/search';
 import moment from 'moment';
-import {clipped, headingKey, nameKey} from '../cells';
+import {clipped, headingKey} from '../cells';
 import {ImportRefusal, quoted} from '../problems';
 import type {Table} from '../table';
 

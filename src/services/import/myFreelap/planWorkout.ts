@@ -1,8 +1,8 @@
 import type {Athlete, Exercise, ExercisePlan} from '../../../../domain/model';
 import {LIMITS} from '../../../../domain/model';
+import {nameKey} from '../../../../domain/search';
 import {isClosed} from '../../../../domain/timing';
 import type {RecordLists} from '../../storage/types';
-import {nameKey} from '../cells';
 import {importedId, matcher} from '../matching';
 import {readRows, RowError} from '../problems';
 import type {ImportChoices, Plan, Planned} from '../types';

@@ -1,10 +1,11 @@
 import type {Athlete} from '../../../../domain/model';
+import {nameKey} from '../../../../domain/search';
 import {
   chipIdField,
   maxHrField,
   nameField,
 } from '../../../../domain/validation';
-import {checked, headingKey, nameKey} from '../cells';
+import {checked, headingKey} from '../cells';
 import {ImportRefusal, quoted, readRows, RowError} from '../problems';
 import type {Row, Table} from '../table';
 import {cellAt, checkWidth, columnOf, nameless} from '../table';

@@ -1,0 +1,4 @@
+export * from './bests';
+export * from './disciplines';
+export * from './leaderboard';
+export * from './marks';
