@@ -11,18 +11,29 @@ export const athleteSchema: ObjectSchema<Athlete> = object({
   maxHr: maxHrField,
 });
 
-/** Why this athlete cannot have this chip, or null if they can. */
-export function chipClash(
-  athlete: Pick<Athlete, 'id' | 'chipId'>,
+type ChipClaim = Pick<Athlete, 'id' | 'chipId'>;
+
+/** The other athlete who has this athlete's chip. */
+export function chipOwner(
+  athlete: ChipClaim,
   library: Iterable<Athlete>,
-): string | null {
+): Athlete | null {
   const chipId = normalizeChipId(athlete.chipId ?? '');
   for (const other of library) {
     if (other.chipId === chipId && other.id !== athlete.id) {
-      return `Chip ${chipId} belongs to ${other.name}`;
+      return other;
     }
   }
   return null;
+}
+
+/** Why this athlete cannot have this chip, or null if they can. */
+export function chipClash(
+  athlete: ChipClaim,
+  library: Iterable<Athlete>,
+): string | null {
+  const owner = chipOwner(athlete, library);
+  return owner && `Chip ${owner.chipId} belongs to ${owner.name}`;
 }
 
 export const teamSchema: ObjectSchema<Team> = object({

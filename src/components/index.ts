@@ -54,5 +54,6 @@ export {ChoiceSheet} from './overlays/ChoiceSheet';
 export {ConfirmDialog} from './overlays/ConfirmDialog';
 export {Dialog} from './overlays/Dialog';
 export {FormDialog} from './overlays/FormDialog';
+export {DiscardDialog} from './overlays/DiscardDialog';
 export {ModalQueue} from './overlays/ModalQueue';
 export {Sheet} from './overlays/Sheet';

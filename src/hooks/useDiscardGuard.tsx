@@ -4,7 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
-import {ConfirmDialog} from '../components';
+import {DiscardDialog} from '../components';
 import {useUnloadWarning} from './useUnloadWarning';
 
 interface DiscardGuard {
@@ -37,15 +37,10 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
       allowed.current = true;
     },
     discardDialog: (
-      <ConfirmDialog
-        destructive
+      <DiscardDialog
         visible={heldAction !== null}
-        title="Discard your changes?"
-        message="What you changed here has not been saved."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        onConfirm={discard}
-        onClose={() => setHeldAction(null)}
+        onDiscard={discard}
+        onKeep={() => setHeldAction(null)}
       />
     ),
   };

@@ -1,0 +1,102 @@
+import {useMemo} from 'react';
+import {type Athlete, newId, type Team} from '../../domain/model';
+import {matching} from '../../domain/search';
+import {teamSchema} from '../../domain/validation';
+import {selectRecords, useAppSelector} from '../core';
+import {type AthleteEntry, useAthleteEntry} from './useAthleteEntry';
+import {errorsOf, type RecordForm, useRecordForm} from './useRecordForm';
+
+interface TeamValues extends Team {
+  /** Typed here, newest first. They join the library when the team is saved. */
+  newAthletes: Athlete[];
+}
+
+export interface TeamForm extends RecordForm<TeamValues> {
+  entry: AthleteEntry;
+  /** Those who match the typed name. The team's own come first, and a tick moves nobody. */
+  candidates: readonly Athlete[];
+  setMember: (athlete: Athlete, isMember: boolean) => void;
+}
+
+const ENTRY_LEFT =
+  'Add the athlete that you typed, or clear the name and chip.';
+
+/** For `TeamFields`. Without an id in `initial`, it makes a new team. */
+export function useTeamForm(
+  initial: Partial<Team>,
+  onSaved: (team: Team) => void,
+): TeamForm {
+  const library = useAppSelector(state => selectRecords(state, 'athlete'));
+
+  const form = useRecordForm<TeamValues, Team>({
+    initialValues: () => ({
+      id: initial.id ?? newId(),
+      name: initial.name ?? '',
+      athleteIds: initial.athleteIds ?? [],
+      newAthletes: [],
+    }),
+    validate: values => errorsOf(teamSchema, values),
+    toEdits({newAthletes, ...team}) {
+      const saved = teamSchema.cast(team);
+      const athlete = newAthletes.filter(({id}) =>
+        saved.athleteIds.includes(id),
+      );
+      return {saved, edits: {athlete, team: [saved]}};
+    },
+    onSaved,
+  });
+  const {values, initialValues, setValues, setFieldValue} = form.formik;
+  const {athleteIds, newAthletes} = values;
+
+  const known = useMemo(() => {
+    const members = new Set(initialValues.athleteIds);
+    const typed = new Set(newAthletes.map(({id}) => id));
+    return [
+      ...newAthletes,
+      ...library.filter(({id}) => members.has(id)),
+      ...library.filter(({id}) => !members.has(id) && !typed.has(id)),
+    ];
+  }, [library, initialValues, newAthletes]);
+
+  const without = (athlete: Athlete): string[] =>
+    athleteIds.filter(id => id !== athlete.id);
+
+  const entry = useAthleteEntry(known, (athlete, isNew) => {
+    const next = {
+      ...values,
+      athleteIds: [...without(athlete), athlete.id],
+      newAthletes: isNew ? [athlete, ...newAthletes] : newAthletes,
+    };
+    const refusal = errorsOf<Team>(teamSchema, next).athleteIds?.toString();
+    if (!refusal) {
+      void setValues(next);
+    }
+    return refusal;
+  });
+
+  return {
+    ...form,
+    entry,
+    candidates: matching(known, entry.name),
+    dirty: form.dirty || !entry.isBlank,
+    setMember(athlete, isMember) {
+      entry.clear();
+      void setFieldValue(
+        'athleteIds',
+        without(athlete).concat(isMember ? athlete.id : []),
+      );
+    },
+    async save() {
+      if (entry.isBlank) {
+        return form.save();
+      }
+      // It may be half a search as well as a whole athlete, so the user decides.
+      entry.refuse(ENTRY_LEFT);
+      return ENTRY_LEFT;
+    },
+    reset() {
+      entry.clear();
+      form.reset();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import {type FC, useRef} from 'react';
+import {StyleSheet, type TextInput} from 'react-native';
+import {IconButton, Row, TextField} from '../../components';
+import type {AthleteEntry} from '../../hooks/useAthleteEntry';
+import {CHIP_INPUT, NAME_INPUT} from '../AthleteEditor/inputs';
+
+interface AthleteEntryRowProps {
+  entry: AthleteEntry;
+}
+
+/** Enter adds the athlete and returns to the name, with the keyboard still up. */
+export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
+  const nameInput = useRef<TextInput>(null);
+  const add = (): void => {
+    if (entry.add()) {
+      nameInput.current?.focus();
+    }
+  };
+  const addsOnEnter = {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    // The web knows only this older name.
+    blurOnSubmit: false,
+    onSubmitEditing: add,
+  } as const;
+
+  return (
+    <Row style={styles.row}>
+      <TextField
+        {...NAME_INPUT}
+        {...addsOnEnter}
+        ref={nameInput}
+        label="Find or add athlete"
+        placeholder="Name"
+        value={entry.name}
+        error={entry.errors.name}
+        style={styles.name}
+        onChangeText={name => entry.change({name})}
+      />
+      <TextField
+        {...CHIP_INPUT}
+        {...addsOnEnter}
+        label="Chip ID"
+        placeholder="Optional"
+        value={entry.chipId}
+        error={entry.errors.chipId}
+        style={styles.chip}
+        button={
+          <IconButton
+            icon="plus"
+            color="link"
+            label="Add to the team"
+            onPress={add}
+          />
+        }
+        onChangeText={chipId => entry.change({chipId})}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
+  name: {flex: 1},
+  chip: {width: 136},
+});
