@@ -9,6 +9,8 @@ export interface RosterEntry {
   name: string;
   chipId: string | null;
   maxHr: number | null;
+  /** They joined because a correction names them, and leave when the last such is undone. */
+  viaCorrection?: boolean;
 }
 
 /**

@@ -1,4 +1,4 @@
-import type {Segment} from '../model';
+import type {Segment, TimingRules} from '../model';
 
 /** The transmitters in the order they are passed. A closed course names its first one twice. */
 export const stopsOf = (segments: readonly Segment[]): number[] =>
@@ -7,6 +7,9 @@ export const stopsOf = (segments: readonly Segment[]): number[] =>
 /** A course without segments is closed: it is laps on whichever transmitter is passed first. */
 export const isClosed = (segments: readonly Segment[]): boolean =>
   segments[0]?.fromTx === segments.at(-1)?.toTx;
+
+export const isEachLapARun = ({segments, lapsPerRun}: TimingRules): boolean =>
+  !isClosed(segments) || lapsPerRun === 1;
 
 export const transmitterCount = (segments: readonly Segment[]): number =>
   Math.max(1, new Set(stopsOf(segments)).size);

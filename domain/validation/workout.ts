@@ -1,4 +1,4 @@
-import {array, lazy, number, object, string} from 'yup';
+import {array, boolean, lazy, number, object, string} from 'yup';
 import type {ISchema, ObjectSchema, StringSchema} from 'yup';
 import {formatCount} from '../format/count';
 import type {
@@ -59,6 +59,7 @@ const rosterEntrySchema: ObjectSchema<RosterEntry> = object({
   name: nameField,
   chipId: chipIdField,
   maxHr: maxHrField,
+  viaCorrection: boolean(),
 });
 
 const athleteSummarySchema: ObjectSchema<AthleteSummary> = object({

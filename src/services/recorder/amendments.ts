@@ -1,4 +1,4 @@
-import type {Athlete, Correction} from '../../../domain/model';
+import type {Athlete, Correction, RosterEntry} from '../../../domain/model';
 import {passKey} from '../../../domain/model';
 import {rosterEntryOf} from './newWorkout';
 import type {Amendment} from './types';
@@ -18,16 +18,46 @@ function without(
   return corrections.filter(correction => keyOf(correction) !== key);
 }
 
-/** Made twice, a correction is still one, so that one undo takes it back. */
+/**
+ * Made twice, a correction is still one, so that one undo takes it back. The athlete that it
+ * names joins the roster, unless they are on it.
+ */
 export const addCorrection =
-  (correction: Correction): Amendment =>
-  ({corrections}) => ({
+  (correction: Correction, athlete?: RosterEntry): Amendment =>
+  ({corrections, roster}) => ({
     corrections: [...without(corrections, correction), correction],
+    ...(athlete &&
+      !roster.some(({athleteId}) => athleteId === athlete.athleteId) && {
+        roster: [...roster, {...athlete, viaCorrection: true}],
+      }),
   });
 
 export const undoCorrection =
   (correction: Correction): Amendment =>
-  ({corrections}) => ({corrections: without(corrections, correction)});
+  workout => {
+    const corrections = without(workout.corrections, correction);
+    const named = new Set(
+      corrections.map(each => 'athleteId' in each && each.athleteId),
+    );
+    const roster = workout.roster.filter(
+      ({athleteId, viaCorrection}) => !viaCorrection || named.has(athleteId),
+    );
+    return roster.length < workout.roster.length
+      ? {corrections, roster}
+      : {corrections};
+  };
+
+/** Several amendments as one, so that all are made or none. */
+export const inTurn =
+  (amendments: readonly Amendment[]): Amendment =>
+  workout =>
+    amendments.reduce(
+      (changes, amendment) => ({
+        ...changes,
+        ...amendment({...workout, ...changes}),
+      }),
+      {},
+    );
 
 /** One whose chip another athlete already wears comes without it: earlier runs must not move. */
 export const addLatecomer =

@@ -1,0 +1,142 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import type {Lap} from '../../../domain/timing';
+import {makeStyles, radius, space} from '../../utils';
+import {Figure} from '../base/Figure';
+import {Icon} from '../base/Icon';
+import {Row} from '../base/Row';
+import {Text} from '../base/Text';
+import {Inset} from '../cards/Inset';
+import {Intermediates} from './Intermediates';
+import type {LapColumn} from './lapColumns';
+import {lapStatus} from './lapStatus';
+import {
+  FIGURE_SIZE,
+  type LapTable,
+  MARK_SIZE,
+  ROW_PADDING,
+} from './useLapTable';
+
+interface LapRowProps {
+  table: LapTable;
+  lap: Lap;
+  /** Draws the laps of a run as one block, with a gap below it. For rows in their order, set without a gap. */
+  joined?: boolean;
+  onPress: (lap: Lap) => void;
+}
+
+const inWords = (columns: readonly LapColumn[], lap: Lap): string[] =>
+  columns.flatMap(column => {
+    const figure = column.ofLap(lap);
+    return figure ? column.inWords(figure, lap) : [];
+  });
+
+export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
+  const styles = useStyles();
+  const {exercise, format, naming, columns, overflow} = table;
+  const {tone, ink, note, mark} = lapStatus(lap, table.figures);
+
+  const inRun = joined && naming === 'both';
+  const opens = !inRun || lap.numberInRun === 1;
+  const closes = !inRun || table.laps[lap.number]?.run !== lap.run;
+  const name = naming === 'lap' ? `Lap ${lap.number}` : `Run ${lap.run}`;
+  const rest =
+    exercise.metrics.includes('rest') &&
+    lap.restMs !== null &&
+    `Rest ${format.time(lap.restMs)}`;
+  const more = inWords(overflow, lap);
+  const spoken = [
+    name,
+    naming === 'both' && `lap ${lap.number}`,
+    ...inWords(columns, lap),
+    ...more,
+    rest,
+    note?.words ?? mark?.words,
+  ];
+
+  return (
+    <View
+      style={[
+        styles.run,
+        opens && styles.opening,
+        closes && styles.closing,
+        closes && joined && styles.gap,
+      ]}>
+      <Inset
+        tone={tone}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        style={[styles.lap, lap.excluded && styles.hollow]}
+        onPress={() => onPress(lap)}>
+        <Row gap={0} style={styles.line}>
+          <View style={styles.name}>
+            {opens && (
+              <Text variant="strong" color={ink}>
+                {name}
+              </Text>
+            )}
+            {rest && !lap.excluded && (
+              <Figure size={12} weight="regular" color="quiet">
+                {rest}
+              </Figure>
+            )}
+            {note && (
+              <Text variant="label" color={note.color}>
+                {note.words}
+              </Text>
+            )}
+          </View>
+          {naming === 'both' && (
+            <Figure
+              size={FIGURE_SIZE.plain}
+              weight="regular"
+              color="quiet"
+              align="right"
+              style={{width: table.lapNumberWidth}}>
+              {lap.number}
+            </Figure>
+          )}
+          {columns.map(({heading, width, leads, ofLap}) => (
+            <Row key={heading} gap={2} style={[styles.cell, {width}]}>
+              {leads && mark && (
+                <Icon name={mark.icon} color={mark.color} size={MARK_SIZE} />
+              )}
+              <Figure
+                size={FIGURE_SIZE[leads ? 'leading' : 'plain']}
+                weight={leads && !lap.excluded ? 'bold' : 'regular'}
+                color={ink}
+                style={leads && lap.excluded && styles.struck}>
+                {ofLap(lap)}
+              </Figure>
+            </Row>
+          ))}
+        </Row>
+        {more.length > 0 && (
+          <Figure size={12} weight="regular" color="quiet" align="right">
+            {more.join('  ·  ')}
+          </Figure>
+        )}
+        <Intermediates table={table} lap={lap} />
+      </Inset>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  run: {backgroundColor: colors.inset},
+  opening: {borderTopLeftRadius: radius.row, borderTopRightRadius: radius.row},
+  closing: {
+    borderBottomLeftRadius: radius.row,
+    borderBottomRightRadius: radius.row,
+  },
+  gap: {marginBottom: space.xs},
+  lap: {
+    justifyContent: 'center',
+    paddingHorizontal: ROW_PADDING,
+    paddingVertical: 2,
+  },
+  hollow: {backgroundColor: colors.card},
+  line: {minHeight: 26},
+  name: {flex: 1},
+  cell: {justifyContent: 'flex-end'},
+  struck: {textDecorationLine: 'line-through'},
+}));

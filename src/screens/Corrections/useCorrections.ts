@@ -1,0 +1,58 @@
+import type {Correction, RosterEntry, Workout} from '../../../domain/model';
+import {showToast} from '../../components';
+import {useServices} from '../../core';
+import type {Amendment} from '../../services/recorder';
+import {addCorrection, inTurn, undoCorrection} from '../../services/recorder';
+
+/** Each says `done` in a toast that offers Undo. */
+export interface Corrector {
+  /** `athlete` is the one that the correction names, who need not be on the roster yet. */
+  make(correction: Correction, done: string, athlete?: RosterEntry): void;
+  takeBack(corrections: readonly Correction[], done: string): void;
+}
+
+/** Corrects a workout, running or finished. */
+export function useCorrections({
+  id,
+  roster,
+}: Pick<Workout, 'id' | 'roster'>): Corrector {
+  const {recorder} = useServices();
+
+  const amend = (amendment: Amendment, onDone?: () => void): void => {
+    void recorder
+      .amend(id, amendment)
+      .then(onDone, ({message}: Error) => showToast(message, {error: true}));
+  };
+
+  const amendWithUndo = (
+    amendment: Amendment,
+    undo: Amendment,
+    done: string,
+  ): void =>
+    amend(amendment, () =>
+      showToast(done, {action: {label: 'Undo', onPress: () => amend(undo)}}),
+    );
+
+  const restore = (correction: Correction): Amendment =>
+    addCorrection(
+      correction,
+      'athleteId' in correction
+        ? roster.find(({athleteId}) => athleteId === correction.athleteId)
+        : undefined,
+    );
+
+  return {
+    make: (correction, done, athlete) =>
+      amendWithUndo(
+        addCorrection(correction, athlete),
+        undoCorrection(correction),
+        done,
+      ),
+    takeBack: (corrections, done) =>
+      amendWithUndo(
+        inTurn(corrections.map(undoCorrection)),
+        inTurn(corrections.map(restore)),
+        done,
+      ),
+  };
+}
