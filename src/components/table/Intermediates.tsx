@@ -69,4 +69,5 @@ export const Intermediates: FC<IntermediatesProps> = ({
 
 const styles = StyleSheet.create({
   lines: {gap: 2, paddingBottom: space.xs},
+  name: {flex: 1},
 });

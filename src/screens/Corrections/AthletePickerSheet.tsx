@@ -1,5 +1,7 @@
-import {type FC, useState} from 'react';
+import {type FC, type PropsWithChildren, useState} from 'react';
 import {LIMITS, type RosterEntry} from '../../../domain/model';
+import {matching, nameKey} from '../../../domain/search';
+import {nameField} from '../../../domain/validation';
 import {IconDisc, ListRow, SearchField, Sheet, Text} from '../../components';
 import {RowList} from './RowList';
 
@@ -8,13 +10,15 @@ export interface Candidate {
   detail: string;
 }
 
-interface AthletePickerSheetProps {
+interface AthletePickerSheetProps extends PropsWithChildren {
   visible: boolean;
   title: string;
   /** What a choice will do. */
   message: string;
   candidates: readonly Candidate[];
   onPick: (athlete: RosterEntry) => void;
+  /** Offers a name that is not found as a new athlete. */
+  onAdd?: (name: string) => void;
   onClose: () => void;
 }
 
@@ -25,21 +29,32 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
   message,
   candidates,
   onPick,
+  onAdd,
+  children,
   ...sheet
 }) => {
   const [query, setQuery] = useState('');
-  const sought = query.trim().toLowerCase();
+  const typed = query.trim();
+  const found = new Set(
+    matching(
+      candidates.map(({athlete}) => athlete),
+      typed,
+    ),
+  );
   const matches = sheet.visible
-    ? candidates.filter(({athlete}) =>
-        athlete.name.toLowerCase().includes(sought),
-      )
+    ? candidates.filter(({athlete}) => found.has(athlete))
     : [];
+  const offersNew =
+    onAdd &&
+    nameField.isValidSync(typed) &&
+    !matches.some(({athlete}) => nameKey(athlete.name) === nameKey(typed));
   return (
     <Sheet {...sheet} onHidden={() => setQuery('')}>
       <Text color="quiet">{message}</Text>
-      {candidates.length > LONGEST_WITHOUT_SEARCH && (
+      {children}
+      {(onAdd || candidates.length > LONGEST_WITHOUT_SEARCH) && (
         <SearchField
-          label="Search athletes"
+          label={onAdd ? 'Search, or type a new name' : 'Search athletes'}
           value={query}
           onChangeText={setQuery}
         />
@@ -60,10 +75,21 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
         {matches.length > LIMITS.rosterSize && (
           <Text color="quiet">Search by name to find the others.</Text>
         )}
-        {matches.length === 0 && (
+        {offersNew && (
+          <ListRow
+            icon="plus"
+            title={`Add ${typed}`}
+            detail="As a new athlete in your library"
+            onPress={() => {
+              sheet.onClose();
+              onAdd(nameField.validateSync(typed));
+            }}
+          />
+        )}
+        {matches.length === 0 && !offersNew && (
           <Text>
-            {sought ? 'Nobody has that name.' : 'There is nobody to choose.'}{' '}
-            Add the athlete in the Library first.
+            {typed ? 'Nobody has that name.' : 'There is nobody to choose.'} Add
+            the athlete in the Library first.
           </Text>
         )}
       </RowList>

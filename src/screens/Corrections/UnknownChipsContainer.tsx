@@ -1,12 +1,11 @@
 import {type FC, useState} from 'react';
 import {countOf} from '../../../domain/format';
-import type {RosterEntry, Workout} from '../../../domain/model';
+import type {Workout} from '../../../domain/model';
 import type {UnknownChip} from '../../../domain/timing';
 import {Link} from '../../components';
-import {AthletePickerSheet} from './AthletePickerSheet';
+import {AssignChipContainer} from './AssignChipContainer';
 import {RowList} from './RowList';
 import {UnknownChipRow} from './UnknownChipRow';
-import {useCandidates} from './useCandidates';
 import {useCorrections} from './useCorrections';
 
 interface UnknownChipsContainerProps {
@@ -18,29 +17,25 @@ interface UnknownChipsContainerProps {
 /** Another club's squad on the same track must not push the times off the screen. */
 const SHOWN_AT_FIRST = 3;
 
-/** A row for each unknown chip that is not hidden, to assign it or to hide it. */
+/** A row for each unknown chip, to assign it or to hide it. */
 export const UnknownChipsContainer: FC<UnknownChipsContainerProps> = ({
   workout,
   chips,
 }) => {
-  const {make} = useCorrections(workout);
+  const {make, takeBack} = useCorrections(workout);
   const [assigning, setAssigning] = useState<string | null>(null);
   const [showsAll, setShowsAll] = useState(false);
-  const candidates = useCandidates(workout.roster, assigning);
-  const open = chips.filter(({hidden}) => !hidden);
+  const hidden = chips.filter(chip => chip.hidden);
+  const open = chips.filter(chip => !chip.hidden);
   const shown = showsAll ? open : open.slice(0, SHOWN_AT_FIRST);
 
   const hide = (chipId: string): void =>
     make({kind: 'hideChip', chipId}, `Chip ${chipId} hidden`);
-  const assignTo = (athlete: RosterEntry): void => {
-    if (assigning) {
-      make(
-        {kind: 'assignChip', chipId: assigning, athleteId: athlete.athleteId},
-        `Chip ${assigning} assigned to ${athlete.name}`,
-        athlete,
-      );
-    }
-  };
+  const showHidden = (): void =>
+    takeBack(
+      hidden.map(({chipId}) => ({kind: 'hideChip', chipId})),
+      `${countOf(hidden.length, 'chip')} shown again`,
+    );
 
   return (
     <>
@@ -62,12 +57,16 @@ export const UnknownChipsContainer: FC<UnknownChipsContainerProps> = ({
           )}
         </RowList>
       )}
-      <AthletePickerSheet
-        visible={assigning !== null}
-        title={`Who wears chip ${assigning ?? ''}?`}
-        message="They get all its passes in this workout, the earlier ones too."
-        candidates={candidates}
-        onPick={assignTo}
+      {hidden.length > 0 && (
+        <Link
+          icon="eye-outline"
+          label={`Show ${countOf(hidden.length, 'hidden chip')}`}
+          onPress={showHidden}
+        />
+      )}
+      <AssignChipContainer
+        workout={workout}
+        chipId={assigning}
         onClose={() => setAssigning(null)}
       />
     </>

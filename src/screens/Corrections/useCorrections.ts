@@ -7,7 +7,12 @@ import {addCorrection, inTurn, undoCorrection} from '../../services/recorder';
 /** Each says `done` in a toast that offers Undo. */
 export interface Corrector {
   /** `athlete` is the one that the correction names, who need not be on the roster yet. */
-  make(correction: Correction, done: string, athlete?: RosterEntry): void;
+  make(
+    correction: Correction,
+    done: string,
+    athlete?: RosterEntry,
+    onUndone?: () => void,
+  ): void;
   takeBack(corrections: readonly Correction[], done: string): void;
 }
 
@@ -28,9 +33,12 @@ export function useCorrections({
     amendment: Amendment,
     undo: Amendment,
     done: string,
+    onUndone?: () => void,
   ): void =>
     amend(amendment, () =>
-      showToast(done, {action: {label: 'Undo', onPress: () => amend(undo)}}),
+      showToast(done, {
+        action: {label: 'Undo', onPress: () => amend(undo, onUndone)},
+      }),
     );
 
   const restore = (correction: Correction): Amendment =>
@@ -42,11 +50,12 @@ export function useCorrections({
     );
 
   return {
-    make: (correction, done, athlete) =>
+    make: (correction, done, athlete, onUndone) =>
       amendWithUndo(
         addCorrection(correction, athlete),
         undoCorrection(correction),
         done,
+        onUndone,
       ),
     takeBack: (corrections, done) =>
       amendWithUndo(
