@@ -10,7 +10,7 @@ const csv = {
   text: '\uFEFFZoé;12,34\r\n',
 };
 
-jest.useFakeTimers();
+jest.useFakeTimers({advanceTimers: true});
 
 describe.each([
   {

@@ -15,15 +15,14 @@ export async function printReport({baseName, html}: HtmlReport): Promise<void> {
   frame.style.cssText = 'position:fixed;width:0;height:0;visibility:hidden';
   frame.srcdoc = html;
   await new Promise(resolve => {
-    frame.addEventListener('load', resolve);
+    // Asked from inside this event, Chromium would print later, under the page's own title.
+    frame.addEventListener('load', () => setTimeout(resolve, 0));
     document.body.append(frame);
   });
 
   // Chromium names the PDF after the title of the page, not of the frame.
   const pageTitle = document.title;
   document.title = baseName;
-  frame.contentWindow?.addEventListener('afterprint', () => {
-    document.title = pageTitle;
-  });
   frame.contentWindow?.print();
+  document.title = pageTitle;
 }

@@ -56,15 +56,18 @@ document.addEventListener(
   'load',
   ({target: frame}) => {
     if (frame instanceof window.HTMLIFrameElement) {
+      let loading = true;
+      setTimeout(() => (loading = false), 0);
       // Chromium prints a frame that has only just loaded after `print` has returned.
       frame.contentWindow!.print = async () => {
-        await settled();
+        if (loading) {
+          await settled();
+        }
         browser.printed.push({
           title: document.title,
           html: frame.srcdoc,
           sandbox: frame.getAttribute('sandbox'),
         });
-        frame.contentWindow!.dispatchEvent(new window.Event('afterprint'));
       };
     }
   },
