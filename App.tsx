@@ -11,6 +11,7 @@ import {CoreProvider} from './src/core';
 import {Navigation} from './src/navigation/Navigation';
 import {ResumeContainer} from './src/screens/Shell/ResumeContainer';
 import {ThemeContainer} from './src/screens/Shell/ThemeContainer';
+import {TutorialContainer} from './src/screens/Tutorial/TutorialContainer';
 import type {Platform} from './src/services/ports';
 
 interface AppProps {
@@ -29,7 +30,9 @@ export const App: FC<AppProps> = ({platform}) => {
               <QueryClientProvider client={queryClient}>
                 <ThemeContainer>
                   <ModalQueue>
-                    <Navigation />
+                    <TutorialContainer>
+                      <Navigation />
+                    </TutorialContainer>
                   </ModalQueue>
                   <Toasts />
                 </ThemeContainer>

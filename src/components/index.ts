@@ -55,5 +55,5 @@ export {ConfirmDialog} from './overlays/ConfirmDialog';
 export {Dialog} from './overlays/Dialog';
 export {FormDialog} from './overlays/FormDialog';
 export {DiscardDialog} from './overlays/DiscardDialog';
-export {ModalQueue} from './overlays/ModalQueue';
+export {ModalQueue, useIsModalOpen} from './overlays/ModalQueue';
 export {Sheet} from './overlays/Sheet';

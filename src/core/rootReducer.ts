@@ -1,6 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {Reducer} from '@reduxjs/toolkit';
 import type {Settings} from '../../domain/model';
+import {type Guide, guideSlice} from '../screens/Onboarding/guide.slice';
 import {settingsSlice} from '../screens/Settings/settings.slice';
 import type {AccountState} from '../services/account';
 import type {Services} from '../services/createServices';
@@ -15,6 +16,7 @@ import type {Mirror} from './mirrors';
 
 export interface RootState {
   account: AccountState;
+  guide: Guide;
   inbox: InboxState;
   live: LiveSession | null;
   online: boolean;
@@ -26,7 +28,7 @@ export interface RootState {
 }
 
 /** The slices that outlive a launch. Keep them small: all are rewritten when one changes. */
-export const KEPT_SLICES: (keyof RootState)[] = ['settings'];
+export const KEPT_SLICES: (keyof RootState)[] = ['guide', 'settings'];
 
 export const createRootReducer = (
   services: Services,
@@ -34,6 +36,7 @@ export const createRootReducer = (
 ): Reducer<RootState> =>
   combineReducers({
     account: mirror('account', services.account.state),
+    guide: guideSlice.reducer,
     inbox: mirror('inbox', services.inbox.state),
     live: mirror('live', services.recorder.live),
     online: mirror('online', services.platform.network.online),

@@ -1,13 +1,34 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {FC} from 'react';
+import {useAppDispatch, useAppSelector} from '../core';
+import {onboardingLeft, selectGuide} from '../screens/Onboarding/guide.slice';
+import {lazyScreen} from './lazyScreen';
 import {type RootStackParams, Routes} from './routes';
 import {stackProps} from './ScreenFrame';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export const RootStack: FC = () => (
-  <Stack.Navigator {...stackProps}>
-    <Stack.Screen name={Routes.TABS} component={TabNavigator} />
-  </Stack.Navigator>
+const Onboarding = lazyScreen(
+  async () =>
+    (await import('../screens/Onboarding/OnboardingContainer'))
+      .OnboardingContainer,
 );
+
+/** On the web, an address wins over the first screen: a link skips onboarding. */
+export const RootStack: FC = () => {
+  const dispatch = useAppDispatch();
+  const onboarded = useAppSelector(state => selectGuide(state).onboarded);
+  return (
+    <Stack.Navigator
+      {...stackProps}
+      initialRouteName={onboarded ? Routes.TABS : Routes.ONBOARDING}>
+      <Stack.Screen
+        name={Routes.TABS}
+        component={TabNavigator}
+        listeners={{focus: () => dispatch(onboardingLeft())}}
+      />
+      <Stack.Screen name={Routes.ONBOARDING} component={Onboarding} />
+    </Stack.Navigator>
+  );
+};

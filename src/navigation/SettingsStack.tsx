@@ -10,9 +10,19 @@ const Settings = lazyScreen(
   async () =>
     (await import('../screens/Settings/SettingsContainer')).SettingsContainer,
 );
+const Setup = lazyScreen(
+  async () =>
+    (await import('../screens/Onboarding/SetupContainer')).SetupContainer,
+);
+const Support = lazyScreen(
+  async () =>
+    (await import('../screens/Support/SupportContainer')).SupportContainer,
+);
 
 export const SettingsStack: FC = () => (
   <Stack.Navigator {...stackProps}>
     <Stack.Screen name={Routes.SETTINGS} component={Settings} />
+    <Stack.Screen name={Routes.SETUP} component={Setup} />
+    <Stack.Screen name={Routes.SUPPORT} component={Support} />
   </Stack.Navigator>
 );

@@ -26,5 +26,6 @@ export const WITHOUT_TAB_BAR: ReadonlySet<string | undefined> = new Set([
   Routes.TEAM_EDITOR,
   Routes.ATHLETE_EDITOR,
   Routes.IMPORT,
+  Routes.SETUP,
   Routes.CONTACT,
 ]);

@@ -1,3 +1,4 @@
+export * from './artColors';
 export * from './colors';
 export * from './fonts';
 export type {IconName} from './icons';

@@ -1,17 +1,61 @@
-import {test as base, expect} from '@playwright/test';
+import {
+  test as base,
+  type BrowserContext,
+  expect,
+  type Page,
+} from '@playwright/test';
+import {RETURNING_USER} from '../support/returningUser';
 
 export {expect};
 export {expectAccessible} from './support/axe';
 
 interface Fixtures {
+  /** Devices start past onboarding and the tutorial, unless `test.use({firstLaunch: true})`. */
+  firstLaunch: boolean;
+  /** A blank page on a further device, which is closed after the test. */
+  newDevice: () => Promise<Page>;
   /** Console messages that the test provokes on purpose. Push a pattern before provoking one. */
   expectedMessages: RegExp[];
   /** Holds a further browser context, such as a second device, to the same clean console. */
   watchConsole: (context) => void;
 }
 
+/** Fills AsyncStorage's database as it is first made, so a reload keeps what the app wrote. */
+const skipWelcome = (context: BrowserContext) =>
+  context.addInitScript(({storage, key, text}) => {
+    if (location.protocol === 'http:') {
+      const request = indexedDB.open(storage, 1);
+      request.onupgradeneeded = () =>
+        request.result.createObjectStore('entries').put(text, key);
+      request.onsuccess = () => request.result.close();
+    }
+  }, RETURNING_USER);
+
 /** Fails on any error or warning in the browser's console. */
 export const test = base.extend<Fixtures>({
+  firstLaunch: [false, {option: true}],
+
+  context: async ({context, firstLaunch}, provide) => {
+    if (!firstLaunch) {
+      await skipWelcome(context);
+    }
+    await provide(context);
+  },
+
+  newDevice: async ({browser, firstLaunch, watchConsole}, provide) => {
+    const devices: BrowserContext[] = [];
+    await provide(async () => {
+      const device = await browser.newContext();
+      devices.push(device);
+      watchConsole(device);
+      if (!firstLaunch) {
+        await skipWelcome(device);
+      }
+      return device.newPage();
+    });
+    await Promise.all(devices.map(device => device.close()));
+  },
+
   expectedMessages: ({}, provide) => provide([]),
 
   watchConsole: [

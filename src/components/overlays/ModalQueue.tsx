@@ -34,6 +34,9 @@ export const ModalQueue: FC<PropsWithChildren> = ({children}) => {
   return <QueueContext value={queue}>{children}</QueueContext>;
 };
 
+export const useIsModalOpen = (): boolean =>
+  useContext(QueueContext)?.first !== undefined;
+
 const without = (id: string) => (ids: string[]) =>
   ids.filter(other => other !== id);
 

@@ -6,6 +6,7 @@ import {
   useAppSelector,
   useServices,
 } from '../../core';
+import {GuideTilesContainer} from './GuideTilesContainer';
 import {selectSettings, settingsChanged} from './settings.slice';
 import {SettingsView} from './SettingsView';
 import {WatchTileContainer} from './WatchTileContainer';
@@ -26,6 +27,7 @@ export const SettingsContainer: FC = () => {
       {...{settings, workoutCount, athleteCount, exerciseCount}}
       onChange={change => dispatch(settingsChanged(change))}>
       {watch && <WatchTileContainer link={watch} />}
+      <GuideTilesContainer />
     </SettingsView>
   );
 };

@@ -1,0 +1,72 @@
+import {type FC, useEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button, Link, Row, Text} from '../../components';
+import {
+  darkTheme,
+  lightTheme,
+  space,
+  ThemeContext,
+  useLayout,
+  useTheme,
+} from '../../utils';
+import {announce} from './attention';
+import {BRIEF_TIP_MS, type Tip, TIPS} from './tips';
+
+interface TipCardProps {
+  tip: Tip;
+  onNext: () => void;
+  onSkip: () => void;
+}
+
+const WIDEST = 340;
+
+export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
+  const {title, text, button, brief} = tip;
+  const card = useRef<View>(null);
+  const width = Math.min(WIDEST, useLayout().width - 2 * space.lg);
+  // The bubble is dark on a light page and light on a dark one.
+  const opposite = useTheme().dark ? lightTheme : darkTheme;
+
+  useEffect(() => announce(card.current, `${title}. ${text}`), [title, text]);
+  useEffect(() => {
+    if (brief) {
+      const timer = setTimeout(onNext, BRIEF_TIP_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [brief, onNext]);
+
+  return (
+    <ThemeContext value={opposite}>
+      <View
+        ref={card}
+        role="dialog"
+        aria-label={`Tip: ${title}`}
+        tabIndex={-1}
+        style={[styles.card, {width}]}
+        onAccessibilityEscape={onSkip}>
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        <Text>{text}</Text>
+        <Row wrap gap={space.md} style={styles.foot}>
+          <Text variant="small" color="quiet" style={styles.count}>
+            {TIPS.indexOf(tip) + 1} of {TIPS.length}
+          </Text>
+          <Link label="Skip tour" onPress={onSkip} />
+          <Button label={button} onPress={onNext} />
+        </Row>
+      </View>
+    </ThemeContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  foot: {marginTop: space.sm},
+  count: {flexGrow: 1},
+});
