@@ -6,9 +6,13 @@ export type WriteState = 'ok' | 'failing' | 'full';
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 
-/** IndexedDB says "QuotaExceededError", SQLite "database or disk is full". */
+/**
+ * SQLite says "database or disk is full". Of IndexedDB's QuotaExceededError, AsyncStorage passes
+ * on only the message, which Chromium leaves empty.
+ */
 const isFull = (error: unknown): boolean =>
-  /quota|full|no space/i.test(String(error));
+  /quota|full|no space/i.test(String(error)) ||
+  (error instanceof Error && error.message === '');
 
 /** Writes one lot of changes at a time, with only the last text of each key, until it succeeds. */
 export class WriteQueue {

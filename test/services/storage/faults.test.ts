@@ -90,6 +90,18 @@ test.each(['failing', 'full'])(
   },
 );
 
+test("Chromium's wordless quota error counts as full", async () => {
+  const disk = createDisk({
+    openStorage: name => ({
+      ...memory.mount()(name),
+      setMany: () => Promise.reject(new Error('')),
+    }),
+  });
+  void disk.open('any').write([['key', 'text']]);
+  await settled();
+  expect(disk.health.get().writes).toBe('full');
+});
+
 test('with the screen off and no timers, the next pass retries a failed write', async () => {
   await store.save({workout: [running]});
   memory.writes = 'failing';
