@@ -3,7 +3,7 @@ import type {NumberSchema} from 'yup';
 import {formatCount} from '../format/count';
 import {LIMITS} from '../model';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export const idField = string()
   .required('An id is missing')

@@ -1,4 +1,4 @@
-import {array, boolean, lazy, number, object, string} from 'yup';
+import {array, boolean, lazy, mixed, number, object, string} from 'yup';
 import type {ISchema, ObjectSchema, StringSchema} from 'yup';
 import {formatCount} from '../format/count';
 import type {
@@ -15,6 +15,7 @@ import {
   idField,
   maxHrField,
   nameField,
+  UUID,
   wholeNumberField,
 } from './fields';
 
@@ -28,7 +29,6 @@ const atMost = (limit: number, things: string): [number, string] => [
 ];
 
 const countField = number().integer().min(0).required();
-const durationField = number().min(0).max(FURTHEST_DATE_MS).required();
 const dateField = wholeNumberField(-FURTHEST_DATE_MS, FURTHEST_DATE_MS);
 const chipId = chipIdField.required('A chip id is missing');
 
@@ -62,13 +62,28 @@ const rosterEntrySchema: ObjectSchema<RosterEntry> = object({
   viaCorrection: boolean(),
 });
 
-const athleteSummarySchema: ObjectSchema<AthleteSummary> = object({
-  athleteId: idField,
-  lapCount: countField,
-  bestMs: durationField,
-  slowestMs: durationField,
-  averageMs: durationField,
+// A schema takes microseconds a field, and rosters and summaries are most of a season's fields.
+// So an athlete whom many workouts share is checked once, and a summary's line in one step.
+const soundEntries = new WeakSet<RosterEntry>();
+const exactEntry = rosterEntrySchema.required().noUnknown().strict();
+const soundEntry = mixed<RosterEntry>().defined();
+const rosterEntry = lazy(entry => {
+  if (soundEntries.has(entry) || exactEntry.isValidSync(entry)) {
+    soundEntries.add(entry);
+    return soundEntry;
+  }
+  return rosterEntrySchema;
 });
+
+const summaryLine = mixed(
+  (line): line is AthleteSummary =>
+    Object.keys(line).length === 5 &&
+    typeof line.athleteId === 'string' &&
+    UUID.test(line.athleteId) &&
+    [line.lapCount, line.bestMs, line.slowestMs, line.averageMs].every(
+      figure => Number.isFinite(figure) && figure >= 0,
+    ),
+).defined();
 
 /** A workout that has ended. The end may lie before the start: a phone's clock can be set back. */
 export const workoutSchema: ObjectSchema<Workout> = object({
@@ -84,7 +99,7 @@ export const workoutSchema: ObjectSchema<Workout> = object({
   exercise: exercisePlanSchema,
   teamId: idField.nullable(),
   teamName: nameField.nullable(),
-  roster: array(rosterEntrySchema)
+  roster: array(rosterEntry)
     .required()
     .max(...atMost(LIMITS.rosterSize, 'athletes')),
   startedAt: dateField,
@@ -100,7 +115,7 @@ export const workoutSchema: ObjectSchema<Workout> = object({
     .required()
     .max(...atMost(LIMITS.corrections, 'corrections')),
   detectionCount: countField.max(...atMost(LIMITS.detections, 'detections')),
-  summary: array(athleteSummarySchema)
+  summary: array(summaryLine)
     .required()
     .max(...atMost(LIMITS.rosterSize, 'athletes')),
 });

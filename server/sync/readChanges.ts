@@ -14,7 +14,7 @@ import {
   wholeNumberField,
   workoutSchema,
 } from '../../domain/validation';
-import {parse, unreadable} from '../http/parse';
+import {parse, refuseLongLists, unreadable} from '../http/parse';
 
 export interface Change extends Omit<PushedChange, 'deleted' | 'data'> {
   data: AnyRecord | null;
@@ -68,6 +68,7 @@ function readChange(sent: unknown, expanded: Schema): Change {
     return {...change, data: null};
   }
   const typed = parse(expanded, compact);
+  refuseLongLists(typed);
   const data = parse(SCHEMAS[change.kind], typed);
   if (data.id !== change.id) {
     throw unreadable('id');

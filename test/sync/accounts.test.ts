@@ -22,7 +22,8 @@ test("signing out stops a sync, and the next account uploads none of the last on
 
   await store.save({athlete: [anAthlete({name: 'Pending', chipId: null})]});
   const {serve} = network;
-  network.serve = () => new Promise(() => {});
+  network.serve = (_path, {signal}) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
   const stuck = sync.run().catch(() => 'stopped');
   await settled();
   network.serve = serve;

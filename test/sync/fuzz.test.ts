@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import {compactPush} from '../../domain/api';
+import {newId} from '../../domain/model';
+import {packBatches} from '../../domain/packing';
+import {backendForTests} from '../support/backend';
+import {anAthlete, anExercise, aTeam} from '../support/builders';
+import {aTimedWorkout} from '../support/manyPasses';
+import {change} from './change';
+
+const backend = backendForTests();
+let coach;
+
+beforeEach(async () => {
+  coach = await backend.signUp();
+});
+
+const {id, workout, detections} = aTimedWorkout(9, {
+  corrections: [{kind: 'excludeLap', pass: {epoch: 0, chipId: 'A1', seq: 3}}],
+});
+const batches = packBatches(detections);
+
+describe('no input makes the server fail', () => {
+  const oddity = fc.oneof(
+    fc.constantFrom(
+      null,
+      undefined,
+      '',
+      '\u0000',
+      'a\ud800',
+      -1,
+      0.5,
+      1e300,
+      2 ** 31,
+      'Infinity',
+      [],
+      [null],
+      {},
+      {toString: 1},
+      JSON.parse('{"constructor":1}'),
+    ),
+    fc.jsonValue({maxDepth: 2}),
+  );
+  const pathsIn = value =>
+    Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(
+      ([key, child]) => [[key], ...pathsIn(child).map(path => [key, ...path])],
+    );
+  const replaced = (value, [key, ...rest], odd) =>
+    Object.assign(Array.isArray(value) ? [] : {}, value, {
+      [key]: rest.length ? replaced(value[key], rest, odd) : odd,
+    });
+
+  const fresh = data => ({...data, id: newId()});
+  const pushOf = (kind, data, more?) => () => ({
+    since: '0.0',
+    changes: [change(kind, fresh(data), more)],
+  });
+
+  test.each([
+    ['an athlete', 'POST', '/sync/push', pushOf('athlete', anAthlete())],
+    ['a team', 'POST', '/sync/push', pushOf('team', aTeam([anAthlete()]))],
+    ['an exercise', 'POST', '/sync/push', pushOf('exercise', anExercise())],
+    ['a workout', 'POST', '/sync/push', pushOf('workout', workout, {batches})],
+    [
+      'a compact workout',
+      'POST',
+      '/sync/push',
+      () => compactPush(pushOf('workout', workout, {batches})()),
+    ],
+    ['batches', 'PUT', `/sync/batches/${id}`, () => ({from: 0, batches})],
+  ])('in any field of %s', async (_name, method, url, body) => {
+    const paths = pathsIn(body());
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...paths), oddity, async (path, odd) => {
+        const {status} = await coach.call(
+          method,
+          url,
+          replaced(body(), path, odd),
+        );
+        expect([200, 204, 400]).toContain(status);
+      }),
+      {seed: 7, numRuns: paths.length * Number(process.env.FUZZ_RUNS ?? 4)},
+    );
+    expect((await coach.call('GET', '/sync/pull')).status).toBe(200);
+  });
+
+  test.each(['%00', '1', '-1.0', '1.1.1', '1.0&since=2.0', '%ud800', '1e9.0'])(
+    'in the cursor %s',
+    async since => {
+      expect(
+        (await coach.call('GET', `/sync/pull?since=${since}`)).status,
+      ).toBe(400);
+    },
+  );
+
+  test.each(['name', 'unknown'])(
+    'nested without end in the field %s',
+    async field => {
+      const body = JSON.stringify({
+        changes: [change('athlete', anAthlete({[field]: 'DEEP'}))],
+      });
+      const reply = await fetch(`${backend.server.url}/sync/push`, {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${coach.accessToken}`,
+          'content-type': 'application/json',
+        },
+        body: body.replace('"DEEP"', '['.repeat(50_000) + ']'.repeat(50_000)),
+      });
+      expect((await reply.json()).results).toHaveLength(1);
+    },
+  );
+});
