@@ -131,6 +131,18 @@ test('a team still syncs and opens after one of its athletes is deleted elsewher
   ]);
 });
 
+test("the store announces the user's edits, and not what a sync brings", async () => {
+  const [phone, tablet] = await devicesOfOneCoach(backend);
+  const onEdited = jest.fn();
+  tablet.store.onEdited(onEdited);
+  const {id} = await addAthlete(phone);
+  await syncInTurn(phone, tablet);
+  expect(onEdited).not.toHaveBeenCalled();
+  await tablet.edit('athlete', id, {maxHr: 190});
+  await tablet.store.remove('athlete', id);
+  expect(onEdited).toHaveBeenCalledTimes(2);
+});
+
 describe('chips', () => {
   test('given to two athletes on two devices, one stays with the first, and the second says why', async () => {
     const [phone, tablet] = await devicesOfOneCoach(backend);

@@ -1,6 +1,6 @@
 import type {Disk} from '../disk';
 import type {Unsubscribe} from '../observable';
-import {createObservable} from '../observable';
+import {createEmitter, createObservable} from '../observable';
 import type {Clock} from '../ports';
 import {AccountStore} from './AccountStore';
 import {MOVING_TO_KEY, storageNameOf} from './keys';
@@ -20,12 +20,15 @@ export interface DeviceStore extends LocalStore {
   guestRecordCount(): Promise<number>;
   /** Removes an account's data from this device. If it was open, the guest's is opened. */
   erase(accountId: string): Promise<void>;
+  /** Hears each `save` and `remove` once it is written, and nothing that sync does. */
+  onEdited(listener: () => void): Unsubscribe;
   /** For sync, which keeps to one account whichever is opened meanwhile. */
   ledgerOf(accountId: string): Promise<Ledger>;
 }
 
 export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
   const records = createObservable(NO_RECORDS);
+  const edited = createEmitter<void>();
   const stores = new Map<string | null, AccountStore>();
   const waiting: ((store: AccountStore) => void)[] = [];
   let current: AccountStore | null = null;
@@ -78,12 +81,14 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
 
   return {
     records,
-    save: edits => using(store => store.save(edits)),
-    remove: (kind, id) => using(store => store.remove(kind, id)),
+    save: edits => using(store => store.save(edits)).then(edited.emit),
+    remove: (kind, id) =>
+      using(store => store.remove(kind, id)).then(edited.emit),
     appendDetections: (...added) =>
       using(store => store.appendDetections(...added)),
     loadDetections: id => using(store => store.loadDetections(id)),
     loadCursor: id => using(store => store.loadCursor(id)),
+    onEdited: edited.subscribe,
     open,
     ledgerOf,
     guestRecordCount: async () =>
