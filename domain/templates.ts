@@ -1,4 +1,5 @@
 import type {ExercisePlan, Metric, Segment, Sport} from './model';
+import {isClosed, lapDistanceM} from './timing/course';
 
 type Template = Omit<ExercisePlan, 'sport'>;
 
@@ -69,10 +70,15 @@ const run = (name: string, ...legsM: (number | null)[]): Template => ({
   restAfterS: null,
 });
 
-/** Its start expires after a second a metre, so that walking back over the line starts nothing. */
+/** A start expires after a second a metre, so that walking back over the line starts nothing. */
+export function sprintLimitS(segments: readonly Segment[]): number | null {
+  const distanceM = isClosed(segments) ? null : lapDistanceM(segments);
+  return distanceM && Math.ceil(distanceM);
+}
+
 const sprint = (name: string, ...legsM: number[]): Template => ({
   ...run(name, ...legsM),
-  restAfterS: Math.ceil(legsM.reduce((sumM, legM) => sumM + legM)),
+  restAfterS: sprintLimitS(inLine(legsM)),
 });
 
 const TEMPLATES: Record<Sport, Template[]> = {

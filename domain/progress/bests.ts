@@ -1,3 +1,4 @@
+import {shiftDay} from '../format/dates';
 import type {AthleteSummary, Workout} from '../model';
 import {roundMs} from '../timing/rounding';
 import type {Discipline} from './disciplines';
@@ -28,6 +29,12 @@ export function trendsOf(
     return {...discipline, marks, best: marks.reduce(better)};
   });
 }
+
+const NEW_FOR_DAYS = 14;
+
+/** Whether the best beat an earlier one, and did so lately. */
+export const hasNewBest = ({best, marks}: Trend, today: string): boolean =>
+  best !== marks[0] && best.workout.localDate > shiftDay(today, -NEW_FOR_DAYS);
 
 export type BeatsBest = (athleteId: string, lapMs: number | null) => boolean;
 

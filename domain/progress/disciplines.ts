@@ -1,12 +1,15 @@
-import type {Workout} from '../model';
+import type {ExercisePlan, Workout} from '../model';
 import {isRunning} from '../model';
 import {nameKey} from '../search';
 import {isClosed, lapDistanceM, stopsOf} from '../timing/course';
 
-export type Timed = Pick<Workout, 'exerciseId' | 'exercise'>;
+interface Timed {
+  exerciseId: string | null;
+  exercise: Pick<ExercisePlan, 'name' | 'sport' | 'segments'>;
+}
 
 /** One exercise over one course: the workouts whose laps may be compared. */
-export interface Discipline extends Timed {
+export interface Discipline extends Pick<Workout, 'exerciseId' | 'exercise'> {
   key: string;
   /** Finished ones, oldest first. `exercise` is the copy that the newest keeps. */
   workouts: Workout[];

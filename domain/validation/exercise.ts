@@ -6,7 +6,7 @@ import {LIMITS, METRICS, RANKINGS, SPORTS, TIMING_MODES} from '../model';
 import {isClosed, stopsOf, transmitterCount} from '../timing/course';
 import {allDiffer, idField, nameField, wholeNumberField} from './fields';
 
-const transmitterField = wholeNumberField(0, LIMITS.transmitterId);
+export const transmitterField = wholeNumberField(0, LIMITS.transmitterId);
 
 const segmentSchema: ObjectSchema<Segment> = object({
   fromTx: transmitterField,

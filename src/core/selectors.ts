@@ -36,6 +36,12 @@ export const selectRecord = <Kind extends RecordKind>(
 export const selectLoaded = (state: RootState): RecordsSnapshot['loaded'] =>
   state.records.loaded;
 
+/** Every workout, or null until the oldest have loaded too. */
+export const selectHistory = (
+  state: RootState,
+): RecordLists['workout'] | null =>
+  selectLoaded(state) === 'all' ? state.records.workout : null;
+
 export const selectPendingCount = (state: RootState): number =>
   state.records.pendingCount;
 

@@ -29,7 +29,7 @@ export function athleteErrors(
 /** For `AthleteFields`. Without an id in `initial`, it makes a new athlete. */
 export function useAthleteForm(
   initial: Partial<Athlete>,
-  onSaved: (athlete: Athlete) => void,
+  onSaved?: (athlete: Athlete) => void,
 ): AthleteForm {
   const library = useAppSelector(state => selectRecords(state, 'athlete'));
 

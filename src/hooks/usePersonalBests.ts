@@ -5,7 +5,7 @@ import {
   type BeatsBest,
   disciplineKey,
 } from '../../domain/progress';
-import {selectLoaded, selectRecords, useAppSelector} from '../core';
+import {selectHistory, useAppSelector} from '../core';
 
 /**
  * Tells whether a lap of this workout beats its athlete's earlier best. No lap does until the
@@ -14,9 +14,7 @@ import {selectLoaded, selectRecords, useAppSelector} from '../core';
 export function usePersonalBests(
   workout: Workout | null | undefined,
 ): BeatsBest {
-  const history = useAppSelector(state =>
-    selectLoaded(state) === 'all' ? selectRecords(state, 'workout') : null,
-  );
+  const history = useAppSelector(selectHistory);
   const key = workout ? disciplineKey(workout) : '';
   const {exerciseId = null, startedAt = 0, resolutionMs = 1} = workout ?? {};
   return useMemo(

@@ -13,10 +13,10 @@ import type {Edits} from '../services/storage';
 export interface FormControls {
   dirty: boolean;
   saving: boolean;
+  isSaved: boolean;
   /** Why the last attempt to save did not, for the user. */
   refusal: string | undefined;
-  /** Resolves with the same words as `refusal`. */
-  save: () => Promise<string | undefined>;
+  save: () => void;
   /** Starts again, as for another record. */
   reset: () => void;
 }
@@ -30,7 +30,7 @@ interface RecordFormOptions<Values, Saved> {
   validate: (values: Values) => FormikErrors<Values>;
   /** Called with values that are valid. */
   toEdits: (values: Values) => {saved: Saved; edits: Edits};
-  onSaved: (saved: Saved) => void;
+  onSaved?: (saved: Saved) => void;
 }
 
 const MEND_FIELDS = 'Not saved yet. Check the marked fields.';
@@ -57,6 +57,7 @@ export function useRecordForm<Values extends object, Saved>({
 }: RecordFormOptions<Values, Saved>): RecordForm<Values> {
   const {store} = useServices();
   const [firstValues] = useState(initialValues);
+  const [isSaved, setIsSaved] = useState(false);
   const [storeRefusal, setStoreRefusal] = useState<string>();
 
   const formik = useFormik({
@@ -65,32 +66,28 @@ export function useRecordForm<Values extends object, Saved>({
     async onSubmit(values) {
       const {saved, edits} = toEdits(values);
       await store.save(edits);
-      onSaved(saved);
-      return true;
+      setIsSaved(true);
+      onSaved?.(saved);
     },
   });
 
-  async function save(): Promise<string | undefined> {
-    setStoreRefusal(undefined);
-    try {
-      return formik.isSubmitting || (await formik.submitForm())
-        ? undefined
-        : MEND_FIELDS;
-    } catch (error) {
-      const message = error instanceof Error ? error.message : String(error);
-      setStoreRefusal(message);
-      return message;
-    }
-  }
-
   return {
     formik,
-    save,
+    isSaved,
+    save() {
+      if (!formik.isSubmitting) {
+        setStoreRefusal(undefined);
+        formik
+          .submitForm()
+          .catch((error: Error) => setStoreRefusal(error.message));
+      }
+    },
     dirty: formik.dirty,
     saving: formik.isSubmitting && !formik.isValidating,
     refusal:
       formik.submitCount > 0 && !formik.isValid ? MEND_FIELDS : storeRefusal,
     reset() {
+      setIsSaved(false);
       setStoreRefusal(undefined);
       formik.resetForm({values: initialValues()});
     },

@@ -24,7 +24,7 @@ const ENTRY_LEFT =
 /** For `TeamFields`. Without an id in `initial`, it makes a new team. */
 export function useTeamForm(
   initial: Partial<Team>,
-  onSaved: (team: Team) => void,
+  onSaved?: (team: Team) => void,
 ): TeamForm {
   const library = useAppSelector(state => selectRecords(state, 'athlete'));
 
@@ -86,14 +86,8 @@ export function useTeamForm(
         without(athlete).concat(isMember ? athlete.id : []),
       );
     },
-    async save() {
-      if (entry.isBlank) {
-        return form.save();
-      }
-      // It may be half a search as well as a whole athlete, so the user decides.
-      entry.refuse(ENTRY_LEFT);
-      return ENTRY_LEFT;
-    },
+    // What is left may be half a search as well as a whole athlete, so the user decides.
+    save: entry.isBlank ? form.save : () => entry.refuse(ENTRY_LEFT),
     reset() {
       entry.clear();
       form.reset();

@@ -10,9 +10,43 @@ const Library = lazyScreen(
   async () =>
     (await import('../screens/Library/LibraryContainer')).LibraryContainer,
 );
+const ExerciseEditor = lazyScreen(
+  async () =>
+    (await import('../screens/ExerciseEditor/ExerciseEditorContainer'))
+      .ExerciseEditorContainer,
+);
+const TeamEditor = lazyScreen(
+  async () =>
+    (await import('../screens/TeamEditor/TeamEditorContainer'))
+      .TeamEditorContainer,
+);
+const AthleteEditor = lazyScreen(
+  async () =>
+    (await import('../screens/AthleteEditor/AthleteEditorContainer'))
+      .AthleteEditorContainer,
+);
+const Progress = lazyScreen(
+  async () =>
+    (await import('../screens/Progress/ProgressContainer')).ProgressContainer,
+);
+const Leaderboard = lazyScreen(
+  async () =>
+    (await import('../screens/Leaderboard/LeaderboardContainer'))
+      .LeaderboardContainer,
+);
+const Import = lazyScreen(
+  async () =>
+    (await import('../screens/Import/ImportContainer')).ImportContainer,
+);
 
 export const LibraryStack: FC = () => (
   <Stack.Navigator {...stackProps}>
     <Stack.Screen name={Routes.LIBRARY} component={Library} />
+    <Stack.Screen name={Routes.EXERCISE_EDITOR} component={ExerciseEditor} />
+    <Stack.Screen name={Routes.TEAM_EDITOR} component={TeamEditor} />
+    <Stack.Screen name={Routes.ATHLETE_EDITOR} component={AthleteEditor} />
+    <Stack.Screen name={Routes.PROGRESS} component={Progress} />
+    <Stack.Screen name={Routes.LEADERBOARD} component={Leaderboard} />
+    <Stack.Screen name={Routes.IMPORT} component={Import} />
   </Stack.Navigator>
 );

@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export const Routes = {
   ONBOARDING: 'Onboarding',
@@ -61,6 +62,9 @@ export type LibraryStackParams = {
   [Routes.INBOX]: undefined;
   [Routes.IMPORT]: undefined;
 };
+
+export type LibraryScreenProps<Name extends keyof LibraryStackParams> =
+  NativeStackScreenProps<LibraryStackParams, Name>;
 
 export type SettingsStackParams = {
   [Routes.SETTINGS]: undefined;

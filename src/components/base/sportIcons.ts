@@ -1,4 +1,5 @@
-import type {Sport} from '../../../domain/model';
+import {SPORT_LABELS} from '../../../domain/format';
+import {type Sport, SPORTS} from '../../../domain/model';
 import type {IconName} from '../../utils';
 
 export const SPORT_ICONS: Record<Sport, IconName> = {
@@ -15,3 +16,9 @@ export const SPORT_ICONS: Record<Sport, IconName> = {
   iceHockey: 'hockey-sticks',
   teamSports: 'soccer',
 };
+
+export const SPORT_OPTIONS = SPORTS.map(sport => ({
+  value: sport,
+  label: SPORT_LABELS[sport],
+  icon: SPORT_ICONS[sport],
+}));

@@ -2,11 +2,15 @@ import {
   type FC,
   type PropsWithChildren,
   type ReactNode,
+  type Ref,
   useContext,
   useEffect,
 } from 'react';
 import {View} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   makeStyles,
@@ -25,6 +29,7 @@ interface ScreenProps extends PropsWithChildren {
   title: string;
   /** `false` for content that fills the page and scrolls by itself, such as a list. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Lets the content span a wide window, instead of keeping to one column. */
   fullWidth?: boolean;
   /** The buttons of the action bar. */
@@ -39,6 +44,7 @@ const ABOVE_KEYBOARD = 72;
 export const Screen: FC<ScreenProps> = ({
   title,
   scroll = true,
+  scrollRef,
   fullWidth,
   actions,
   onBack,
@@ -91,6 +97,7 @@ export const Screen: FC<ScreenProps> = ({
         <View style={[column, gutters]}>{banner}</View>
         {scroll ? (
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={ABOVE_KEYBOARD}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}

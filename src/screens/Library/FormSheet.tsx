@@ -5,9 +5,9 @@ import {
   useEffectEvent,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Button, DiscardDialog, Notice, Sheet} from '../../components';
+import {DiscardDialog, Sheet} from '../../components';
 import type {FormControls} from '../../hooks/useRecordForm';
+import {SaveActions} from './SaveActions';
 
 export interface NewRecordSheetProps<Saved> {
   visible: boolean;
@@ -41,22 +41,7 @@ export const FormSheet: FC<FormSheetProps> = ({
         visible={visible && !asking}
         title={`New ${kind}`}
         onClose={form.dirty ? () => setAsking(true) : onClose}
-        actions={
-          <>
-            {form.refusal && (
-              <View style={styles.refusal}>
-                <Notice error message={form.refusal} />
-              </View>
-            )}
-            <Button
-              grow
-              icon="check"
-              label={`Save ${kind}`}
-              busy={form.saving}
-              onPress={form.save}
-            />
-          </>
-        }>
+        actions={<SaveActions kind={kind} form={form} />}>
         {children}
       </Sheet>
       <DiscardDialog
@@ -70,7 +55,3 @@ export const FormSheet: FC<FormSheetProps> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  refusal: {width: '100%'},
-});

@@ -1,4 +1,20 @@
-import type {Athlete} from '../../../domain/model';
+import {countOf, type Formatter, MODE_LABELS} from '../../../domain/format';
+import type {Athlete, ExercisePlan} from '../../../domain/model';
+import {lapDistanceM, transmitterCount} from '../../../domain/timing';
+
+export const dotted = (
+  ...parts: (string | false | null | undefined)[]
+): string => parts.filter(Boolean).join(' · ');
 
 export const chipLabel = ({chipId}: Athlete): string =>
   chipId ? `Chip ${chipId}` : 'No chip';
+
+export const exerciseDetail = (
+  {mode, segments}: ExercisePlan,
+  format: Formatter,
+): string =>
+  dotted(
+    MODE_LABELS[mode],
+    format.distanceWithUnit(lapDistanceM(segments)) ||
+      countOf(transmitterCount(segments), 'transmitter'),
+  );

@@ -1,4 +1,4 @@
-import {type FC, useRef} from 'react';
+import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
 import {IconButton, Row, TextField} from '../../components';
 import type {AthleteEntry} from '../../hooks/useAthleteEntry';
@@ -11,6 +11,13 @@ interface AthleteEntryRowProps {
 /** Enter adds the athlete and returns to the name, with the keyboard still up. */
 export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
   const nameInput = useRef<TextInput>(null);
+  // A refusal at Save may come while the field is scrolled out of sight.
+  useEffect(() => {
+    if (entry.errors.name) {
+      nameInput.current?.focus();
+    }
+  }, [entry.errors]);
+
   const add = (): void => {
     if (entry.add()) {
       nameInput.current?.focus();

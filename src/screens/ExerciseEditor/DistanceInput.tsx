@@ -1,0 +1,68 @@
+import {type FC, useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {fittedSize, Text, usePillStyles} from '../../components';
+import {fonts, useTheme} from '../../utils';
+
+interface DistanceInputProps {
+  label: string;
+  value: string;
+  unit: string;
+  error: string | undefined;
+  onChangeText: (typed: string) => void;
+  onBlur: () => void;
+}
+
+/** A field narrow enough for three to stand under the track of a small phone. */
+export const DistanceInput: FC<DistanceInputProps> = ({
+  label,
+  unit,
+  error,
+  onBlur,
+  ...input
+}) => {
+  const pill = usePillStyles();
+  const {colors, dark} = useTheme();
+  const [focused, setFocused] = useState(false);
+  const fontSize = Math.max(12, fittedSize(input.value, 18, 4));
+  return (
+    <View
+      style={[
+        pill.pill,
+        styles.pill,
+        focused && pill.focused,
+        Boolean(error) && pill.invalid,
+      ]}>
+      <TextInput
+        {...input}
+        aria-label={`${label}, in ${unit}`}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error}
+        inputMode="decimal"
+        placeholder="–"
+        placeholderTextColor={colors.quiet}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        style={[pill.input, styles.input, {fontSize}]}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur();
+        }}
+      />
+      <Text aria-hidden color="quiet">
+        {unit}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    width: '100%',
+    maxWidth: 120,
+    gap: 0,
+    paddingLeft: 6,
+    paddingRight: 10,
+  },
+  input: {fontFamily: fonts.figureBold, textAlign: 'center'},
+});

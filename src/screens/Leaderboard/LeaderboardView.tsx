@@ -1,0 +1,141 @@
+import {type FC, useMemo, useState} from 'react';
+import {formatCount} from '../../../domain/format';
+import type {Exercise} from '../../../domain/model';
+import {
+  type Discipline,
+  firstDayOf,
+  leaderboardOf,
+  type Mark,
+  type Period,
+} from '../../../domain/progress';
+import {
+  Button,
+  Card,
+  CardHeading,
+  Dropdown,
+  EmptyState,
+  IconButton,
+  Link,
+  Notice,
+  PagedRows,
+  PairedFigures,
+  Screen,
+  Segmented,
+  Skeleton,
+  SPORT_ICONS,
+} from '../../components';
+import {StandingRow} from '../../components/table';
+import {exerciseDetail} from '../Library/wording';
+import type {MarkWords} from '../Progress/useMarkWords';
+import {periodOptions} from '../Progress/wording';
+
+interface LeaderboardViewProps {
+  exercise: Exercise;
+  /** Each course that the exercise was timed over. Null while the workouts load. */
+  courses: readonly (Discipline & {name: string})[] | null;
+  words: MarkWords;
+  nameOf: (mark: Mark) => string;
+  onEdit: () => void;
+  onOpen: (mark: Mark) => void;
+  onStart: () => void;
+}
+
+const PERIODS = periodOptions('week', 'month', 'quarter', 'year', 'all');
+
+export const LeaderboardView: FC<LeaderboardViewProps> = ({
+  exercise,
+  courses,
+  words,
+  nameOf,
+  onEdit,
+  onOpen,
+  onStart,
+}) => {
+  const [chosenKey, setChosenKey] = useState<string>();
+  const [period, setPeriod] = useState<Period>('all');
+  const course = courses?.find(({key}) => key === chosenKey) ?? courses?.[0];
+  const places = useMemo(
+    () =>
+      course ? leaderboardOf(course, firstDayOf(period, words.today)) : [],
+    [course, period, words.today],
+  );
+  const [leader] = places;
+
+  return (
+    <Screen title="Leaderboard">
+      <Card>
+        <CardHeading
+          icon={SPORT_ICONS[exercise.sport]}
+          title={exercise.name}
+          detail={exerciseDetail(exercise, words.format)}>
+          <IconButton
+            icon="pencil-outline"
+            label="Edit exercise"
+            onPress={onEdit}
+          />
+        </CardHeading>
+        {!courses && <Skeleton />}
+        {courses?.length === 0 && (
+          <EmptyState
+            title="No times yet"
+            message="Time this exercise in a session, and each athlete’s best appears here.">
+            <Button icon="play" label="Start a session" onPress={onStart} />
+          </EmptyState>
+        )}
+        {courses && course && (
+          <>
+            {courses.some(({name}) => name !== exercise.name) && (
+              <Dropdown
+                bare
+                label="Course"
+                options={courses.map(({key, name}) => ({
+                  value: key,
+                  label: name,
+                }))}
+                value={course.key}
+                onChange={setChosenKey}
+              />
+            )}
+            <Segmented
+              label="Period"
+              options={PERIODS}
+              value={period}
+              onChange={setPeriod}
+            />
+            {leader ? (
+              <PairedFigures
+                left={{
+                  value: formatCount(places.length),
+                  label: places.length > 1 ? 'Athletes' : 'Athlete',
+                }}
+                right={{value: words.time(leader), label: 'Best lap'}}
+              />
+            ) : (
+              <Notice message="No times in this period.">
+                <Link label="Show all" onPress={() => setPeriod('all')} />
+              </Notice>
+            )}
+          </>
+        )}
+      </Card>
+      {leader && (
+        <Card>
+          <CardHeading title="Each athlete’s best lap" />
+          <PagedRows items={places}>
+            {place => (
+              <StandingRow
+                key={place.athleteId}
+                rank={place.rank}
+                name={nameOf(place)}
+                detail={words.dayAndSpeed(place)}
+                time={words.time(place)}
+                aside={words.format.gap(place.gapMs || null)}
+                onPress={() => onOpen(place)}
+              />
+            )}
+          </PagedRows>
+        </Card>
+      )}
+    </Screen>
+  );
+};

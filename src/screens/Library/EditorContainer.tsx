@@ -1,0 +1,142 @@
+import {
+  type FC,
+  type PropsWithChildren,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import type {ExercisePlan} from '../../../domain/model';
+import {
+  Card,
+  ConfirmDialog,
+  IconButton,
+  Link,
+  Notice,
+  Screen,
+  showToast,
+} from '../../components';
+import {useServices} from '../../core';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {RECORD_SCREENS} from '../../hooks/useOpenRecord';
+import type {FormControls} from '../../hooks/useRecordForm';
+import {Routes} from '../../navigation/routes';
+import {ShareContainer} from '../Share/ShareContainer';
+import {ShareHintContainer} from '../Share/ShareHintContainer';
+import {ConflictNoticeContainer} from '../Sync/ConflictNoticeContainer';
+import {SaveActions} from './SaveActions';
+import {type LibraryKind, SHELVES} from './shelves';
+import {useFollowRecord} from './useFollowRecord';
+import {useLibraryNavigation} from './useLibraryNavigation';
+
+interface EditorContainerProps extends PropsWithChildren {
+  kind: LibraryKind;
+  initial: {id?: string; name?: string};
+  form: FormControls;
+  /** What the Share action sends. */
+  shared?: ExercisePlan;
+}
+
+/** The screen around a library form: save, duplicate, share, delete, and the question on leaving. */
+export const EditorContainer: FC<EditorContainerProps> = ({
+  kind,
+  initial,
+  form,
+  shared,
+  children,
+}) => {
+  const {id, name} = initial;
+  const {shelf, onDelete} = SHELVES[kind];
+  const {store} = useServices();
+  const navigation = useLibraryNavigation();
+  const {discardDialog, allowLeaving} = useDiscardGuard(form.dirty);
+  const catchUp = useFollowRecord(initial, form);
+  const [deleting, setDeleting] = useState(false);
+
+  const leaveSaved = useEffectEvent(() => {
+    allowLeaving();
+    showToast(`Saved the ${kind}`);
+    if (id) {
+      navigation.goBack();
+    } else {
+      navigation.popTo(Routes.LIBRARY, {shelf});
+    }
+  });
+  useEffect(() => {
+    if (form.isSaved) {
+      leaveSaved();
+    }
+  }, [form.isSaved]);
+
+  function remove(recordId: string): void {
+    setDeleting(false);
+    allowLeaving();
+    navigation.popTo(Routes.LIBRARY, {shelf});
+    store.remove(kind, recordId).then(
+      () => showToast(`Deleted the ${kind}`),
+      (error: Error) => showToast(error.message, {error: true}),
+    );
+  }
+
+  return (
+    <Screen
+      title={`${id ? 'Edit' : 'New'} ${kind}`}
+      actions={
+        <>
+          <SaveActions kind={kind} form={form}>
+            {id && (
+              <>
+                <IconButton
+                  outlined
+                  icon="trash-can-outline"
+                  color="danger"
+                  label={`Delete ${kind}`}
+                  onPress={() => setDeleting(true)}
+                />
+                <IconButton
+                  outlined
+                  icon="content-copy"
+                  label={`Duplicate ${kind}`}
+                  onPress={() =>
+                    navigation.replace(RECORD_SCREENS[kind], {
+                      id: 'new',
+                      copyOf: id,
+                    })
+                  }
+                />
+              </>
+            )}
+            {shared && (
+              <ShareContainer
+                form="icon"
+                subject={{kind: 'exercise', exercise: shared}}
+              />
+            )}
+          </SaveActions>
+          {shared && <ShareHintContainer />}
+        </>
+      }>
+      {id && <ConflictNoticeContainer kind={kind} id={id} />}
+      {id && catchUp && (
+        <Card>
+          <Notice
+            message={`This ${kind} was changed while you were editing. Saving replaces that change.`}>
+            <Link label="Start again" onPress={catchUp} />
+          </Notice>
+        </Card>
+      )}
+      {children}
+      {id && (
+        <ConfirmDialog
+          destructive
+          visible={deleting}
+          title={`Delete ${name}?`}
+          message={onDelete}
+          confirmLabel="Delete"
+          onConfirm={() => remove(id)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+};

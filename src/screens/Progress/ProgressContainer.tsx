@@ -1,0 +1,60 @@
+import {type FC, useMemo} from 'react';
+import {trendsOf} from '../../../domain/progress';
+import {
+  selectHistory,
+  selectRecord,
+  selectRecords,
+  selectRecordsById,
+  useAppSelector,
+} from '../../core';
+import {useOpenRecord} from '../../hooks/useOpenRecord';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {type LibraryScreenProps, Routes} from '../../navigation/routes';
+import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
+import {ProgressView} from './ProgressView';
+import {useMarkWords} from './useMarkWords';
+import {disciplineName} from './wording';
+
+export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
+  route,
+  navigation,
+}) => {
+  const {athleteId} = route.params;
+  const athlete = useAppSelector(state =>
+    selectRecord(state, 'athlete', athleteId),
+  );
+  const teams = useAppSelector(state => selectRecords(state, 'team'));
+  const exercises = useAppSelector(state =>
+    selectRecordsById(state, 'exercise'),
+  );
+  const history = useAppSelector(selectHistory);
+  const words = useMarkWords();
+  const openTab = useOpenTab();
+  const openRecord = useOpenRecord();
+
+  const trends = useMemo(
+    () =>
+      history &&
+      trendsOf(history, athleteId).map(trend => ({
+        ...trend,
+        name: disciplineName(trend, exercises, words.format),
+      })),
+    [history, athleteId, exercises, words.format],
+  );
+
+  return athlete ? (
+    <ProgressView
+      {...{athlete, trends, words}}
+      teamNames={teams
+        .filter(({athleteIds}) => athleteIds.includes(athleteId))
+        .map(({name}) => name)}
+      onEdit={() =>
+        navigation.navigate(Routes.ATHLETE_EDITOR, {id: athleteId}, {pop: true})
+      }
+      onOpen={({workout}) => openRecord('workout', workout.id)}
+      onStart={() => openTab({screen: Routes.SESSION_TAB})}
+    />
+  ) : (
+    <AbsentRecordContainer kind="athlete" title="Progress" />
+  );
+};
