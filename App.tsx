@@ -1,15 +1,10 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {type FC, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
-import {LayoutProvider, ModalQueue, Toasts} from './src/components';
+import {ModalQueue, Toasts} from './src/components';
 import {CoreProvider} from './src/core';
 import {Navigation} from './src/navigation/Navigation';
 import {ResumeContainer} from './src/screens/Shell/ResumeContainer';
+import {Surface} from './src/screens/Shell/Surface';
 import {ThemeContainer} from './src/screens/Shell/ThemeContainer';
 import {TutorialContainer} from './src/screens/Tutorial/TutorialContainer';
 import type {Platform} from './src/services/ports';
@@ -21,26 +16,20 @@ interface AppProps {
 export const App: FC<AppProps> = ({platform}) => {
   const [queryClient] = useState(() => new QueryClient());
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <LayoutProvider>
-            <CoreProvider platform={platform}>
-              <ResumeContainer />
-              <QueryClientProvider client={queryClient}>
-                <ThemeContainer>
-                  <ModalQueue>
-                    <TutorialContainer>
-                      <Navigation />
-                    </TutorialContainer>
-                  </ModalQueue>
-                  <Toasts />
-                </ThemeContainer>
-              </QueryClientProvider>
-            </CoreProvider>
-          </LayoutProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <Surface>
+      <CoreProvider platform={platform}>
+        <ResumeContainer />
+        <QueryClientProvider client={queryClient}>
+          <ThemeContainer>
+            <ModalQueue>
+              <TutorialContainer>
+                <Navigation />
+              </TutorialContainer>
+            </ModalQueue>
+            <Toasts />
+          </ThemeContainer>
+        </QueryClientProvider>
+      </CoreProvider>
+    </Surface>
   );
 };

@@ -1,10 +1,10 @@
 import {join} from 'node:path';
 import {mergeConfig} from 'vite';
-import production from '../web/vite.config.mts';
+import {withoutServiceWorker} from '../web/vite.config.mts';
 
 const fromHere = (path: string): string => join(import.meta.dirname, path);
 
-export default mergeConfig(production, {
+export default mergeConfig(withoutServiceWorker, {
   root: fromHere('web'),
   publicDir: fromHere('../web/public'),
   server: {port: 5173, strictPort: true},

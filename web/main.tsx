@@ -1,4 +1,4 @@
 import {createWebPlatform} from '../src/platform/web';
-import {mount} from './mount';
+import {awaitTurn} from './mount';
 
-mount(createWebPlatform());
+void awaitTurn().then(mount => mount(createWebPlatform()));

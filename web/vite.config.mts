@@ -1,8 +1,9 @@
-import {defineConfig} from 'vite';
+import {defineConfig, mergeConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
+import {offline} from './offline.mts';
 import {webFonts} from './webFonts.mts';
 
-export default defineConfig({
+export const withoutServiceWorker = defineConfig({
   root: import.meta.dirname,
   plugins: [
     rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
@@ -15,3 +16,5 @@ export default defineConfig({
     chunkSizeWarningLimit: 1800,
   },
 });
+
+export default mergeConfig(withoutServiceWorker, {plugins: offline()});

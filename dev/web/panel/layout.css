@@ -19,6 +19,10 @@ html body {
     --panel-width: 44px;
   }
 
+  html:has(#panel:empty) {
+    --panel-width: 0px;
+  }
+
   html body {
     margin-right: var(--panel-width);
   }

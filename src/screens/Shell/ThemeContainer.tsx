@@ -1,12 +1,16 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
+import type {ThemeChoice} from '../../../domain/model';
 import {useAppSelector} from '../../core';
 import {useSystemAppearance} from '../../hooks/useSystemAppearance';
 import {darkTheme, lightTheme, ThemeContext} from '../../utils';
 import {selectSettings} from '../Settings/settings.slice';
 
-export const ThemeContainer: FC<PropsWithChildren> = ({children}) => {
-  const choice = useAppSelector(state => selectSettings(state).theme);
+interface ChosenThemeProps extends PropsWithChildren {
+  choice: ThemeChoice;
+}
+
+export const ChosenTheme: FC<ChosenThemeProps> = ({choice, children}) => {
   const system = useColorScheme();
   const scheme = choice === 'system' ? system : choice;
   useSystemAppearance(choice);
@@ -18,4 +22,9 @@ export const ThemeContainer: FC<PropsWithChildren> = ({children}) => {
       {children}
     </ThemeContext>
   );
+};
+
+export const ThemeContainer: FC<PropsWithChildren> = ({children}) => {
+  const choice = useAppSelector(state => selectSettings(state).theme);
+  return <ChosenTheme choice={choice}>{children}</ChosenTheme>;
 };
