@@ -60,7 +60,7 @@ export const BLUETOOTH_HINTS: Record<BluetoothAccess, Hint> = {
   unasked: {
     icon: 'bluetooth',
     message:
-      'Your phone will ask you next. Lapbeam never looks up where you are.',
+      'Your device will ask you next. Lapbeam never looks up where you are.',
   },
   allowed: {
     icon: 'check-circle',

@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {matching} from '../../../domain/search';
 import {
+  AppIcon,
   Button,
   Card,
   CardHeading,
@@ -9,7 +10,6 @@ import {
   ListRow,
   Screen,
   SearchField,
-  Text,
 } from '../../components';
 import {space} from '../../utils';
 import {FAQ, type FaqTopic} from './faq';
@@ -48,7 +48,7 @@ export const SupportView: FC<SupportViewProps> = ({version, onContact}) => {
           <ListRow
             icon="email-outline"
             title="Contact us"
-            detail="Not answered below? We reply by e-mail."
+            detail="We reply by e-mail"
             onPress={onContact}
           />
         ) : (
@@ -74,14 +74,17 @@ export const SupportView: FC<SupportViewProps> = ({version, onContact}) => {
           </View>
         </Card>
       ))}
-      <Text variant="caption" align="center" style={styles.version}>
-        Lapbeam {version}
-      </Text>
+      <Card>
+        <CardHeading
+          title="Lapbeam"
+          detail={`Version ${version}`}
+          leading={<AppIcon size={44} />}
+        />
+      </Card>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   entries: {gap: space.xs},
-  version: {marginTop: 'auto'},
 });

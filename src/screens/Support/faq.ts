@@ -122,7 +122,7 @@ export const FAQ: readonly FaqTopic[] = [
       {
         question: 'Do I need an account, and what does it cost?',
         answer:
-          'Lapbeam is free, and timing needs no account. Without one, your data is only on this device, and is lost if you remove the app or clear the browser’s data. An account adds a backup, sync and sharing. When you sign in, you can take your workouts along.',
+          'Lapbeam is free, and timing needs no account. Without one, your data is only on this device, and is lost if you remove the app or clear the browser’s data. It is not in an iCloud backup either. An account adds a backup, sync and sharing. When you sign in, you can take your workouts along.',
       },
       {
         question: 'Why is there a “(copy)” of something?',
