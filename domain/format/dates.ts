@@ -47,3 +47,11 @@ export function formatWhen(
 /** `Thu 22 Apr 2027, 17:15`. */
 export const formatFullDate = ({localDate, localTime}: WallClock): string =>
   `${moment.utc(localDate).format('ddd D MMM YYYY')}, ${localTime}`;
+
+/** `Apr 2027`. */
+export const formatMonth = (day: string): string =>
+  moment.utc(day).format('MMM YYYY');
+
+/** `Thursday 22 April 2027`, as a screen reader should say it. */
+export const spellDay = (day: string): string =>
+  moment.utc(day).format('dddd D MMMM YYYY');

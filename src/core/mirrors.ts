@@ -1,5 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
-import type {Dispatch, Reducer} from '@reduxjs/toolkit';
+import type {Dispatch, PayloadActionCreator, Reducer} from '@reduxjs/toolkit';
 import type {Observable} from '../services/observable';
 
 /** Makes the slice `name` follow a service's value. To change the slice, call the service. */
@@ -12,13 +12,19 @@ interface Mirrors {
   connect(dispatch: Dispatch): void;
 }
 
+/** The action that a mirror is fed with, for another slice to hear. */
+export const mirrorChanged = <T>(
+  name: string,
+): PayloadActionCreator<{value: T}> =>
+  createAction<{value: T}>(`${name}/changed`);
+
 export function createMirrors(): Mirrors {
   const sliceNames: string[] = [];
   const actionTypes: string[] = [];
   const feeds: ((dispatch: Dispatch) => void)[] = [];
 
   function mirror<T>(name: string, source: Observable<T>): Reducer<T> {
-    const changed = createAction<{value: T}>(`${name}/changed`);
+    const changed = mirrorChanged<T>(name);
     sliceNames.push(name);
     actionTypes.push(changed.type);
     feeds.push(dispatch =>

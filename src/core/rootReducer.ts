@@ -3,6 +3,8 @@ import type {Reducer} from '@reduxjs/toolkit';
 import type {Settings} from '../../domain/model';
 import {type Guide, guideSlice} from '../screens/Onboarding/guide.slice';
 import {settingsSlice} from '../screens/Settings/settings.slice';
+import {type ExportOptions, exportSlice} from '../screens/Workout/export.slice';
+import {type Browsing, workoutsSlice} from '../screens/Workouts/workouts.slice';
 import type {AccountState} from '../services/account';
 import type {Services} from '../services/createServices';
 import type {StorageHealth} from '../services/disk';
@@ -16,6 +18,8 @@ import type {Mirror} from './mirrors';
 
 export interface RootState {
   account: AccountState;
+  browsing: Browsing;
+  exportOptions: ExportOptions;
   guide: Guide;
   inbox: InboxState;
   live: LiveSession | null;
@@ -28,7 +32,11 @@ export interface RootState {
 }
 
 /** The slices that outlive a launch. Keep them small: all are rewritten when one changes. */
-export const KEPT_SLICES: (keyof RootState)[] = ['guide', 'settings'];
+export const KEPT_SLICES: (keyof RootState)[] = [
+  'exportOptions',
+  'guide',
+  'settings',
+];
 
 export const createRootReducer = (
   services: Services,
@@ -36,6 +44,8 @@ export const createRootReducer = (
 ): Reducer<RootState> =>
   combineReducers({
     account: mirror('account', services.account.state),
+    browsing: workoutsSlice.reducer,
+    exportOptions: exportSlice.reducer,
     guide: guideSlice.reducer,
     inbox: mirror('inbox', services.inbox.state),
     live: mirror('live', services.recorder.live),

@@ -1,4 +1,8 @@
-import type {ParamListBase, RouteProp} from '@react-navigation/native';
+import type {
+  ParamListBase,
+  RouteProp,
+  StackActionHelpers,
+} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {type FC, type ReactElement, useMemo} from 'react';
 import {type Chrome, ChromeContext, ErrorBoundary} from '../components';
@@ -9,7 +13,10 @@ import {WITHOUT_TAB_BAR} from './tabs';
 
 interface ScreenFrameProps {
   route: RouteProp<ParamListBase>;
-  navigation: NativeStackNavigationProp<ParamListBase>;
+  navigation: Omit<
+    NativeStackNavigationProp<ParamListBase>,
+    keyof StackActionHelpers<ParamListBase>
+  >;
   children: ReactElement;
 }
 

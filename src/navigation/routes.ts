@@ -43,7 +43,8 @@ type EditorParams = {id: string; copyOf?: string};
 
 export type WorkoutsStackParams = {
   [Routes.WORKOUTS]: undefined;
-  [Routes.WORKOUT]: {id: string};
+  /** With `athlete`, that member's laps take the place of the team's standings. */
+  [Routes.WORKOUT]: {id: string; athlete?: string};
 };
 
 export type SessionStackParams = {

@@ -1,0 +1,73 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {type DaySpan, type Filters, spanOf} from '../../../../domain/history';
+import {DateField, type Option, Row, Segmented} from '../../../components';
+import {space} from '../../../utils';
+import type {History} from '../useHistory';
+
+interface DateRangeProps {
+  history: History;
+}
+
+type Range = 'all' | 'custom' | number;
+
+const RANGES: Option<Range>[] = [
+  {value: 'all', label: 'All'},
+  {value: 7, label: '7 days'},
+  {value: 30, label: '30 days'},
+  {value: 'custom', label: 'Custom'},
+];
+
+const rangeOf = (dates: Filters['dates']): Range =>
+  typeof dates === 'number' ? dates : dates ? 'custom' : 'all';
+
+export const DateRange: FC<DateRangeProps> = ({
+  history: {
+    filters: {dates},
+    today,
+    filtersChanged,
+  },
+}) => {
+  const span = spanOf(dates, today);
+  const {from, to} = span;
+  const move = (ends: Partial<DaySpan>): void =>
+    filtersChanged({dates: {...span, ...ends}});
+  return (
+    <View style={styles.range}>
+      <Segmented
+        labelled
+        label="Date range"
+        options={RANGES}
+        value={rangeOf(dates)}
+        onChange={range =>
+          range === 'custom'
+            ? move({})
+            : filtersChanged({dates: range === 'all' ? null : range})
+        }
+      />
+      {dates !== null && (
+        <Row style={styles.ends}>
+          <DateField
+            label="From"
+            value={from}
+            style={styles.end}
+            onChange={day => move({from: day})}
+          />
+          <DateField
+            label="To"
+            value={to}
+            error={from && to && to < from ? 'Pick a later day' : undefined}
+            style={styles.end}
+            onChange={day => move({to: day})}
+          />
+        </Row>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  range: {gap: space.md},
+  ends: {alignItems: 'flex-start'},
+  end: {flex: 1},
+});
