@@ -7,7 +7,7 @@ import './page.css';
 import {claimIfFree} from './tabs/claim';
 import {handOverOnRequest, hasHandedOver} from './tabs/handOver';
 import {OtherTabContainer} from './tabs/OtherTabContainer';
-import type {WriteLock} from './tabs/writeLock';
+import {hasLocks, type WriteLock} from './tabs/writeLock';
 
 /** Starts the app in the page's `#app` element. */
 type Mount = (platform: Platform) => Core;
@@ -36,8 +36,7 @@ export async function awaitTurn(): Promise<Mount> {
     root.render(<App platform={platform} />);
     return coreOf(platform);
   };
-  // Browsers have locks only under HTTPS and on localhost.
-  if (!window.isSecureContext) {
+  if (!(await hasLocks())) {
     return mount;
   }
   const lock = await becomeWritingTab(root);

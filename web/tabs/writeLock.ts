@@ -12,6 +12,13 @@ export interface WriteLock {
 
 const forEver = new Promise<never>(() => {});
 
+/** False on plain HTTP, except on localhost, and where the user has blocked the site's storage. */
+export const hasLocks = (): Promise<boolean> =>
+  holderId().then(
+    () => true,
+    () => false,
+  );
+
 async function holderId(): Promise<string | undefined> {
   const {held} = await navigator.locks.query();
   return held?.find(({name}) => name === NAME)?.clientId;
