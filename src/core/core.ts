@@ -3,6 +3,7 @@ import type {Services} from '../services/createServices';
 import {createServices} from '../services/createServices';
 import type {Platform} from '../services/ports';
 import {relaySessions} from '../services/relay';
+import {callFinishes} from '../services/voice';
 import {observeState} from './observeState';
 import type {AppStore} from './store';
 import {createAppStore} from './store';
@@ -25,10 +26,15 @@ export function coreOf(platform: Platform): Core {
   if (!core) {
     const services = createServices(platform);
     core = {services, ...createAppStore(services)};
-    relaySessions(
-      services,
-      observeState(core.store, ({settings}) => settings.timeFormat),
+    const timeFormat = observeState(
+      core.store,
+      ({settings}) => settings.timeFormat,
     );
+    relaySessions(services, timeFormat);
+    callFinishes(services, {
+      isOn: observeState(core.store, ({setup}) => setup.voice),
+      timeFormat,
+    });
     cores.set(platform, core);
   }
   return core;

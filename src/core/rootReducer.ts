@@ -2,6 +2,7 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {Reducer} from '@reduxjs/toolkit';
 import type {Settings} from '../../domain/model';
 import {type Guide, guideSlice} from '../screens/Onboarding/guide.slice';
+import {type Setup, setupSlice} from '../screens/NewSession/setup.slice';
 import {settingsSlice} from '../screens/Settings/settings.slice';
 import {type ExportOptions, exportSlice} from '../screens/Workout/export.slice';
 import {type Browsing, workoutsSlice} from '../screens/Workouts/workouts.slice';
@@ -27,6 +28,7 @@ export interface RootState {
   receiver: ReceiverState;
   records: RecordsSnapshot;
   settings: Settings;
+  setup: Setup;
   storageHealth: StorageHealth;
   sync: SyncStatus;
 }
@@ -36,6 +38,7 @@ export const KEPT_SLICES: (keyof RootState)[] = [
   'exportOptions',
   'guide',
   'settings',
+  'setup',
 ];
 
 export const createRootReducer = (
@@ -53,6 +56,7 @@ export const createRootReducer = (
     receiver: mirror('receiver', receiverStateOf(services.platform.receiver)),
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
+    setup: setupSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),
     sync: mirror('sync', services.sync.status),
   });

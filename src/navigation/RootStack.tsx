@@ -5,6 +5,7 @@ import {onboardingLeft, selectGuide} from '../screens/Onboarding/guide.slice';
 import {lazyScreen} from './lazyScreen';
 import {type RootStackParams, Routes} from './routes';
 import {stackProps} from './ScreenFrame';
+import {FullScreen} from './SessionStack';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -29,6 +30,11 @@ export const RootStack: FC = () => {
         listeners={{focus: () => dispatch(onboardingLeft())}}
       />
       <Stack.Screen name={Routes.ONBOARDING} component={Onboarding} />
+      <Stack.Screen
+        name={Routes.FULL_SCREEN}
+        component={FullScreen}
+        options={{animation: 'fade', gestureEnabled: false}}
+      />
     </Stack.Navigator>
   );
 };

@@ -6,7 +6,7 @@ import {moveWithArrows} from '../components';
 import {makeStyles, size, space, useLayout} from '../utils';
 import {Routes} from './routes';
 import {TabButton} from './TabButton';
-import {TABS, WITHOUT_TAB_BAR} from './tabs';
+import {LIVE_BADGE, TABS, WITHOUT_TAB_BAR} from './tabs';
 
 /** A bar at the foot of a phone, and a rail over the left of the page on a wide window. */
 export const TabBar: FC<BottomTabBarProps> = ({
@@ -23,6 +23,7 @@ export const TabBar: FC<BottomTabBarProps> = ({
   const buttons = state.routes.map(({key, name}) => {
     const tab = TABS.find(candidate => candidate.name === name);
     const selected = key === current?.key;
+    const badge = descriptors[key]?.options.tabBarBadge;
     const open = (): void => {
       // A stack hears this, and returns to its root when its tab is pressed again.
       navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
@@ -37,7 +38,8 @@ export const TabBar: FC<BottomTabBarProps> = ({
           label={tab.label}
           icon={tab.icon}
           selected={selected}
-          badgeCount={Number(descriptors[key]?.options.tabBarBadge ?? 0)}
+          badgeCount={typeof badge === 'number' ? badge : 0}
+          isLive={badge === LIVE_BADGE}
           onPress={open}
         />
       )
@@ -62,7 +64,11 @@ export const TabBar: FC<BottomTabBarProps> = ({
     !WITHOUT_TAB_BAR.has(screen) && (
       <View
         role="navigation"
-        style={screen === Routes.LIVE ? styles.underActions : styles.underPage}>
+        style={
+          current?.name === Routes.SESSION_TAB
+            ? styles.underActions
+            : styles.underPage
+        }>
         <View
           role="tablist"
           style={[

@@ -8,6 +8,8 @@ interface TabButtonProps {
   icon: IconName;
   selected: boolean;
   badgeCount: number;
+  /** A session is running on this tab. */
+  isLive: boolean;
   onPress: () => void;
 }
 
@@ -16,19 +18,32 @@ export const TabButton: FC<TabButtonProps> = ({
   icon,
   selected,
   badgeCount,
+  isLive,
   onPress,
 }) => {
   const styles = useStyles();
+  const spoken = [
+    label,
+    badgeCount > 0 && `${badgeCount} new`,
+    isLive && 'live',
+  ];
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={spoken.filter(Boolean).join(', ')}
       style={styles.tab}
       onPress={onPress}>
       <View style={[styles.disc, selected && styles.selected]}>
         <Icon name={icon} size={28} color={selected ? 'onAccent' : 'quiet'} />
         <CountBadge count={badgeCount} />
+        {isLive && !selected && (
+          <View style={styles.live}>
+            <Text variant="label" color="onAccent" allowFontScaling={false}>
+              Live
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         variant={selected ? 'label' : 'small'}
@@ -57,4 +72,13 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   selected: {backgroundColor: colors.accent},
+  live: {
+    position: 'absolute',
+    top: 0,
+    left: 28,
+    width: 38,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.amber,
+  },
 }));

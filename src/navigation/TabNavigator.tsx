@@ -4,11 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {FC, ReactNode} from 'react';
 import {Platform} from 'react-native';
+import {useRunningSession} from '../hooks/useRunningSession';
 import {LibraryStack} from './LibraryStack';
 import {Routes, type TabParams} from './routes';
 import {SessionStack} from './SessionStack';
 import {SettingsStack} from './SettingsStack';
 import {TabBar} from './TabBar';
+import {LIVE_BADGE} from './tabs';
 import {WorkoutsStack} from './WorkoutsStack';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -17,15 +19,22 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => (
   <TabBar {...props} />
 );
 
-export const TabNavigator: FC = () => (
-  // With the full history, the browser's Back retraces every change of tab.
-  <Tab.Navigator
-    backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-    screenOptions={{headerShown: false}}
-    tabBar={renderTabBar}>
-    <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
-    <Tab.Screen name={Routes.SESSION_TAB} component={SessionStack} />
-    <Tab.Screen name={Routes.LIBRARY_TAB} component={LibraryStack} />
-    <Tab.Screen name={Routes.SETTINGS_TAB} component={SettingsStack} />
-  </Tab.Navigator>
-);
+export const TabNavigator: FC = () => {
+  const isLive = useRunningSession();
+  return (
+    // With the full history, the browser's Back retraces every change of tab.
+    <Tab.Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{headerShown: false}}
+      tabBar={renderTabBar}>
+      <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
+      <Tab.Screen
+        name={Routes.SESSION_TAB}
+        component={SessionStack}
+        options={{tabBarBadge: isLive ? LIVE_BADGE : undefined}}
+      />
+      <Tab.Screen name={Routes.LIBRARY_TAB} component={LibraryStack} />
+      <Tab.Screen name={Routes.SETTINGS_TAB} component={SettingsStack} />
+    </Tab.Navigator>
+  );
+};

@@ -18,6 +18,9 @@ export const TABS: readonly Tab[] = [
   {name: Routes.SETTINGS_TAB, label: 'Settings', icon: 'cog-outline'},
 ];
 
+/** The Session tab's badge while a session runs. Other badges are counts. */
+export const LIVE_BADGE = 'live';
+
 /** Pushed screens whose action bar takes the tab bar's place on a phone. */
 export const WITHOUT_TAB_BAR: ReadonlySet<string | undefined> = new Set([
   Routes.WORKOUT,

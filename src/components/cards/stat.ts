@@ -10,3 +10,14 @@ export const fittedSize = (
   size: number,
   digits: number,
 ): number => Math.floor(size * Math.min(1, digits / value.length));
+
+// The widths of the figure font's signs, as shares of its size.
+const DIGIT_EM = 0.6;
+const POINT_EM = 0.28;
+
+/** The largest size at which a figure is no wider than `width`. */
+export function sizeToFit(value: string, width: number): number {
+  const digits = value.replace(/[.:]/g, '').length;
+  const widthEm = digits * DIGIT_EM + (value.length - digits) * POINT_EM;
+  return Math.floor(width / widthEm);
+}

@@ -1,3 +1,4 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {isRunning} from '../../../domain/model';
 import type {Standing} from '../../../domain/timing';
 import type {RootState} from '../../core';
@@ -20,8 +21,21 @@ export function selectSessionPhase({
     : 'none';
 }
 
+const NO_STANDINGS: readonly Standing[] = [];
+
+const selectStandings = ({live}: RootState): readonly Standing[] =>
+  live?.standings ?? NO_STANDINGS;
+
+const selectStandingsById = createSelector(
+  selectStandings,
+  standings => new Map(standings.map(each => [each.athlete.athleteId, each])),
+);
+
 export const selectStanding = (
   state: RootState,
   athleteId: string,
-): Standing | undefined =>
-  state.live?.standings.find(({athlete}) => athlete.athleteId === athleteId);
+): Standing | undefined => selectStandingsById(state).get(athleteId);
+
+/** A new list at each call: compare it with `shallowEqual`. */
+export const selectRankedIds = (state: RootState): string[] =>
+  selectStandings(state).map(({athlete}) => athlete.athleteId);

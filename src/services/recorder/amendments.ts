@@ -74,3 +74,7 @@ export const addLatecomer =
       ],
     };
   };
+
+export const removeLatecomer =
+  ({id}: Athlete): Amendment =>
+  ({roster}) => ({roster: roster.filter(({athleteId}) => athleteId !== id)});

@@ -1,0 +1,92 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {lapName, METRIC_LABELS} from '../../../domain/format';
+import type {Metric} from '../../../domain/model';
+import {
+  Figure,
+  PairedFigures,
+  RankDisc,
+  Row,
+  sizeToFit,
+  Text,
+  useCardWidth,
+} from '../../components';
+import {space} from '../../utils';
+import {factsOf} from './facts';
+import {FactText} from './FactText';
+import {Marks} from './Marks';
+import type {AthleteNow} from './useAthleteNow';
+import type {Scene} from './useScene';
+
+interface HeadlineProps {
+  scene: Scene;
+  now: AthleteNow;
+  /** The metrics that the card around it shows. */
+  without?: readonly Metric[];
+}
+
+const LARGEST = 88;
+
+/** One athlete's newest time, large, with the exercise's metrics. It goes inside a card. */
+export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
+  const [width, onLayout] = useCardWidth();
+  const {format} = scene;
+  const {exercise} = scene.workout;
+  const {standing, reading} = now;
+  const {athlete, rank, bestLap} = standing;
+  const shows = (metric: Metric): boolean => exercise.metrics.includes(metric);
+  const time = format.time(reading && reading.timeMs) || '–';
+  const isLapTime = reading?.timeMs === reading?.lap.lapMs;
+  const about = [
+    exercise.name,
+    reading && lapName(reading.lap, exercise),
+    reading && !isLapTime && METRIC_LABELS[reading.metric],
+  ];
+  const paired: Metric[] = shows('best') ? ['best', 'slowest'] : [];
+
+  return (
+    <>
+      <View onLayout={onLayout}>
+        <Row style={styles.centred}>
+          {shows('ranking') && rank !== null && <RankDisc rank={rank} />}
+          <Text variant="title" level={2} align="center" style={styles.name}>
+            {athlete.name}
+          </Text>
+        </Row>
+        <Text variant="caption" color="quiet" align="center">
+          {about.filter(Boolean).join(' · ')}
+        </Text>
+        <Figure
+          size={Math.min(LARGEST, sizeToFit(time, width))}
+          color={reading ? 'text' : 'quiet'}
+          align="center"
+          style={styles.time}>
+          {time}
+        </Figure>
+        <Row wrap gap={0} style={[styles.centred, styles.facts]}>
+          {factsOf(scene, now, [...without, ...paired]).map(fact => (
+            <FactText key={fact.metric} fact={fact} size={20} />
+          ))}
+          <Marks now={now} />
+        </Row>
+      </View>
+      {shows('best') && (
+        <PairedFigures
+          left={
+            shows('slowest')
+              ? {label: 'Slowest', value: format.time(standing.slowestMs)}
+              : {label: 'Average', value: format.time(standing.averageMs)}
+          }
+          right={{label: 'Best', value: format.time(bestLap && bestLap.lapMs)}}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  centred: {justifyContent: 'center'},
+  name: {flexShrink: 1},
+  time: {marginTop: -6, marginBottom: -10},
+  facts: {minHeight: 27, columnGap: space.xl},
+});

@@ -1,0 +1,62 @@
+import type {FC} from 'react';
+import {type Athlete, newId, type Workout} from '../../../domain/model';
+import {showToast} from '../../components';
+import {selectRecords, useAppSelector, useServices} from '../../core';
+import {addLatecomer, removeLatecomer} from '../../services/recorder';
+import {rosterEntryOf} from '../../services/recorder/newWorkout';
+import {AthletePickerSheet} from '../Corrections/AthletePickerSheet';
+import {chipLabel} from '../Library/wording';
+
+interface LatecomerContainerProps {
+  workout: Workout;
+  visible: boolean;
+  onClose: () => void;
+}
+
+const tell = ({message}: Error): void => showToast(message, {error: true});
+
+export const LatecomerContainer: FC<LatecomerContainerProps> = ({
+  workout,
+  ...sheet
+}) => {
+  const {recorder, store} = useServices();
+  const library = useAppSelector(state => selectRecords(state, 'athlete'));
+  const presentIds = new Set(workout.roster.map(({athleteId}) => athleteId));
+  const absent = library.filter(({id}) => !presentIds.has(id));
+
+  const add = (athlete: Athlete): void => {
+    const undo = {
+      label: 'Undo',
+      onPress: () =>
+        recorder.amend(workout.id, removeLatecomer(athlete)).catch(tell),
+    };
+    recorder
+      .amend(workout.id, addLatecomer(athlete))
+      .then(
+        () => showToast(`${athlete.name} has joined`, {action: undo}),
+        tell,
+      );
+  };
+
+  const addNew = (name: string): void => {
+    const athlete = {id: newId(), name, chipId: null, maxHr: null};
+    store.save({athlete: [athlete]}).catch(tell);
+    add(athlete);
+  };
+
+  return (
+    <AthletePickerSheet
+      {...sheet}
+      title="Add a latecomer"
+      message="Any passes that their chip has already made count too."
+      candidates={absent.map(athlete => ({
+        athlete: rosterEntryOf(athlete),
+        detail: chipLabel(athlete),
+      }))}
+      onPick={({athleteId}) =>
+        absent.filter(({id}) => id === athleteId).forEach(add)
+      }
+      onAdd={addNew}
+    />
+  );
+};

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {type FC, useState} from 'react';
+import type {Workout} from '../../../domain/model';
+import {useAppSelector, useServices} from '../../core';
+import {
+  type RootStackParams,
+  Routes,
+  type SessionStackParams,
+} from '../../navigation/routes';
+import {
+  type ChosenLap,
+  LapSheetContainer,
+} from '../Corrections/LapSheetContainer';
+import {AthleteSheet} from './AthleteSheet';
+import {selectLive} from './live.slice';
+import {LiveView} from './LiveView';
+import {useScene} from './useScene';
+
+type Navigation = NativeStackNavigationProp<
+  SessionStackParams & RootStackParams
+>;
+
+const Live: FC<{workout: Workout}> = ({workout}) => {
+  const navigation = useNavigation<Navigation>();
+  const {recorder} = useServices();
+  const scene = useScene(workout);
+  const [openAthleteId, setOpenAthleteId] = useState<string | null>(null);
+  const [chosenLap, setChosenLap] = useState<ChosenLap | null>(null);
+
+  const stop = (): void => {
+    navigation.replace(Routes.SUMMARY, {id: workout.id});
+    recorder.stop();
+  };
+
+  return (
+    <>
+      <LiveView
+        scene={scene}
+        onOpenAthlete={setOpenAthleteId}
+        onOpenLap={setChosenLap}
+        onFullScreen={() => navigation.navigate(Routes.FULL_SCREEN)}
+        onStop={stop}
+      />
+      <AthleteSheet
+        scene={scene}
+        athleteId={openAthleteId}
+        onOpenLap={setChosenLap}
+        onClose={() => setOpenAthleteId(null)}
+      />
+      <LapSheetContainer
+        workout={workout}
+        chosen={chosenLap}
+        onClose={() => setChosenLap(null)}
+      />
+    </>
+  );
+};
+
+export const LiveContainer: FC = () => {
+  const workout = useAppSelector(state => selectLive(state)?.workout);
+  return workout && <Live workout={workout} />;
+};

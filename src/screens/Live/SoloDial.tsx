@@ -1,0 +1,85 @@
+import type {FC, PropsWithChildren} from 'react';
+import {formatCount, formatElapsed} from '../../../domain/format';
+import {
+  isEachLapARun,
+  type Standing,
+  type Stopwatch,
+} from '../../../domain/timing';
+import {Figure, Icon, MedallionCard, Row, Status, Text} from '../../components';
+import type {Scene} from './useScene';
+
+interface SoloDialProps extends PropsWithChildren {
+  scene: Scene;
+  standing: Standing;
+  elapsed: string;
+  stopwatch: Stopwatch | null;
+  isConnected: boolean;
+}
+
+const SWEEP_MS = 60_000;
+
+/** A lone athlete's card. Its ring sweeps once a minute. */
+export const SoloDial: FC<SoloDialProps> = ({
+  scene: {
+    workout: {exercise},
+    format,
+  },
+  standing: {athlete, latestCountedLap, lapCount, distanceM},
+  elapsed,
+  stopwatch,
+  isConnected,
+  children,
+}) => {
+  const hr = exercise.metrics.includes('heartRate')
+    ? latestCountedLap?.hr
+    : null;
+  const lapWord = isEachLapARun(exercise) ? 'Run' : 'Lap';
+  return (
+    <MedallionCard
+      left={{value: elapsed, label: 'Elapsed'}}
+      right={
+        distanceM && exercise.metrics.includes('distance')
+          ? {value: format.distanceWithUnit(distanceM), label: 'Distance'}
+          : {
+              value: formatCount(lapCount),
+              label: lapCount === 1 ? lapWord : `${lapWord}s`,
+            }
+      }
+      medallion={
+        stopwatch
+          ? {
+              value: formatElapsed(stopwatch.elapsedMs),
+              label: stopwatch.state === 'running' ? 'Running' : 'Rest',
+              progress: (stopwatch.elapsedMs % SWEEP_MS) / SWEEP_MS,
+            }
+          : {icon: 'timer-outline', label: 'Ready', progress: 0}
+      }
+      leftCorner={
+        isConnected ? (
+          <Status icon="bluetooth" color="good" label="Connected" />
+        ) : (
+          <Status icon="bluetooth-off" color="danger" label="No link" />
+        )
+      }
+      rightCorner={
+        hr ? (
+          <>
+            <Row gap={4}>
+              <Icon name="heart" size={18} color="danger" label="Heart rate" />
+              <Figure size={16}>{hr}</Figure>
+              <Text variant="caption" color="quiet">
+                bpm
+              </Text>
+            </Row>
+            {athlete.maxHr !== null && (
+              <Text variant="caption" color="quiet" align="right">
+                {format.hrShare(hr, athlete.maxHr)} of max
+              </Text>
+            )}
+          </>
+        ) : null
+      }>
+      {children}
+    </MedallionCard>
+  );
+};

@@ -1,0 +1,60 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {countOf} from '../../../domain/format';
+import {Card, Row, Text} from '../../components';
+import {space} from '../../utils';
+import {TutorialTarget} from '../Tutorial/TutorialTarget';
+import {ElapsedContainer} from './ElapsedContainer';
+import {LatestPassContainer} from './LatestPassContainer';
+import {StandingsContainer} from './StandingsContainer';
+import type {Scene} from './useScene';
+
+interface TeamCardProps {
+  scene: Scene;
+  width: number;
+  /** Leaves the heading out, where the rows need all the height. */
+  compact: boolean;
+  onOpenAthlete: (athleteId: string) => void;
+}
+
+export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
+  const {workout} = standings.scene;
+  const {teamName, exercise, roster} = workout;
+  return (
+    <Card style={styles.card}>
+      {!compact && (
+        <Row style={styles.inset}>
+          <View style={styles.words}>
+            <Text variant="heading" level={2} numberOfLines={1}>
+              {teamName ?? 'Session'}
+            </Text>
+            <Text variant="caption" color="quiet" numberOfLines={2}>
+              {exercise.name} · {countOf(roster.length, 'athlete')}
+            </Text>
+          </View>
+          <View accessible>
+            <ElapsedContainer workout={workout} />
+            <Text
+              variant="caption"
+              color="quiet"
+              align="right"
+              style={styles.elapsed}>
+              Elapsed
+            </Text>
+          </View>
+        </Row>
+      )}
+      <StandingsContainer {...standings} />
+      <TutorialTarget tip="live" style={styles.inset}>
+        <LatestPassContainer />
+      </TutorialTarget>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {flex: 1, gap: space.sm, padding: space.md},
+  inset: {paddingHorizontal: space.sm},
+  words: {flex: 1},
+  elapsed: {marginTop: -space.xs},
+});

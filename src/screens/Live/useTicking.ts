@@ -1,0 +1,25 @@
+import {useSyncExternalStore} from 'react';
+
+const TICK_MS = 200;
+
+// One timer for every clock on screen, so that those which change share a frame.
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+function subscribe(listener: () => void): () => void {
+  if (listeners.size === 0) {
+    timer = setInterval(() => listeners.forEach(tick => tick()), TICK_MS);
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      clearInterval(timer);
+    }
+  };
+}
+
+/** A value that changes as time passes. Its component is drawn again only when it does. */
+export const useTicking = <Value extends string | number | undefined>(
+  read: () => Value,
+): Value => useSyncExternalStore(subscribe, read);

@@ -1,0 +1,121 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {MODE_LABELS, SPORT_LABELS} from '../../../domain/format';
+import {SPORTS} from '../../../domain/model';
+import {transmitterCount} from '../../../domain/timing';
+import {
+  Button,
+  Dropdown,
+  MedallionCard,
+  Screen,
+  SPORT_ICONS,
+  type Stat,
+} from '../../components';
+import {TutorialOfferContainer} from '../Tutorial/TutorialOfferContainer';
+import {TutorialTarget} from '../Tutorial/TutorialTarget';
+import {LINK_WORDS} from './linkWords';
+import {ReceiverCard, type ReceiverCardProps} from './ReceiverCard';
+import {ReceiverPrompt, type ReceiverPromptProps} from './ReceiverPrompt';
+import type {SetupForm} from './useSetup';
+import {WhoFields} from './WhoFields';
+
+interface NewSessionViewProps extends ReceiverCardProps, ReceiverPromptProps {
+  form: SetupForm;
+  onAdd: () => void;
+}
+
+const SPORT_OPTIONS = SPORTS.map(sport => ({
+  value: sport,
+  label: SPORT_LABELS[sport],
+  icon: SPORT_ICONS[sport],
+}));
+
+const counted = (count: number, one: string): Stat => ({
+  value: String(count),
+  label: count === 1 ? one : `${one}s`,
+});
+
+export const NewSessionView: FC<NewSessionViewProps> = ({
+  form,
+  receiver,
+  onAdd,
+  onFindOthers,
+  ...prompt
+}) => {
+  const {sport, exercise, exercises} = form.choices;
+  const {short, isBusy} = LINK_WORDS[receiver.link];
+  const isConnected = receiver.link === 'connected';
+
+  return (
+    <Screen
+      title="New session"
+      actions={
+        <>
+          {receiver.link === 'idle' && (
+            <Button
+              grow
+              icon="bluetooth"
+              label="Connect"
+              onPress={prompt.onConnect}
+            />
+          )}
+          <TutorialTarget tip="start" style={styles.start}>
+            <Button
+              icon="play"
+              label="Start session"
+              disabled={!isConnected || form.present.length === 0}
+              onPress={form.start}
+            />
+          </TutorialTarget>
+        </>
+      }>
+      <MedallionCard
+        left={counted(form.present.length, 'Athlete')}
+        right={counted(
+          transmitterCount(exercise?.segments ?? []),
+          'Transmitter',
+        )}
+        medallion={
+          isBusy
+            ? {icon: 'bluetooth-connect', label: short, progress: 0.3}
+            : {
+                icon: isConnected ? 'bluetooth' : 'bluetooth-off',
+                label: short,
+                progress: Number(isConnected),
+              }
+        }>
+        <TutorialOfferContainer />
+        <ReceiverPrompt receiver={receiver} {...prompt} />
+        <View>
+          <TutorialTarget tip="exercise">
+            <Dropdown
+              label="Sport"
+              options={SPORT_OPTIONS}
+              value={sport}
+              onChange={chosen => form.choose({sport: chosen})}
+            />
+            <Dropdown
+              label="Exercise"
+              icon="ray-start-end"
+              options={exercises.map(({id, name, mode}) => ({
+                value: id,
+                label: name,
+                detail: MODE_LABELS[mode],
+              }))}
+              value={exercise?.id ?? null}
+              onChange={exerciseId => form.choose({sport, exerciseId})}
+            />
+          </TutorialTarget>
+          <TutorialTarget tip="athletes">
+            <WhoFields form={form} onAdd={onAdd} />
+          </TutorialTarget>
+        </View>
+      </MedallionCard>
+      <ReceiverCard receiver={receiver} onFindOthers={onFindOthers} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  start: {flexGrow: 1},
+});

@@ -1,0 +1,106 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {FormikProvider, useFormik} from 'formik';
+import {type FC, useEffect} from 'react';
+import {isRunning, type Stored, type Workout} from '../../../domain/model';
+import {workoutSchema} from '../../../domain/validation';
+import {Card, Notice, Screen, showToast, Skeleton} from '../../components';
+import {
+  selectLoaded,
+  selectRecord,
+  useAppSelector,
+  useServices,
+} from '../../core';
+import {useOpenRecord} from '../../hooks/useOpenRecord';
+import {Routes, type SessionStackParams} from '../../navigation/routes';
+import {UnknownChipsContainer} from '../Corrections/UnknownChipsContainer';
+import {selectSessionPhase} from '../Live/live.slice';
+import {useScene} from '../Live/useScene';
+import {Results} from './Results';
+import {SummaryView} from './SummaryView';
+import {useResults} from './useResults';
+
+interface SummaryProps {
+  workout: Stored<Workout>;
+  onSaved: () => void;
+}
+
+const titleSchema = workoutSchema.pick(['title']);
+const tell = ({message}: Error): void => showToast(message, {error: true});
+
+/** The workout has been stored since Stop, so Save has only its name left to save. */
+const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
+  const {recorder, store} = useServices();
+  const scene = useScene(workout);
+  const {timing, error} = useResults(workout);
+  const formik = useFormik({
+    initialValues: {title: workout.title},
+    validationSchema: titleSchema,
+    onSubmit: named =>
+      recorder.amend(workout.id, () => named).then(onSaved, tell),
+  });
+
+  return (
+    <FormikProvider value={formik}>
+      <SummaryView
+        workout={workout}
+        onSave={formik.submitForm}
+        onDiscard={() => store.remove('workout', workout.id).catch(tell)}>
+        {timing && (
+          <>
+            <UnknownChipsContainer
+              workout={workout}
+              chips={timing.unknownChips()}
+            />
+            <Results scene={scene} standings={timing.standings()} />
+          </>
+        )}
+        {error && (
+          <Notice
+            error
+            message="The times of this workout could not be read from this device."
+          />
+        )}
+        {!timing && !error && <Skeleton />}
+      </SummaryView>
+    </FormikProvider>
+  );
+};
+
+export const SummaryContainer: FC<
+  NativeStackScreenProps<SessionStackParams, typeof Routes.SUMMARY>
+> = ({
+  navigation,
+  route: {
+    params: {id},
+  },
+}) => {
+  const openRecord = useOpenRecord();
+  const workout = useAppSelector(state => selectRecord(state, 'workout', id));
+  const allLoaded = useAppSelector(selectLoaded) === 'all';
+  const root =
+    useAppSelector(selectSessionPhase) === 'running'
+      ? Routes.LIVE
+      : Routes.NEW_SESSION;
+  const hasNoSummary = workout ? isRunning(workout) : allLoaded;
+
+  useEffect(() => {
+    if (hasNoSummary) {
+      navigation.popTo(root);
+    }
+  }, [hasNoSummary, navigation, root]);
+
+  const showWorkout = (): void => {
+    navigation.popTo(root);
+    openRecord('workout', id);
+  };
+
+  return workout && !hasNoSummary ? (
+    <Summary workout={workout} onSaved={showWorkout} />
+  ) : (
+    <Screen title="Summary">
+      <Card>
+        <Skeleton heading />
+      </Card>
+    </Screen>
+  );
+};

@@ -1,0 +1,96 @@
+import {type FC, type PropsWithChildren, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {countOf, formatElapsed, whoTrained} from '../../../domain/format';
+import type {Stored, SyncState, Workout} from '../../../domain/model';
+import {isEachLapARun, totalsOf} from '../../../domain/timing';
+import {
+  Button,
+  Card,
+  CardHeading,
+  ConfirmDialog,
+  FormTextField,
+  Screen,
+} from '../../components';
+import {TutorialTarget} from '../Tutorial/TutorialTarget';
+
+interface SummaryViewProps extends PropsWithChildren {
+  workout: Stored<Workout>;
+  onSave: () => void;
+  onDiscard: () => void;
+}
+
+const WHERE_KEPT: Record<SyncState, string> = {
+  local: 'Kept on this device.',
+  conflict: 'Kept on this device.',
+  pending: 'Kept on this device. Syncs when you’re online.',
+  synced: 'Kept on this device and in your account.',
+};
+
+/** Goes inside a form with the field `title`. Its children are the results. */
+export const SummaryView: FC<SummaryViewProps> = ({
+  workout,
+  onSave,
+  onDiscard,
+  children,
+}) => {
+  const [isAsking, setAsking] = useState(false);
+  const {exercise, startedAt, endedAt} = workout;
+  const laps = countOf(
+    totalsOf(workout.summary).lapCount,
+    isEachLapARun(exercise) ? 'run' : 'lap',
+  );
+  const lasted = formatElapsed((endedAt ?? startedAt) - startedAt);
+
+  return (
+    <Screen
+      title="Summary"
+      actions={
+        <>
+          <Button
+            variant="danger"
+            label="Discard"
+            onPress={() => setAsking(true)}
+          />
+          <TutorialTarget tip="save" style={styles.save}>
+            <Button icon="check" label="Save workout" onPress={onSave} />
+          </TutorialTarget>
+          <ConfirmDialog
+            destructive
+            visible={isAsking}
+            title="Discard this workout?"
+            message={`It is deleted for good, with its ${laps}.`}
+            cancelLabel="Keep it"
+            confirmLabel="Discard workout"
+            onConfirm={onDiscard}
+            onClose={() => setAsking(false)}
+          />
+        </>
+      }>
+      <Card>
+        <CardHeading
+          icon="flag-checkered"
+          title="Session complete"
+          detail={[exercise.name, whoTrained(workout), laps, lasted].join(
+            ' · ',
+          )}
+        />
+        {children}
+      </Card>
+      <Card>
+        <FormTextField
+          name="title"
+          label="Workout name"
+          icon="pencil-outline"
+          selectTextOnFocus
+          enterKeyHint="done"
+          hint={WHERE_KEPT[workout.sync.state]}
+          onSubmitEditing={onSave}
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  save: {flexGrow: 1},
+});
