@@ -49,6 +49,11 @@ export const FAQ: readonly FaqTopic[] = [
           'Yes, during the session or afterwards. Press the lap to exclude it, or to give the run to another athlete. Ranks and best times follow, and you can undo every correction. The measured times themselves cannot be edited.',
       },
       {
+        question: 'Can Lapbeam read the times aloud?',
+        answer:
+          'Yes. Switch Voice on at the foot of the Live screen. It uses this device’s own speech, so a voice that works offline must be installed.',
+      },
+      {
         question: 'Can athletes share a chip?',
         answer: `Yes. Hand the chip to the next athlete on the Live screen between runs; earlier runs stay with whoever ran them. A team has up to ${LIMITS.teamSize} athletes, and none of them needs a chip of their own.`,
       },

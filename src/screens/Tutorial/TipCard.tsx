@@ -18,7 +18,7 @@ interface TipCardProps {
   onSkip: () => void;
 }
 
-const WIDEST = 340;
+const WIDEST = 400;
 
 export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
   const {title, text, button, brief} = tip;

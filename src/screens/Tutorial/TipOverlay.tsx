@@ -2,8 +2,9 @@ import {type FC, type ReactElement, useEffect, useRef, useState} from 'react';
 import {type LayoutRectangle, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Tooltip from 'react-native-walkthrough-tooltip';
-import {makeStyles, radius, size, space, useLayout} from '../../utils';
+import {makeStyles, radius, space, useLayout} from '../../utils';
 import {scrollTo} from './attention';
+import {placeTip} from './placeTip';
 
 interface TipOverlayProps {
   target: View;
@@ -40,23 +41,15 @@ export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
     return () => clearInterval(timer);
   }, [target]);
 
-  // A target that is scrolled out of sight is pointed at from the nearest edge.
-  const inSight = (y: number): number =>
-    Math.min(
-      Math.max(y, insets.top + app.headerHeight),
-      app.height - size.target,
-    );
-  const roomAbove = insets.top + TIP_HEIGHT * window.fontScale;
+  const place = box && placeTip(box, app, insets, window.fontScale);
 
   return (
     <View ref={overlay} collapsable={false} style={styles.overlay}>
-      {box && (
+      {place && (
         <Tooltip
           isVisible
           content={children}
-          placement={
-            box.y > Math.min(roomAbove, app.height / 2) ? 'top' : 'bottom'
-          }
+          placement={place.side}
           useReactNativeModal={false}
           showChildInTooltip={false}
           closeOnBackgroundInteraction={false}
@@ -71,15 +64,7 @@ export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
             left: insets.left + space.lg,
             right: insets.right + space.lg + window.width - app.width,
           }}
-          parentWrapperStyle={[
-            styles.anchor,
-            {
-              left: box.x,
-              top: inSight(box.y),
-              width: box.width,
-              height: inSight(box.y + box.height) - inSight(box.y),
-            },
-          ]}>
+          parentWrapperStyle={[styles.anchor, place.anchor]}>
           <View />
         </Tooltip>
       )}
@@ -89,6 +74,6 @@ export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
 
 const useStyles = makeStyles(colors => ({
   overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
-  anchor: {position: 'absolute', maxHeight: '30%', pointerEvents: 'none'},
+  anchor: {position: 'absolute', height: 1, pointerEvents: 'none'},
   bubble: {padding: 0, borderRadius: radius.tile, backgroundColor: colors.text},
 }));

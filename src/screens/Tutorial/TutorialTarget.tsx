@@ -36,7 +36,11 @@ export const TutorialTarget: FC<TutorialTargetProps> = ({
   return (
     <View ref={view} collapsable={false} style={style}>
       {children}
-      {shown === tip && <View style={styles.ring} />}
+      {shown === tip && (
+        <View
+          style={[styles.ring, tip === 'exercise' && styles.insideErrorLine]}
+        />
+      )}
     </View>
   );
 };
@@ -52,4 +56,6 @@ const useStyles = makeStyles(colors => ({
     borderWidth: 3,
     borderColor: colors.amber,
   },
+  // A field ends in an empty line, which is kept for its error.
+  insideErrorLine: {bottom: space.md},
 }));

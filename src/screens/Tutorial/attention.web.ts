@@ -2,7 +2,7 @@ import type {View} from 'react-native';
 
 export function scrollTo(view: View): void {
   if (view instanceof HTMLElement) {
-    view.style.scrollMargin = '24px';
+    view.style.scrollMargin = '10px';
     view.scrollIntoView({block: 'nearest'});
   }
 }

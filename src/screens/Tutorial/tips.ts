@@ -6,11 +6,11 @@ export interface Tip {
   title: string;
   text: string;
   button: string;
-  /** It may lie over a time, so it moves on by itself. */
+  /** It may lie over a time, so its text is one line and it moves on by itself. */
   brief?: boolean;
 }
 
-export const BRIEF_TIP_MS = 12_000;
+export const BRIEF_TIP_MS = 8000;
 
 export const TIPS: readonly Tip[] = [
   {
@@ -34,21 +34,21 @@ export const TIPS: readonly Tip[] = [
   {
     name: 'live',
     title: 'Times arrive by themselves',
-    text: 'Timing begins when a chip passes a transmitter. Each time is saved as it arrives.',
+    text: 'Each one is saved at once.',
     button: 'Next',
     brief: true,
   },
   {
     name: 'fullScreen',
     title: 'Read it from the track',
-    text: 'Full screen shows up to four athletes in large digits.',
+    text: 'Large digits for up to four athletes.',
     button: 'Next',
     brief: true,
   },
   {
     name: 'stop',
     title: 'Stop after the last run',
-    text: 'Until then the session keeps recording, also while you use the other tabs.',
+    text: 'Until then, it records on every tab.',
     button: 'Got it',
     brief: true,
   },
