@@ -13,6 +13,8 @@ interface LapChartProps {
 }
 
 const HEIGHT = 160;
+/** For the figure over a bar that reaches the top. */
+const HEADROOM = 3;
 const FONT_SIZE = 12;
 
 const paintsOf = ({dark, colors}: Theme): Record<ShapeRole, PathProps> => ({
@@ -56,7 +58,11 @@ export const LapChart: FC<LapChartProps> = ({draw}) => {
         </Text>
       </Row>
       <View accessible role="img" aria-label={chart.description}>
-        <Svg aria-hidden width="100%" height={HEIGHT}>
+        <Svg
+          aria-hidden
+          width="100%"
+          height={HEIGHT + HEADROOM}
+          viewBox={`0 ${-HEADROOM} ${width} ${HEIGHT + HEADROOM}`}>
           {chart.shapes.map(({role, path}, index) => (
             <Path key={index} d={path} fill="none" {...paints[role]} />
           ))}

@@ -44,7 +44,10 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
     exercise.metrics.includes('rest') &&
     lap.restMs !== null &&
     `Rest ${format.time(lap.restMs)}`;
-  const more = inWords(overflow, lap);
+  const more = inWords(
+    overflow.filter(({once}) => !once),
+    lap,
+  );
   const spoken = [
     name,
     naming === 'both' && `lap ${lap.number}`,
@@ -60,12 +63,13 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
         styles.run,
         opens && styles.opening,
         closes && styles.closing,
+        lap.excluded && styles.hollow,
         closes && joined && styles.gap,
       ]}>
       <Inset
         tone={tone}
         aria-label={spoken.filter(Boolean).join(', ')}
-        style={[styles.lap, lap.excluded && styles.hollow]}
+        style={styles.lap}
         onPress={() => onPress(lap)}>
         <Row gap={0} style={styles.line}>
           <View style={styles.name}>
@@ -75,7 +79,7 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
               </Text>
             )}
             {rest && !lap.excluded && (
-              <Figure size={12} weight="regular" color="quiet">
+              <Figure size={FIGURE_SIZE.small} weight="regular" color="quiet">
                 {rest}
               </Figure>
             )}
@@ -111,7 +115,11 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
           ))}
         </Row>
         {more.length > 0 && (
-          <Figure size={12} weight="regular" color="quiet" align="right">
+          <Figure
+            size={FIGURE_SIZE.small}
+            weight="regular"
+            color="quiet"
+            align="right">
             {more.join('  ·  ')}
           </Figure>
         )}
@@ -134,7 +142,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: 2,
   },
-  hollow: {backgroundColor: colors.card},
+  hollow: {paddingVertical: 1, backgroundColor: colors.card},
   line: {minHeight: 26},
   name: {flex: 1},
   cell: {justifyContent: 'flex-end'},

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {size} from '../../utils';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
@@ -11,26 +11,35 @@ interface LapTableHeadProps {
 
 /** Hidden from screen readers, since each row names its own figures. */
 export const LapTableHead: FC<LapTableHeadProps> = ({
-  table: {naming, lapNumberWidth, columns, onLayout},
+  table: {naming, lapNumberWidth, columns, overflow, onLayout},
 }) => (
-  <Row aria-hidden gap={0} style={styles.head} onLayout={onLayout}>
-    <Text variant="small" color="quiet" style={styles.name}>
-      {naming === 'lap' ? 'Lap' : 'Run'}
-    </Text>
-    {[
-      ...(naming === 'both' ? [{heading: 'Lap', width: lapNumberWidth}] : []),
-      ...columns,
-    ].map(({heading, width}) => (
-      <Text
-        key={heading}
-        variant="small"
-        color="quiet"
-        align="right"
-        style={{width}}>
-        {heading}
+  <View style={styles.head} onLayout={onLayout}>
+    {overflow.map(({once}) =>
+      once ? (
+        <Text key={once} variant="label">
+          {once}
+        </Text>
+      ) : null,
+    )}
+    <Row aria-hidden gap={0}>
+      <Text variant="small" color="quiet" style={styles.name}>
+        {naming === 'lap' ? 'Lap' : 'Run'}
       </Text>
-    ))}
-  </Row>
+      {[
+        ...(naming === 'both' ? [{heading: 'Lap', width: lapNumberWidth}] : []),
+        ...columns,
+      ].map(({heading, width}) => (
+        <Text
+          key={heading}
+          variant="small"
+          color="quiet"
+          align="right"
+          style={{width}}>
+          {heading}
+        </Text>
+      ))}
+    </Row>
+  </View>
 );
 
 const styles = StyleSheet.create({

@@ -19,13 +19,19 @@ export interface LapColumn {
   heading: string;
   /** The mode's figure, which is set in bold. */
   leads: boolean;
-  /** The characters that its heading and its longest figure need. */
-  length: number;
+  /** The room that its heading and its longest figure need, in digits. */
+  digits: number;
+  /** For a figure that is the same on every lap: what to say once, where the column has no room. */
+  once?: string;
   ofLap(lap: Lap): string;
   ofSegment?(segment: Stretch): string;
   /** The figure with its name, for where no heading stands above it. */
   inWords(figure: string, lap: Lap): string;
 }
+
+/** A point or a colon takes half the room of a digit. */
+export const digitsIn = (figure: string): number =>
+  (figure.length + figure.replace(/[.:]/g, '').length) / 2;
 
 export const showsIntermediates = ({mode, metrics}: ExercisePlan): boolean =>
   mode === 'intermediate' || metrics.includes('intermediate');
@@ -66,12 +72,13 @@ export function lapColumns({
     !splitLeads || shows('lapTime') || showsIntermediates(exercise);
   const splitRepeatsTime =
     isEachLapARun(exercise) && exercise.segments.length < 2;
-  const timeLength = format.time(most('lapMs')).length;
+  const timeDigits = digitsIn(format.time(most('lapMs')));
+  const lapDistance = format.distanceWithUnit(lapDistanceM(exercise.segments));
 
   const time: LapColumn | false = showsTime && {
     heading: 'Time',
     leads: !splitLeads,
-    length: timeLength,
+    digits: timeDigits,
     ...ofStretch(({lapMs}) => format.time(lapMs)),
     inWords: figure => `Time ${figure}`,
   };
@@ -79,7 +86,7 @@ export function lapColumns({
     (shows('split') && !splitRepeatsTime)) && {
     heading: 'Split',
     leads: splitLeads,
-    length: format.time(most('splitMs')).length,
+    digits: digitsIn(format.time(most('splitMs'))),
     ...ofStretch(({splitMs}) => format.time(splitMs)),
     inWords: figure => `Split ${figure}`,
   };
@@ -90,9 +97,9 @@ export function lapColumns({
       hasDistance && {
         heading: format.speedUnit,
         leads: false,
-        length: Math.max(
+        digits: Math.max(
           format.speedUnit.length,
-          format.speed(Math.max(10, most('speedMps'))).length,
+          digitsIn(format.speed(Math.max(10, most('speedMps')))),
         ),
         ...ofStretch(stretch => format.speed(stretch.speedMps)),
         inWords: figure => `${figure} ${format.speedUnit}`,
@@ -100,14 +107,14 @@ export function lapColumns({
     shows('gap') && {
       heading: 'Gap',
       leads: false,
-      length: timeLength + 1,
+      digits: timeDigits + 1,
       ofLap: lap => format.gap(gapOf(lap)),
       inWords: figure => `Gap ${figure}`,
     },
     shows('heartRate') && {
       heading: 'HR',
       leads: false,
-      length: 3.5,
+      digits: 3,
       ofLap: ({hr}) => String(hr ?? ''),
       inWords: (figure, {hr}) =>
         `${figure} bpm ${format.hrShare(hr, athlete.maxHr)}`.trim(),
@@ -116,10 +123,10 @@ export function lapColumns({
       hasDistance && {
         heading: 'Distance',
         leads: false,
-        length: Math.max(
-          7,
-          format.distanceWithUnit(lapDistanceM(exercise.segments)).length + 1,
-        ),
+        once:
+          lapDistance &&
+          `Each ${isEachLapARun(exercise) ? 'run' : 'lap'} is ${lapDistance}`,
+        digits: Math.max(6.5, lapDistance.length + 0.5),
         ...ofStretch(({distanceM}) => format.distanceWithUnit(distanceM)),
         inWords: figure => figure,
       },

@@ -3,14 +3,21 @@ import {type LayoutChangeEvent, useWindowDimensions} from 'react-native';
 import {isEachLapARun} from '../../../domain/timing';
 import {size, space} from '../../utils';
 import {useCardWidth} from '../cards/useCardWidth';
-import {type LapColumn, lapColumns, type LapTableSubject} from './lapColumns';
+import {
+  digitsIn,
+  type LapColumn,
+  lapColumns,
+  type LapTableSubject,
+} from './lapColumns';
 
 export const ROW_PADDING = space.sm;
-export const FIGURE_SIZE = {leading: 16, plain: 14};
+export const FIGURE_SIZE = {leading: 16, plain: 14, small: 12};
 export const MARK_SIZE = 14;
-/** Of a digit, as a share of the font's size. A point or a colon takes half of that. */
+/** Of a digit, as a share of the font's size. */
 const DIGIT_WIDTH = 0.6;
-const NAME_WIDTH = 72;
+const NAME_WIDTH = 68;
+/** Of the word Rest and its space. */
+const REST_WIDTH = 30;
 
 export interface LapTable extends LapTableSubject {
   /** What names a row: `both` has a column for the run and one for the lap. */
@@ -29,10 +36,21 @@ function namingOf({exercise, laps}: LapTableSubject): LapTable['naming'] {
   return (laps.at(-1)?.run ?? 1) > 1 ? 'both' : 'lap';
 }
 
-const roomFor = ({length, leads}: LapColumn): number =>
+const roomFor = ({digits, leads}: LapColumn): number =>
   space.sm +
-  (length - 0.5) * DIGIT_WIDTH * FIGURE_SIZE[leads ? 'leading' : 'plain'] +
+  digits * DIGIT_WIDTH * FIGURE_SIZE[leads ? 'leading' : 'plain'] +
   (leads ? MARK_SIZE : 0);
+
+function nameWidthOf({exercise, laps, format}: LapTableSubject): number {
+  const longestRestMs = exercise.metrics.includes('rest')
+    ? laps.reduce((most, {restMs}) => Math.max(most, restMs ?? 0), 0)
+    : 0;
+  const digits = digitsIn(format.time(longestRestMs || null));
+  return Math.max(
+    NAME_WIDTH,
+    REST_WIDTH + digits * DIGIT_WIDTH * FIGURE_SIZE.small,
+  );
+}
 
 function layOut(
   subject: LapTableSubject,
@@ -48,7 +66,7 @@ function layOut(
   const fitting: LapColumn[] = [];
   let room =
     (width - 2 * (ROW_PADDING + size.outline)) / scale -
-    NAME_WIDTH -
+    nameWidthOf(subject) -
     lapNumberWidth;
   for (const column of all) {
     if (column.leads || roomFor(column) <= room) {

@@ -48,5 +48,10 @@ export const WorkoutFrame: FC<WorkoutFrameProps> = ({
 const useStyles = makeStyles(colors => ({
   pane: {flex: 1, backgroundColor: colors.card},
   content: {flex: 1, justifyContent: 'center'},
-  actions: {padding: space.lg, paddingTop: space.md},
+  actions: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 }));

@@ -1,14 +1,12 @@
 import type {FC} from 'react';
 import {Button, Row} from '../../components';
-import {activeFilters} from './activeFilters';
+import {activeFilters, RECENT_DAYS} from './activeFilters';
 import type {History} from './useHistory';
 
 interface FilterBarProps {
   history: History;
   onOpen: () => void;
 }
-
-const SHORTCUT_DAYS = 30;
 
 export const FilterBar: FC<FilterBarProps> = ({history, onOpen}) => {
   const active = activeFilters(history);
@@ -29,13 +27,17 @@ export const FilterBar: FC<FilterBarProps> = ({history, onOpen}) => {
           onPress={remove}
         />
       ))}
-      {active.length === 0 && (
-        <Button
-          variant="plain"
-          label={`Last ${SHORTCUT_DAYS} days`}
-          onPress={() => history.filtersChanged({dates: SHORTCUT_DAYS})}
-        />
-      )}
+      {active.length === 0 &&
+        RECENT_DAYS.map(days => (
+          <Button
+            key={days}
+            grow
+            variant="plain"
+            label={`${days} days`}
+            aria-label={`Last ${days} days`}
+            onPress={() => history.filtersChanged({dates: days})}
+          />
+        ))}
     </Row>
   );
 };

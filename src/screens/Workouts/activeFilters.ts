@@ -3,6 +3,9 @@ import {formatDay, formatMonth} from '../../../domain/format/dates';
 import {FACETS, type Filters} from '../../../domain/history';
 import type {History} from './useHistory';
 
+/** The date ranges that take one tap. */
+export const RECENT_DAYS = [7, 30];
+
 interface ActiveFilter {
   label: string;
   remove: () => void;

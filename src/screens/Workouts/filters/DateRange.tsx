@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {type DaySpan, type Filters, spanOf} from '../../../../domain/history';
 import {DateField, type Option, Row, Segmented} from '../../../components';
 import {space} from '../../../utils';
+import {RECENT_DAYS} from '../activeFilters';
 import type {History} from '../useHistory';
 
 interface DateRangeProps {
@@ -13,8 +14,7 @@ type Range = 'all' | 'custom' | number;
 
 const RANGES: Option<Range>[] = [
   {value: 'all', label: 'All'},
-  {value: 7, label: '7 days'},
-  {value: 30, label: '30 days'},
+  ...RECENT_DAYS.map(days => ({value: days, label: `${days} days`})),
   {value: 'custom', label: 'Custom'},
 ];
 
