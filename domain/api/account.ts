@@ -24,7 +24,7 @@ export const COOKIE_SESSION = {header: 'lapbeam-session', value: 'cookie'};
 export const EXPORT_FILE_NAME = 'lapbeam-data.json';
 
 const {emailLength, shortestPassword, longestPassword, codeDigits} = API_LIMITS;
-const EMAIL_RULE = 'Enter an e-mail address, like name@example.com';
+const EMAIL_RULE = 'Enter an address like name@example.com';
 const CODE_RULE = `Enter the ${codeDigits} digits from the e-mail`;
 
 export const emailField = string()

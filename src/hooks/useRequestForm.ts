@@ -5,6 +5,7 @@ import {ApiError} from '../../domain/api';
 interface RequestForm<Values> {
   schema: Schema<Values>;
   initialValues: NoInfer<Values>;
+  enableReinitialize?: boolean;
   /** Gets the values as the schema tidies them. */
   send: (values: Values) => Promise<unknown>;
 }
@@ -18,11 +19,11 @@ export const messageOf = (error: unknown): string =>
  */
 export function useRequestForm<Values extends object>({
   schema,
-  initialValues,
   send,
+  ...initial
 }: RequestForm<Values>): FormikContextType<Values> {
   return useFormik<Values>({
-    initialValues,
+    ...initial,
     validationSchema: schema,
     async onSubmit(values, {setFieldError, setStatus}) {
       setStatus(undefined);

@@ -38,6 +38,9 @@ const Import = lazyScreen(
   async () =>
     (await import('../screens/Import/ImportContainer')).ImportContainer,
 );
+const Inbox = lazyScreen(
+  async () => (await import('../screens/Inbox/InboxContainer')).InboxContainer,
+);
 
 export const LibraryStack: FC = () => (
   <Stack.Navigator {...stackProps}>
@@ -48,5 +51,6 @@ export const LibraryStack: FC = () => (
     <Stack.Screen name={Routes.PROGRESS} component={Progress} />
     <Stack.Screen name={Routes.LEADERBOARD} component={Leaderboard} />
     <Stack.Screen name={Routes.IMPORT} component={Import} />
+    <Stack.Screen name={Routes.INBOX} component={Inbox} />
   </Stack.Navigator>
 );

@@ -15,6 +15,26 @@ const Onboarding = lazyScreen(
     (await import('../screens/Onboarding/OnboardingContainer'))
       .OnboardingContainer,
 );
+const SignIn = lazyScreen(
+  async () =>
+    (await import('../screens/SignIn/SignInContainer')).SignInContainer,
+);
+const SignUp = lazyScreen(
+  async () =>
+    (await import('../screens/SignIn/SignUpContainer')).SignUpContainer,
+);
+const Verify = lazyScreen(
+  async () =>
+    (await import('../screens/SignIn/VerifyContainer')).VerifyContainer,
+);
+const Reset = lazyScreen(
+  async () => (await import('../screens/SignIn/ResetContainer')).ResetContainer,
+);
+const NewPassword = lazyScreen(
+  async () =>
+    (await import('../screens/SignIn/NewPasswordContainer'))
+      .NewPasswordContainer,
+);
 
 /** On the web, an address wins over the first screen: a link skips onboarding. */
 export const RootStack: FC = () => {
@@ -30,6 +50,11 @@ export const RootStack: FC = () => {
         listeners={{focus: () => dispatch(onboardingLeft())}}
       />
       <Stack.Screen name={Routes.ONBOARDING} component={Onboarding} />
+      <Stack.Screen name={Routes.SIGN_IN} component={SignIn} />
+      <Stack.Screen name={Routes.SIGN_UP} component={SignUp} />
+      <Stack.Screen name={Routes.VERIFY} component={Verify} />
+      <Stack.Screen name={Routes.RESET} component={Reset} />
+      <Stack.Screen name={Routes.NEW_PASSWORD} component={NewPassword} />
       <Stack.Screen
         name={Routes.FULL_SCREEN}
         component={FullScreen}

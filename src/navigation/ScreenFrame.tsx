@@ -6,6 +6,7 @@ import type {
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {type FC, type ReactElement, useMemo} from 'react';
 import {type Chrome, ChromeContext, ErrorBoundary} from '../components';
+import {AccountAreaContainer} from '../screens/Account/AccountAreaContainer';
 import {StorageBannerContainer} from '../screens/Shell/StorageBannerContainer';
 import {useLayout} from '../utils';
 import {Routes} from './routes';
@@ -32,6 +33,7 @@ const ScreenFrame: FC<ScreenFrameProps> = ({route, navigation, children}) => {
       onBack: pushed ? navigation.goBack : undefined,
       onTitle: title => navigation.setOptions({title}),
       banner: <StorageBannerContainer />,
+      accountArea: navigation.getParent() && <AccountAreaContainer />,
     }),
     [navigation, pushed, shownTabs],
   );

@@ -18,11 +18,25 @@ const Support = lazyScreen(
   async () =>
     (await import('../screens/Support/SupportContainer')).SupportContainer,
 );
+const Account = lazyScreen(
+  async () =>
+    (await import('../screens/Account/AccountContainer')).AccountContainer,
+);
+const Sync = lazyScreen(
+  async () => (await import('../screens/Sync/SyncContainer')).SyncContainer,
+);
+const Contact = lazyScreen(
+  async () =>
+    (await import('../screens/Contact/ContactContainer')).ContactContainer,
+);
 
 export const SettingsStack: FC = () => (
   <Stack.Navigator {...stackProps}>
     <Stack.Screen name={Routes.SETTINGS} component={Settings} />
     <Stack.Screen name={Routes.SETUP} component={Setup} />
     <Stack.Screen name={Routes.SUPPORT} component={Support} />
+    <Stack.Screen name={Routes.ACCOUNT} component={Account} />
+    <Stack.Screen name={Routes.SYNC} component={Sync} />
+    <Stack.Screen name={Routes.CONTACT} component={Contact} />
   </Stack.Navigator>
 );

@@ -4,13 +4,16 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {FC, ReactNode} from 'react';
 import {Platform} from 'react-native';
+import {useAppSelector} from '../core';
 import {useRunningSession} from '../hooks/useRunningSession';
+import {selectShareCount} from '../screens/Inbox/inbox.slice';
 import {LibraryStack} from './LibraryStack';
 import {Routes, type TabParams} from './routes';
 import {SessionStack} from './SessionStack';
 import {SettingsStack} from './SettingsStack';
 import {TabBar} from './TabBar';
 import {LIVE_BADGE} from './tabs';
+import {useAccountKey, useAccountRouting} from './useAccountRouting';
 import {WorkoutsStack} from './WorkoutsStack';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -21,20 +24,30 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => (
 
 export const TabNavigator: FC = () => {
   const isLive = useRunningSession();
+  const shareCount = useAppSelector(selectShareCount);
+  const accountKey = useAccountKey();
+  useAccountRouting();
+
+  // With the full history, the browser's Back retraces every change of tab.
   return (
-    // With the full history, the browser's Back retraces every change of tab.
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{headerShown: false}}
       tabBar={renderTabBar}>
-      <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
-      <Tab.Screen
-        name={Routes.SESSION_TAB}
-        component={SessionStack}
-        options={{tabBarBadge: isLive ? LIVE_BADGE : undefined}}
-      />
-      <Tab.Screen name={Routes.LIBRARY_TAB} component={LibraryStack} />
-      <Tab.Screen name={Routes.SETTINGS_TAB} component={SettingsStack} />
+      <Tab.Group navigationKey={accountKey}>
+        <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
+        <Tab.Screen
+          name={Routes.SESSION_TAB}
+          component={SessionStack}
+          options={{tabBarBadge: isLive ? LIVE_BADGE : undefined}}
+        />
+        <Tab.Screen
+          name={Routes.LIBRARY_TAB}
+          component={LibraryStack}
+          options={{tabBarBadge: shareCount}}
+        />
+        <Tab.Screen name={Routes.SETTINGS_TAB} component={SettingsStack} />
+      </Tab.Group>
     </Tab.Navigator>
   );
 };

@@ -66,6 +66,7 @@ export const links: LinkingOptions<RootStackParams> = {
       [Routes.SIGN_UP]: 'sign-up',
       [Routes.VERIFY]: 'sign-up/code',
       [Routes.RESET]: 'reset-password',
+      [Routes.NEW_PASSWORD]: 'reset-password/code',
       [Routes.FULL_SCREEN]: 'session/full-screen',
       [Routes.TABS]: {
         screens: {

@@ -7,6 +7,7 @@ export const Routes = {
   SIGN_UP: 'SignUp',
   VERIFY: 'Verify',
   RESET: 'Reset',
+  NEW_PASSWORD: 'NewPassword',
   FULL_SCREEN: 'FullScreen',
   TABS: 'Tabs',
 
@@ -83,12 +84,16 @@ export type TabParams = {
   [Routes.SETTINGS_TAB]: NavigatorScreenParams<SettingsStackParams> | undefined;
 };
 
+/** The address that a code was mailed to, so that it outlives a reload. */
+type CodeParams = {sentTo: string} | undefined;
+
 export type RootStackParams = {
   [Routes.ONBOARDING]: undefined;
   [Routes.SIGN_IN]: undefined;
   [Routes.SIGN_UP]: undefined;
-  [Routes.VERIFY]: undefined;
+  [Routes.VERIFY]: CodeParams;
   [Routes.RESET]: undefined;
+  [Routes.NEW_PASSWORD]: CodeParams;
   [Routes.FULL_SCREEN]: undefined;
   [Routes.TABS]: NavigatorScreenParams<TabParams> | undefined;
 };

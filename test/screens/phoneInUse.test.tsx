@@ -1,6 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
-import {createEmitter} from '../../src/services/observable';
+import {controlAppState} from '../support/appState';
 import {createTestPlatform} from '../support/createTestPlatform';
 import {createLocalWatchLink} from '../support/localWatchLink';
 import {renderApp} from '../support/renderApp';
@@ -8,25 +7,20 @@ import {renderApp} from '../support/renderApp';
 jest.useFakeTimers();
 
 test("Bluetooth allowed in the system's settings connects when the app comes back", async () => {
-  const appState = createEmitter();
-  jest
-    .spyOn(AppState, 'addEventListener')
-    .mockImplementation((_, listener) => ({
-      remove: appState.subscribe(listener),
-    }));
+  const setAppState = controlAppState();
   const {permissions, receiver} = (await renderApp()).platform;
   const release = jest.spyOn(receiver, 'release');
   permissions.bluetooth = 'denied';
   await act(() => receiver.connect());
 
-  await act(async () => appState.emit('inactive'));
+  await setAppState('inactive');
   expect(release).not.toHaveBeenCalled();
-  await act(async () => appState.emit('background'));
+  await setAppState('background');
   expect(release).toHaveBeenCalledTimes(1);
 
   permissions.bluetooth = 'granted';
   expect(receiver.getState().link).toBe('denied');
-  await act(async () => appState.emit('active'));
+  await setAppState('active');
   expect(receiver.getState().link).toBe('connected');
 });
 

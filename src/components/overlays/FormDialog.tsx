@@ -6,12 +6,12 @@ import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
 
 interface FormDialogProps<Values> extends Omit<
   ConfirmDialogProps,
-  'busy' | 'onConfirm'
+  'busy' | 'onConfirm' | 'onHidden'
 > {
   form: FormikContextType<Values>;
 }
 
-/** Its children are the form's fields. */
+/** Its children are the form's fields, which it clears once it has closed. */
 export const FormDialog = <Values,>({
   form,
   children,
@@ -20,7 +20,8 @@ export const FormDialog = <Values,>({
   <ConfirmDialog
     {...dialog}
     busy={form.isSubmitting}
-    onConfirm={form.submitForm}>
+    onConfirm={form.submitForm}
+    onHidden={() => form.resetForm()}>
     <FormikProvider value={form}>
       <View>
         {children}

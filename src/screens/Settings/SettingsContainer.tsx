@@ -1,31 +1,23 @@
 import type {FC} from 'react';
-import type {RecordKind} from '../../../domain/model';
-import {
-  selectRecords,
-  useAppDispatch,
-  useAppSelector,
-  useServices,
-} from '../../core';
+import {useAppDispatch, useAppSelector, useServices} from '../../core';
+import {AccountTilesContainer} from './AccountTilesContainer';
 import {GuideTilesContainer} from './GuideTilesContainer';
 import {selectSettings, settingsChanged} from './settings.slice';
 import {SettingsView} from './SettingsView';
+import {useOwner} from './useOwner';
 import {WatchTileContainer} from './WatchTileContainer';
-
-const useCount = (kind: RecordKind): number =>
-  useAppSelector(state => selectRecords(state, kind).length);
 
 export const SettingsContainer: FC = () => {
   const dispatch = useAppDispatch();
   const {watch} = useServices().platform;
   const settings = useAppSelector(selectSettings);
-  const workoutCount = useCount('workout');
-  const athleteCount = useCount('athlete');
-  const exerciseCount = useCount('exercise');
+  const owner = useOwner();
 
   return (
     <SettingsView
-      {...{settings, workoutCount, athleteCount, exerciseCount}}
+      {...{settings, owner}}
       onChange={change => dispatch(settingsChanged(change))}>
+      <AccountTilesContainer />
       {watch && <WatchTileContainer link={watch} />}
       <GuideTilesContainer />
     </SettingsView>

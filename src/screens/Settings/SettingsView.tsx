@@ -1,38 +1,27 @@
 import type {FC, PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {formatCount} from '../../../domain/format';
 import {MedallionCard, Screen, Text, TileGrid} from '../../components';
 import {type PreferenceProps, PreferenceTile} from './PreferenceTile';
+import type {Owner} from './useOwner';
 
 interface SettingsViewProps extends PreferenceProps, PropsWithChildren {
-  workoutCount: number;
-  athleteCount: number;
-  exerciseCount: number;
+  owner: Owner;
 }
 
 /** Its children are further tiles, which follow the preferences. */
 export const SettingsView: FC<SettingsViewProps> = ({
-  workoutCount,
-  athleteCount,
-  exerciseCount,
+  owner: {name, detail, ...figures},
   children,
   ...preference
 }) => (
   <Screen title="Settings">
-    <MedallionCard
-      left={{value: formatCount(athleteCount), label: 'Athletes'}}
-      right={{value: formatCount(exerciseCount), label: 'Exercises'}}
-      medallion={{
-        value: formatCount(workoutCount),
-        label: workoutCount === 1 ? 'workout' : 'workouts',
-        progress: 1,
-      }}>
+    <MedallionCard {...figures}>
       <View>
         <Text variant="heading" align="center" level={2}>
-          This device
+          {name}
         </Text>
         <Text variant="caption" color="quiet" align="center">
-          Your times are saved here automatically.
+          {detail}
         </Text>
       </View>
       <TileGrid>

@@ -43,7 +43,6 @@ export const ShareContainer: FC<ShareContainerProps> = ({
     label: 'Share',
     disabled,
     onPress() {
-      recipient.resetForm();
       // Consent to send heart rate holds for one recipient.
       setWithHeartRate(false);
       setVisible(true);

@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import type {RecordKind} from '../../../domain/model';
 import {selectRecord, useAppSelector, useServices} from '../../core';
 import {RECORD_SCREENS} from '../../hooks/useOpenRecord';
+import {useServerCalls} from '../../hooks/useSync';
 import {ConflictNotice} from './ConflictNotice';
 
 interface ConflictNoticeContainerProps {
@@ -16,6 +17,7 @@ export const ConflictNoticeContainer: FC<ConflictNoticeContainerProps> = ({
   id,
 }) => {
   const {sync} = useServices();
+  const {syncNow} = useServerCalls();
   const navigation = useNavigation();
   const conflict = useAppSelector(
     state => selectRecord(state, kind, id)?.sync.conflict,
@@ -37,7 +39,7 @@ export const ConflictNoticeContainer: FC<ConflictNoticeContainerProps> = ({
       <ConflictNotice
         {...{kind, conflict}}
         onOpenCopy={copy && openCopy}
-        onSeen={() => sync.markSeen(kind, id)}
+        onSeen={() => sync.markSeen(kind, id).then(syncNow)}
       />
     )
   );

@@ -1,0 +1,57 @@
+import {type FC, useEffect, useState} from 'react';
+import {Button, Screen} from '../../components';
+import {useAppSelector} from '../../core';
+import {useErrand} from '../../hooks/useErrand';
+import {useServerCalls} from '../../hooks/useSync';
+import {selectReach} from '../Account/account.slice';
+import {SignInPromptContainer} from '../Account/SignInPromptContainer';
+import {selectInbox} from './inbox.slice';
+import {InboxView} from './InboxView';
+import {ShareCardContainer} from './ShareCardContainer';
+import {useAcceptedToast} from './useAcceptedToast';
+
+const PAGE_SIZE = 20;
+
+export const InboxContainer: FC = () => {
+  const inbox = useAppSelector(selectInbox);
+  const reach = useAppSelector(selectReach);
+  const {refreshInbox} = useServerCalls();
+  const retry = useErrand(refreshInbox);
+  const onAccepted = useAcceptedToast();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const shares = inbox.shares ?? [];
+
+  useEffect(() => {
+    void refreshInbox();
+  }, [refreshInbox]);
+
+  return (
+    <Screen title="Shared inbox">
+      {reach === 'guest' || reach === 'expired' ? (
+        <SignInPromptContainer
+          icon="inbox-arrow-down"
+          title="Sign in to receive shares"
+          message="Other Lapbeam users send workouts and exercises to the address of your account."
+        />
+      ) : (
+        <InboxView {...inbox} offline={reach === 'offline'} retry={retry}>
+          {shares.slice(0, shownCount).map(share => (
+            <ShareCardContainer
+              key={share.id}
+              share={share}
+              disabled={reach === 'offline'}
+              onAccepted={onAccepted}
+            />
+          ))}
+          {shares.length > shownCount && (
+            <Button
+              variant="plain"
+              label="Show older shares"
+              onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+            />
+          )}
+        </InboxView>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,49 @@
+import type {ComponentProps} from 'react';
+import {formatCount} from '../../../domain/format';
+import type {RecordKind} from '../../../domain/model';
+import {initialsOf, type MedallionCard} from '../../components';
+import {selectRecords, useAppSelector} from '../../core';
+import {selectAccount} from '../Account/account.slice';
+import {useSyncSummary} from '../Sync/useSyncSummary';
+
+export interface Owner extends ComponentProps<typeof MedallionCard> {
+  name: string;
+  detail: string;
+}
+
+const useCount = (kind: RecordKind): number =>
+  useAppSelector(state => selectRecords(state, kind).length);
+
+/** Whose data this is: an account and where its sync stands, or the device and what it holds. */
+export function useOwner(): Owner {
+  const {user} = useAppSelector(selectAccount);
+  const {lastSync, pendingCount, fractionDone} = useSyncSummary();
+  const workoutCount = useCount('workout');
+  const athleteCount = useCount('athlete');
+  const exerciseCount = useCount('exercise');
+
+  if (user) {
+    return {
+      name: user.displayName,
+      detail: user.email,
+      left: {value: lastSync, label: 'Last sync'},
+      right: {value: formatCount(pendingCount), label: 'Pending'},
+      medallion: {
+        value: initialsOf(user.displayName),
+        // A short sync goes from nought to done, which would make the ring blink.
+        progress: fractionDone || 1,
+      },
+    };
+  }
+  return {
+    name: 'This device',
+    detail: 'Your times are saved here automatically.',
+    left: {value: formatCount(athleteCount), label: 'Athletes'},
+    right: {value: formatCount(exerciseCount), label: 'Exercises'},
+    medallion: {
+      value: formatCount(workoutCount),
+      label: workoutCount === 1 ? 'workout' : 'workouts',
+      progress: 1,
+    },
+  };
+}

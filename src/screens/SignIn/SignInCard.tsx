@@ -1,0 +1,62 @@
+import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppIcon, Card, Screen, Text} from '../../components';
+import {space, useLayout} from '../../utils';
+
+export interface SignInCardProps extends PropsWithChildren {
+  /** In the header. */
+  title: string;
+  heading: string;
+  message: string;
+  /** A second card, under the form. */
+  footer?: ReactNode;
+}
+
+const ICON_SIZE = 88;
+const ROOMY_FROM = 380;
+
+/** The page of every screen on the way into an account. */
+export const SignInCard: FC<SignInCardProps> = ({
+  title,
+  heading,
+  message,
+  footer,
+  children,
+}) => {
+  const sides = useLayout().width >= ROOMY_FROM && styles.roomy;
+  return (
+    <Screen title={title}>
+      <View style={styles.column}>
+        <Card style={[styles.card, sides]}>
+          <View style={styles.icon}>
+            <AppIcon size={ICON_SIZE} />
+          </View>
+          <View style={styles.words}>
+            <Text variant="display" align="center" level={2}>
+              {heading}
+            </Text>
+            <Text color="quiet" align="center">
+              {message}
+            </Text>
+          </View>
+          {children}
+        </Card>
+        {footer && <Card style={sides}>{footer}</Card>}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {width: '100%', maxWidth: 440, alignSelf: 'center', gap: space.xl},
+  card: {
+    marginTop: ICON_SIZE / 2 + 24,
+    paddingTop: 0,
+    paddingBottom: 24,
+    borderRadius: 50,
+    borderBottomRightRadius: 0,
+  },
+  roomy: {paddingHorizontal: 24},
+  icon: {alignSelf: 'center', marginTop: -ICON_SIZE / 2},
+  words: {gap: space.xs, marginVertical: 6},
+});

@@ -1,0 +1,61 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatCount} from '../../../domain/format';
+import {nameOf, type RecordKind} from '../../../domain/model';
+import {Card, CardHeading, ListRow, Text} from '../../components';
+import type {Entry} from '../../services/storage';
+import type {IconName} from '../../utils';
+import {conflictWords} from './conflictWords';
+
+interface RecordsCardProps {
+  title: string;
+  detail: string;
+  entries: readonly Entry[];
+  onOpen: (kind: RecordKind, id: string) => void;
+}
+
+const KINDS: Record<RecordKind, {label: string; icon: IconName}> = {
+  athlete: {label: 'Athlete', icon: 'account-outline'},
+  team: {label: 'Team', icon: 'account-group'},
+  exercise: {label: 'Exercise', icon: 'flag-checkered'},
+  workout: {label: 'Workout', icon: 'timer-outline'},
+};
+
+/** A first sign-in can leave whole seasons pending. The rest move up as these clear. */
+const MOST_ROWS = 10;
+
+export const RecordsCard: FC<RecordsCardProps> = ({
+  entries,
+  onOpen,
+  ...heading
+}) => (
+  <Card>
+    <CardHeading {...heading} />
+    {entries.length > 0 && (
+      <View style={styles.rows}>
+        {entries.slice(0, MOST_ROWS).map(({kind, record}) => (
+          <ListRow
+            key={record.id}
+            icon={KINDS[kind].icon}
+            title={nameOf(record)}
+            detail={
+              record.sync.conflict
+                ? conflictWords(kind, record.sync.conflict).title
+                : KINDS[kind].label
+            }
+            onPress={() => onOpen(kind, record.id)}
+          />
+        ))}
+      </View>
+    )}
+    {entries.length > MOST_ROWS && (
+      <Text variant="caption" color="quiet" align="center">
+        and {formatCount(entries.length - MOST_ROWS)} more
+      </Text>
+    )}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  rows: {gap: 6},
+});

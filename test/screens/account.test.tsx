@@ -1,0 +1,71 @@
+import {act, screen} from '@testing-library/react-native';
+import {anAthlete} from '../support/builders';
+import {createTestPlatform} from '../support/createTestPlatform';
+import {renderApp} from '../support/renderApp';
+import {renderSignedIn, wait} from '../support/renderSignedIn';
+import {createScriptedServer, MARA} from '../support/scriptedServer';
+
+jest.useFakeTimers();
+
+test('signing in puts both tokens in the keystore, and signing out removes them', async () => {
+  const {network} = createScriptedServer();
+  const {press, user, platform} = await renderApp(
+    createTestPlatform({network}),
+  );
+  await press('tab', 'Settings');
+  await press('button', 'Account, Sign in');
+
+  await user.paste(await screen.findByLabelText('E-mail'), MARA.email);
+  await user.type(screen.getByLabelText('Password'), 'secret', {
+    submitEditing: true,
+  });
+  expect(await screen.findByText(MARA.displayName)).toBeOnTheScreen();
+  expect(JSON.parse(platform.keystore.secret!)).toMatchObject({
+    accessToken: 'access-token',
+    refreshToken: 'refresh-token',
+  });
+
+  await press('button', 'Account, Signed in');
+  await press('button', 'Sign out');
+  await screen.findByText('Sign out?');
+  await user.press(screen.getAllByRole('button', {name: 'Sign out'}).pop()!);
+  expect(await screen.findByText('This device')).toBeOnTheScreen();
+  expect(platform.keystore.secret).toBeNull();
+});
+
+test('an ended sign-in leads to Sign-in once, and the data stays usable', async () => {
+  const {press, server, services} = await renderSignedIn();
+  await press('tab', 'Settings');
+
+  server.failure = 'unauthorized';
+  await act(() => services.store.save({athlete: [anAthlete({name: 'Kofi'})]}));
+  expect(await screen.findByDisplayValue(MARA.email)).toBeOnTheScreen();
+
+  await press('button', 'Continue without syncing');
+  server.calls.length = 0;
+  await wait(60_000);
+  await press('button', 'Sync now, Not syncing');
+  expect(await screen.findByText('Kofi')).toBeOnTheScreen();
+  expect(server.calls).toEqual([]);
+});
+
+test('a share notifies once, its notification opens the inbox, and Accept brings the copy', async () => {
+  const {press, server, platform, store} = await renderSignedIn();
+  const {notifier} = platform;
+  expect(notifier.registered).toBe(false);
+
+  server.share('Block starts');
+  await wait(41_000);
+  expect(notifier.shown).toMatchObject([
+    {title: 'Ruben Halvik shared an exercise', body: 'Block starts'},
+  ]);
+  expect(screen.getByRole('tab', {name: 'Library, 1 new'})).toBeOnTheScreen();
+
+  act(() => notifier.emit(notifier.shown[0]));
+  await press('button', 'Accept Block starts');
+  expect(await screen.findByRole('button', {name: 'Open'})).toBeOnTheScreen();
+  expect(store.getState().records.exercise).toMatchObject([
+    {name: 'Block starts'},
+  ]);
+  expect(screen.getByRole('tab', {name: 'Library'})).toBeOnTheScreen();
+});
