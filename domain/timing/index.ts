@@ -6,4 +6,3 @@ export * from './results';
 export * from './rounding';
 export {ranked} from './standings';
 export * from './Timing';
-export * from './totals';

@@ -46,6 +46,7 @@ export const readingOf = (
 
 export interface Stopwatch {
   state: 'running' | 'resting';
+  /** In whole seconds: only a pass gives a time that is exact. */
   elapsedMs: number;
 }
 
@@ -55,7 +56,8 @@ export function stopwatchAt(
   clockMs: number,
   mode: Course['mode'],
 ): Stopwatch | null {
-  const since = (fromMs: number): number => Math.max(0, clockMs - fromMs);
+  const since = (fromMs: number): number =>
+    Math.floor(Math.max(0, clockMs - fromMs) / 1000) * 1000;
   if (underWay && clockMs <= (underWay.expiresMs ?? Infinity)) {
     const lapStartMs = mode === 'lap' ? underWay.lapStartMs : null;
     return {

@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import type {Formatter} from '../../../domain/format';
 import type {TileMetric} from '../../../domain/model';
-import {Figure, Icon, RankDisc, Row, Text} from '../../components';
+import {Figure, fittedSize, Icon, RankDisc, Row, Text} from '../../components';
 import {makeStyles, radius, space} from '../../utils';
 import {Flash} from '../Live/Flash';
 import type {AthleteNow} from '../Live/useAthleteNow';
@@ -34,6 +34,9 @@ export const Tile: FC<TileProps> = ({
   const styles = useStyles();
   const {standing, reading, gapMs} = now;
   const leads = showsRank && standing.rank === 1;
+  const isDoubtful = reading?.lap === now.doubtfulLap && reading !== null;
+  const aside =
+    metric === 'speed' ? format.speedUnit : format.gap(gapMs || null);
   return (
     <View
       accessible
@@ -41,7 +44,7 @@ export const Tile: FC<TileProps> = ({
       style={[
         styles.tile,
         leads && styles.leader,
-        now.isDoubtful && styles.doubtful,
+        isDoubtful && styles.doubtful,
         {width, height},
       ]}>
       <Flash reading={reading} />
@@ -54,7 +57,7 @@ export const Tile: FC<TileProps> = ({
           style={styles.name}>
           {standing.athlete.name}
         </Text>
-        {now.isDoubtful && (
+        {isDoubtful && (
           <Icon
             name="alert-circle-outline"
             color="amber"
@@ -65,8 +68,11 @@ export const Tile: FC<TileProps> = ({
           <Icon name="trophy" color="good" label="Personal best" />
         )}
         {isPinned && <Icon name="pin" color="quiet" label="Pinned" />}
-        <Figure size={24} color="quiet" allowFontScaling={false}>
-          {metric === 'speed' ? format.speedUnit : format.gap(gapMs || null)}
+        <Figure
+          size={fittedSize(aside, 24, 6)}
+          color="quiet"
+          allowFontScaling={false}>
+          {aside}
         </Figure>
       </Row>
       <View style={styles.body}>
@@ -100,7 +106,7 @@ const useStyles = makeStyles(colors => ({
     paddingTop: 6,
     paddingHorizontal: space.md,
   },
-  name: {flex: 1},
+  name: {flex: 1, fontSize: 22},
   body: {flex: 1, justifyContent: 'center'},
   // A line of text is taller than its digits, so it overhangs the room that they fill.
   figure: {position: 'absolute', width: '100%'},

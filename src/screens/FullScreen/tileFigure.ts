@@ -12,5 +12,5 @@ export function tileFigure(
     (metric === 'time'
       ? format.time(reading.timeMs)
       : format.speed(reading.speedMps));
-  return figure || '–';
+  return figure || '–.––';
 }

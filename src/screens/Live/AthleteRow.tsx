@@ -6,7 +6,7 @@ import type {Columns} from './columns';
 import {factsOf} from './facts';
 import {FactText} from './FactText';
 import {Flash} from './Flash';
-import {Marks} from './Marks';
+import {DoubtMark} from './Marks';
 import type {AthleteNow} from './useAthleteNow';
 import type {Scene} from './useScene';
 
@@ -49,12 +49,19 @@ export const AthleteRow: FC<AthleteRowProps> = ({
   const tone = rank === 1 ? 'best' : 'plain';
   return (
     <Inset
-      tone={now.isDoubtful ? 'attention' : tone}
+      tone={now.doubtfulLap ? 'attention' : tone}
       accessibilityHint="Opens their laps and their chip"
       style={styles.row}
       onPress={onPress}>
       <Flash reading={reading} />
-      <RankDisc rank={rank} />
+      <View style={styles.rank}>
+        <RankDisc rank={rank} />
+        {now.hasPersonalBest && (
+          <Figure role="img" aria-label="Personal best" size={12} color="good">
+            PB
+          </Figure>
+        )}
+      </View>
       <View style={styles.fill}>
         <Row gap={0} style={styles.figures}>
           <Text variant="strong" numberOfLines={2} style={styles.fill}>
@@ -84,13 +91,15 @@ export const AthleteRow: FC<AthleteRowProps> = ({
             />
           )}
         </Row>
-        <Row wrap gap={0} style={styles.facts}>
+        <View style={styles.facts}>
           {stopwatch}
           {factsOf(scene, now, beside).map(fact => (
-            <FactText key={fact.metric} fact={fact} size={13} />
+            <FactText key={fact.metric} fact={fact} />
           ))}
-          <Marks now={now} />
-        </Row>
+          {now.doubtfulLap && (
+            <DoubtMark lap={now.doubtfulLap} rules={scene.workout.exercise} />
+          )}
+        </View>
       </View>
     </Inset>
   );
@@ -106,7 +115,8 @@ const styles = StyleSheet.create({
     paddingBottom: 3,
     overflow: 'hidden',
   },
-  fill: {flex: 1},
+  rank: {alignItems: 'center', paddingTop: 3},
+  fill: {flex: 1, minWidth: 0},
   figures: {minHeight: 33, marginBottom: -3},
-  facts: {columnGap: 10},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
 });

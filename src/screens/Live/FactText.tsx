@@ -1,24 +1,31 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {Figure} from '../../components';
 import type {Fact} from './facts';
 
 interface FactTextProps {
   fact: Fact;
-  /** Of the figure. Its words stay small. */
-  size: number;
+  /** Sets the figure large and bold. Its words stay small. */
+  large?: boolean;
 }
 
 export const FactText: FC<FactTextProps> = ({
   fact: {label, value, unit},
-  size,
+  large,
 }) => (
   <Figure
     size={13}
     weight="regular"
     color="quiet"
-    style={{lineHeight: size * 1.35}}>
+    style={large && styles.large}>
     {label && `${label} `}
-    <Figure size={size}>{value}</Figure>
+    <Figure size={large ? 20 : 13} weight={large ? 'bold' : 'regular'}>
+      {value}
+    </Figure>
     {unit && ` ${unit}`}
   </Figure>
 );
+
+const styles = StyleSheet.create({
+  large: {lineHeight: 27},
+});

@@ -14,7 +14,7 @@ import {
 import {space} from '../../utils';
 import {factsOf} from './facts';
 import {FactText} from './FactText';
-import {Marks} from './Marks';
+import {DoubtMark, PersonalBestMark} from './Marks';
 import type {AthleteNow} from './useAthleteNow';
 import type {Scene} from './useScene';
 
@@ -35,7 +35,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
   const {standing, reading} = now;
   const {athlete, rank, bestLap} = standing;
   const shows = (metric: Metric): boolean => exercise.metrics.includes(metric);
-  const time = format.time(reading && reading.timeMs) || '–';
+  const time = format.time(reading && reading.timeMs) || '–.––';
   const isLapTime = reading?.timeMs === reading?.lap.lapMs;
   const about = [
     exercise.name,
@@ -63,14 +63,17 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
           style={styles.time}>
           {time}
         </Figure>
-        <Row wrap gap={0} style={[styles.centred, styles.facts]}>
+        <View style={[styles.centred, styles.facts]}>
           {factsOf(scene, now, [...without, ...paired]).map(fact => (
-            <FactText key={fact.metric} fact={fact} size={20} />
+            <FactText key={fact.metric} fact={fact} large />
           ))}
-          <Marks now={now} />
-        </Row>
+          {now.doubtfulLap && (
+            <DoubtMark lap={now.doubtfulLap} rules={exercise} />
+          )}
+          {now.hasPersonalBest && <PersonalBestMark />}
+        </View>
       </View>
-      {shows('best') && (
+      {bestLap && shows('best') && (
         <PairedFigures
           left={
             shows('slowest')
@@ -88,5 +91,5 @@ const styles = StyleSheet.create({
   centred: {justifyContent: 'center'},
   name: {flexShrink: 1},
   time: {marginTop: -6, marginBottom: -10},
-  facts: {minHeight: 27, columnGap: space.xl},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg},
 });

@@ -40,6 +40,7 @@ export const LiveView: FC<LiveViewProps> = ({
   const solo = workout.roster.length === 1 ? workout.roster[0] : undefined;
   const twoColumns = width >= TWO_COLUMNS_FROM;
   const column = twoColumns && styles.fill;
+  const action = twoColumns ? styles.wideAction : styles.grow;
 
   return (
     <Screen
@@ -50,7 +51,8 @@ export const LiveView: FC<LiveViewProps> = ({
         <>
           <MoreContainer workout={workout} />
           <VoiceContainer />
-          <TutorialTarget tip="fullScreen" style={styles.grow}>
+          {twoColumns && <View style={styles.grow} />}
+          <TutorialTarget tip="fullScreen" style={action}>
             <Button
               variant="outline"
               icon="fullscreen"
@@ -59,7 +61,7 @@ export const LiveView: FC<LiveViewProps> = ({
               onPress={onFullScreen}
             />
           </TutorialTarget>
-          <TutorialTarget tip="stop" style={styles.grow}>
+          <TutorialTarget tip="stop" style={action}>
             <StopContainer onStop={onStop} />
           </TutorialTarget>
         </>
@@ -74,8 +76,8 @@ export const LiveView: FC<LiveViewProps> = ({
               </TutorialTarget>
             </View>
             <Card style={column}>
-              <LatestPassContainer />
               <LooseEndsContainer workout={workout} />
+              <LatestPassContainer />
               <LapsContainer
                 scene={scene}
                 athleteId={solo.athleteId}
@@ -108,6 +110,7 @@ export const LiveView: FC<LiveViewProps> = ({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1},
+  wideAction: {minWidth: 220},
   columns: {flexDirection: 'row'},
   standings: {flex: 1.5},
   tight: {paddingHorizontal: 4, gap: 2},

@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import type {Workout} from '../../../domain/model';
 import {IconButton, ListRow, Sheet} from '../../components';
 import {RowList} from '../Corrections/RowList';
+import {NameAndNoteContainer} from '../Workout/NameAndNoteContainer';
 import {LatecomerContainer} from './LatecomerContainer';
 
 interface MoreContainerProps {
@@ -28,11 +29,26 @@ export const MoreContainer: FC<MoreContainerProps> = ({workout}) => {
             detail="From your library, or someone new"
             onPress={() => setOpen('latecomer')}
           />
+          <ListRow
+            icon="pencil-outline"
+            title="Name and note"
+            detail={
+              workout.note
+                ? 'Read or change your note'
+                : 'Weather, surface, how it felt'
+            }
+            onPress={() => setOpen('note')}
+          />
         </RowList>
       </Sheet>
       <LatecomerContainer
         workout={workout}
         visible={open === 'latecomer'}
+        onClose={close}
+      />
+      <NameAndNoteContainer
+        workout={workout}
+        visible={open === 'note'}
         onClose={close}
       />
     </>

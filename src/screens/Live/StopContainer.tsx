@@ -1,7 +1,8 @@
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {countOf} from '../../../domain/format';
 import {Button, ConfirmDialog, Notice} from '../../components';
 import {type RootState, useAppSelector} from '../../core';
+import {useConfirmation} from './useConfirmation';
 
 interface StopContainerProps {
   onStop: () => void;
@@ -20,20 +21,20 @@ function selectWarning({
 
 /** The Stop button. It asks first, so that a stray touch ends nothing. */
 export const StopContainer: FC<StopContainerProps> = ({onStop}) => {
-  const [isAsking, setAsking] = useState(false);
-  const warning = useAppSelector(state => isAsking && selectWarning(state));
+  const {ask, dialog} = useConfirmation(onStop);
+  const warning = useAppSelector(
+    state => dialog.visible && selectWarning(state),
+  );
   return (
     <>
-      <Button icon="stop" label="Stop" onPress={() => setAsking(true)} />
+      <Button icon="stop" label="Stop" onPress={ask} />
       <ConfirmDialog
-        visible={isAsking}
+        {...dialog}
         title="Stop this session?"
         message="Timing ends for everyone, and you see the summary."
         cancelLabel="Keep timing"
         confirmLabel={warning ? 'Stop anyway' : 'Stop session'}
-        destructive={Boolean(warning)}
-        onConfirm={onStop}
-        onClose={() => setAsking(false)}>
+        destructive={Boolean(warning)}>
         {warning && <Notice error message={warning} />}
       </ConfirmDialog>
     </>

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {formatElapsed} from '../../../domain/format';
 import type {Workout} from '../../../domain/model';
 import type {Standing} from '../../../domain/timing';
@@ -19,7 +20,11 @@ export const StopwatchContainer: FC<StopwatchContainerProps> = ({
   const isRunning = stopwatch?.state === 'running';
   const chips = chipIds.length > 0 ? `Chip ${chipIds.join(', ')}` : 'No chip';
   return (
-    <Figure size={13} weight="regular" color={isRunning ? 'link' : 'quiet'}>
+    <Figure
+      size={13}
+      weight="regular"
+      color={isRunning ? 'link' : 'quiet'}
+      style={styles.steady}>
       {stopwatch
         ? `${isRunning ? 'Running' : 'Rest'} ${formatElapsed(stopwatch.elapsedMs)}`
         : chips}
@@ -27,3 +32,8 @@ export const StopwatchContainer: FC<StopwatchContainerProps> = ({
     </Figure>
   );
 };
+
+const styles = StyleSheet.create({
+  // The figures beside it stay put when a rest turns into a run.
+  steady: {minWidth: 80},
+});

@@ -1,5 +1,6 @@
 import {
   isDoubtful,
+  type Lap,
   type Reading,
   readingOf,
   type Standing,
@@ -14,7 +15,8 @@ export interface AthleteNow {
   reading: Reading | null;
   /** Of the latest lap, or in a race to the leader. */
   gapMs: number | null;
-  isDoubtful: boolean;
+  /** The reading's lap or else the best one, if it deserves a look. */
+  doubtfulLap: Lap | undefined;
   /** The reading is of their best lap of this session. */
   isAtBest: boolean;
   hasPersonalBest: boolean;
@@ -43,7 +45,9 @@ export function useAthleteNow(
     standing,
     reading,
     gapMs: isRace ? standing.gapMs : lapGapMs,
-    isDoubtful: reading !== null && isDoubtful(reading.lap, medianMs),
+    doubtfulLap: [reading?.lap, bestLap]
+      .flatMap(lap => lap ?? [])
+      .find(lap => isDoubtful(lap, medianMs)),
     isAtBest: reading !== null && reading.lap.number === bestLap?.number,
     hasPersonalBest: beatsBest(athleteId, bestLap && bestLap.lapMs),
   };

@@ -14,20 +14,17 @@ export function useElapsed({startedAt}: Workout): string {
   return useTicking(() => formatElapsed(clock.now() - startedAt));
 }
 
-/** An athlete's running time or rest, in whole seconds. */
+/** An athlete's running time or rest. */
 export function useStopwatch(
   {exercise}: Workout,
   activity: Activity | null,
 ): Stopwatch | null {
   const {receiver} = useServices().platform;
   const epoch = useAppSelector(({live}) => live?.epoch);
-  const read = (): Stopwatch | null => {
+  return useTicking(() => {
     const clockMs = receiver?.clockMs() ?? null;
     return activity && activity.epoch === epoch && clockMs !== null
       ? stopwatchAt(activity, clockMs, exercise.mode)
       : null;
-  };
-  const state = useTicking(() => read()?.state);
-  const seconds = useTicking(() => Math.floor((read()?.elapsedMs ?? 0) / 1000));
-  return state ? {state, elapsedMs: seconds * 1000} : null;
+  });
 }

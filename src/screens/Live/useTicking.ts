@@ -1,4 +1,5 @@
-import {useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useReducer} from 'react';
+import {shallowEqual} from 'react-redux';
 
 const TICK_MS = 200;
 
@@ -20,6 +21,10 @@ function subscribe(listener: () => void): () => void {
 }
 
 /** A value that changes as time passes. Its component is drawn again only when it does. */
-export const useTicking = <Value extends string | number | undefined>(
-  read: () => Value,
-): Value => useSyncExternalStore(subscribe, read);
+export function useTicking<Value>(read: () => Value): Value {
+  const value = read();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const tick = useEffectEvent(() => shallowEqual(read(), value) || redraw());
+  useEffect(() => subscribe(() => tick()), []);
+  return value;
+}

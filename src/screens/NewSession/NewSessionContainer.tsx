@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {type FC, useCallback, useState} from 'react';
 import {useAppSelector, useServices} from '../../core';
+import {useFormatter} from '../../hooks/useFormatter';
 import {NewAthleteSheetContainer} from '../AthleteEditor/NewAthleteSheetContainer';
 import {NewTeamSheetContainer} from '../TeamEditor/NewTeamSheetContainer';
 import type {Choices} from './choices';
@@ -12,6 +13,7 @@ export const NewSessionContainer: FC = () => {
   const {receiver, permissions} = useServices().platform;
   const receiverState = useAppSelector(selectReceiver);
   const form = useSetup();
+  const format = useFormatter();
   const [adding, setAdding] = useState<Choices['who'] | null>(null);
 
   useFocusEffect(
@@ -24,6 +26,7 @@ export const NewSessionContainer: FC = () => {
     <>
       <NewSessionView
         form={form}
+        format={format}
         receiver={receiverState}
         onAdd={() => setAdding(form.choices.who)}
         onConnect={() => receiver?.connect()}

@@ -1,18 +1,18 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MODE_LABELS, SPORT_LABELS} from '../../../domain/format';
-import {SPORTS} from '../../../domain/model';
+import {type Formatter, MODE_LABELS} from '../../../domain/format';
 import {transmitterCount} from '../../../domain/timing';
 import {
   Button,
   Dropdown,
   MedallionCard,
   Screen,
-  SPORT_ICONS,
+  SPORT_OPTIONS,
   type Stat,
 } from '../../components';
 import {TutorialOfferContainer} from '../Tutorial/TutorialOfferContainer';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
+import {CourseCard} from './CourseCard';
 import {LINK_WORDS} from './linkWords';
 import {ReceiverCard, type ReceiverCardProps} from './ReceiverCard';
 import {ReceiverPrompt, type ReceiverPromptProps} from './ReceiverPrompt';
@@ -21,14 +21,9 @@ import {WhoFields} from './WhoFields';
 
 interface NewSessionViewProps extends ReceiverCardProps, ReceiverPromptProps {
   form: SetupForm;
+  format: Formatter;
   onAdd: () => void;
 }
-
-const SPORT_OPTIONS = SPORTS.map(sport => ({
-  value: sport,
-  label: SPORT_LABELS[sport],
-  icon: SPORT_ICONS[sport],
-}));
 
 const counted = (count: number, one: string): Stat => ({
   value: String(count),
@@ -37,6 +32,7 @@ const counted = (count: number, one: string): Stat => ({
 
 export const NewSessionView: FC<NewSessionViewProps> = ({
   form,
+  format,
   receiver,
   onAdd,
   onFindOthers,
@@ -112,6 +108,7 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
         </View>
       </MedallionCard>
       <ReceiverCard receiver={receiver} onFindOthers={onFindOthers} />
+      {exercise && <CourseCard segments={exercise.segments} format={format} />}
     </Screen>
   );
 };

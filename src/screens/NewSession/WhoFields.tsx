@@ -53,12 +53,7 @@ export const WhoFields: FC<WhoFieldsProps> = ({form, onAdd}) => {
         onChange={chosen => form.choose({who: chosen})}
       />
       {options.length === 0 ? (
-        <Button
-          variant="outline"
-          icon="plus"
-          label={addLabel}
-          onPress={onAdd}
-        />
+        <Button icon="plus" label={addLabel} onPress={onAdd} />
       ) : (
         <View>
           <FieldLabel>{label}</FieldLabel>

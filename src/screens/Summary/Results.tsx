@@ -1,17 +1,18 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type Standing, totalsOf} from '../../../domain/timing';
+import {totalsOf} from '../../../domain/history';
+import type {Standing} from '../../../domain/timing';
 import {
   EmptyState,
   Figure,
   fittedSize,
   PairedFigures,
   Row,
-  Status,
   Text,
 } from '../../components';
 import {StandingRow} from '../../components/table';
 import {RowList} from '../Corrections/RowList';
+import {PersonalBestMark} from '../Live/Marks';
 import type {Scene} from '../Live/useScene';
 import {placingsOf} from './placings';
 import {Podium} from './Podium';
@@ -24,11 +25,12 @@ interface ResultsProps {
 const PODIUM_STEPS = 3;
 
 export const Results: FC<ResultsProps> = ({scene, standings}) => {
-  const {format, workout} = scene;
+  const {format} = scene;
   const placings = placingsOf(scene, standings);
   const podium = placings.filter(({rank}) => rank).slice(0, PODIUM_STEPS);
   const [winner] = podium;
-  const {bestMs, averageMs, slowestMs} = totalsOf(workout.summary);
+  const {bestLap, averageMs, slowestMs} = totalsOf(standings);
+  const best = format.time(bestLap && bestLap.lapMs);
 
   if (!winner) {
     return (
@@ -45,16 +47,12 @@ export const Results: FC<ResultsProps> = ({scene, standings}) => {
           <Text variant="small" color="quiet">
             Best time
           </Text>
-          <Figure size={fittedSize(format.time(bestMs), 72, 6.5)}>
-            {format.time(bestMs)}
-          </Figure>
+          <Figure size={fittedSize(best, 72, 6.5)}>{best}</Figure>
           <Row gap={16}>
             <Figure size={16} weight="regular" color="quiet">
               {winner.aside}
             </Figure>
-            {winner.isPersonalBest && (
-              <Status icon="trophy" color="good" label="Personal best" />
-            )}
+            {winner.isPersonalBest && <PersonalBestMark />}
           </Row>
         </View>
         <PairedFigures
@@ -81,7 +79,7 @@ export const Results: FC<ResultsProps> = ({scene, standings}) => {
       </RowList>
       <PairedFigures
         left={{label: 'Average of all', value: format.time(averageMs)}}
-        right={{label: 'Best', value: format.time(bestMs)}}
+        right={{label: 'Best', value: best}}
       />
     </>
   );

@@ -1,7 +1,8 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {FormikProvider, useFormik} from 'formik';
-import {type FC, useEffect} from 'react';
+import {type FC, useEffect, useMemo} from 'react';
 import {isRunning, type Stored, type Workout} from '../../../domain/model';
+import {Timing} from '../../../domain/timing';
 import {workoutSchema} from '../../../domain/validation';
 import {Card, Notice, Screen, showToast, Skeleton} from '../../components';
 import {
@@ -15,9 +16,9 @@ import {Routes, type SessionStackParams} from '../../navigation/routes';
 import {UnknownChipsContainer} from '../Corrections/UnknownChipsContainer';
 import {selectSessionPhase} from '../Live/live.slice';
 import {useScene} from '../Live/useScene';
+import {useDetections} from '../Workout/useDetections';
 import {Results} from './Results';
 import {SummaryView} from './SummaryView';
-import {useResults} from './useResults';
 
 interface SummaryProps {
   workout: Stored<Workout>;
@@ -31,7 +32,11 @@ const tell = ({message}: Error): void => showToast(message, {error: true});
 const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
   const {recorder, store} = useServices();
   const scene = useScene(workout);
-  const {timing, error} = useResults(workout);
+  const {data: detections, error} = useDetections(workout);
+  const timing = useMemo(
+    () => detections && new Timing(workout, detections),
+    [workout, detections],
+  );
   const formik = useFormik({
     initialValues: {title: workout.title},
     validationSchema: titleSchema,

@@ -1,8 +1,8 @@
-import {type FC, type PropsWithChildren, useState} from 'react';
+import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import {countOf, formatElapsed, whoTrained} from '../../../domain/format';
 import type {Stored, SyncState, Workout} from '../../../domain/model';
-import {isEachLapARun, totalsOf} from '../../../domain/timing';
+import {isEachLapARun} from '../../../domain/timing';
 import {
   Button,
   Card,
@@ -11,6 +11,7 @@ import {
   FormTextField,
   Screen,
 } from '../../components';
+import {useConfirmation} from '../Live/useConfirmation';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 
 interface SummaryViewProps extends PropsWithChildren {
@@ -33,10 +34,10 @@ export const SummaryView: FC<SummaryViewProps> = ({
   onDiscard,
   children,
 }) => {
-  const [isAsking, setAsking] = useState(false);
+  const {ask, dialog} = useConfirmation(onDiscard);
   const {exercise, startedAt, endedAt} = workout;
   const laps = countOf(
-    totalsOf(workout.summary).lapCount,
+    workout.summary.reduce((sum, {lapCount}) => sum + lapCount, 0),
     isEachLapARun(exercise) ? 'run' : 'lap',
   );
   const lasted = formatElapsed((endedAt ?? startedAt) - startedAt);
@@ -46,23 +47,17 @@ export const SummaryView: FC<SummaryViewProps> = ({
       title="Summary"
       actions={
         <>
-          <Button
-            variant="danger"
-            label="Discard"
-            onPress={() => setAsking(true)}
-          />
+          <Button variant="danger" label="Discard" onPress={ask} />
           <TutorialTarget tip="save" style={styles.save}>
             <Button icon="check" label="Save workout" onPress={onSave} />
           </TutorialTarget>
           <ConfirmDialog
             destructive
-            visible={isAsking}
+            {...dialog}
             title="Discard this workout?"
             message={`It is deleted for good, with its ${laps}.`}
             cancelLabel="Keep it"
             confirmLabel="Discard workout"
-            onConfirm={onDiscard}
-            onClose={() => setAsking(false)}
           />
         </>
       }>
