@@ -1,0 +1,96 @@
+import {act, screen} from '@testing-library/react-native';
+import {anAthlete} from '../support/builders';
+import {createTestPlatform} from '../support/createTestPlatform';
+import {renderApp} from '../support/renderApp';
+import {openNewSession, screenTitled} from '../support/sessionScreens';
+
+jest.useFakeTimers();
+
+const mara = {athlete: [anAthlete()]};
+
+test('a session runs from Start to a saved workout, and a ready exercise is stored once', async () => {
+  const {platform, press, user, records, start, run, stop} =
+    await openNewSession(mara);
+  await start();
+  expect(platform.keepAwake.isHeld()).toBe(true);
+
+  await run('A1', '1@0 2@12500');
+  expect(screen.getByText('8.00 m/s')).toBeVisible();
+  await press('switch', 'Voice');
+  await run('A1', '1@90000 2@102340');
+  expect(platform.speech.said).toEqual(['Voice on', 'Mara Velden, 12.34']);
+
+  await press('button', 'Full screen');
+  expect(await screen.findByRole('listitem')).toHaveTextContent(
+    /Mara Velden12.34/,
+  );
+  await press('button', 'Leave full screen');
+
+  await stop();
+  expect(platform.keepAwake.isHeld()).toBe(false);
+  await user.clear(screen.getByLabelText('Workout name'));
+  await press('button', 'Save workout');
+  expect(await screen.findByText('Enter a name')).toBeVisible();
+  await user.paste(screen.getByLabelText('Workout name'), 'Speed day');
+  await press('button', 'Save workout');
+  await screenTitled('Speed day');
+
+  platform.clock.advance(60_000);
+  await press('button', 'Back');
+  await press('tab', 'Session');
+  await start();
+  await run('A1', '1@200000 2@212000');
+  expect(screen.getByText('Personal best')).toBeVisible();
+  await stop();
+  expect(await screen.findByText('Personal best')).toBeVisible();
+  await press('button', 'Discard');
+  expect(records().workout).toHaveLength(2);
+  await press('button', 'Discard workout');
+  await screenTitled('New session');
+
+  expect(records()).toMatchObject({
+    exercise: [{name: '100 m sprint'}],
+    workout: [{title: 'Speed day', summary: [{lapCount: 2, bestMs: 12_340}]}],
+  });
+});
+
+test('a launch in the middle of a session opens Live, with its times', async () => {
+  const {
+    platform: {disk},
+    start,
+    run,
+  } = await openNewSession(mara);
+  await start();
+  await run('A1', '1@0 2@12500');
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  disk.kill();
+  screen.unmount();
+
+  await renderApp(createTestPlatform({disk}));
+  expect(
+    await screen.findByRole('button', {name: /^Run 1, Time 12.50/}),
+  ).toBeVisible();
+});
+
+test('without Bluetooth permission, Start is disabled and the prompt opens the settings', async () => {
+  const platform = createTestPlatform();
+  platform.permissions.bluetooth = 'denied';
+  const {press} = await openNewSession(mara, platform);
+
+  await press('button', 'Open settings');
+  expect(platform.permissions.settingsOpened).toBe(1);
+  expect(screen.getByRole('button', {name: 'Start session'})).toBeDisabled();
+
+  platform.permissions.bluetooth = 'granted';
+  await press('button', 'Try again');
+  expect(screen.getByRole('button', {name: 'Start session'})).toBeEnabled();
+});
+
+test('a device without Bluetooth says where a session can be timed', async () => {
+  await openNewSession(
+    mara,
+    Object.assign(createTestPlatform(), {receiver: undefined}),
+  );
+  expect(screen.getByText(/use the phone app/)).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Start session'})).toBeDisabled();
+});
