@@ -78,7 +78,7 @@ export function sampleSeason({
   teamSize = 8,
   detectionsEach,
   now = Date.now(),
-}: SeasonOptions = {}): Required<Edits> {
+}: SeasonOptions = {}): Required<Omit<Edits, 'basedOn'>> {
   const random = seededRandom(seed);
   const club = createClub(seed, teamSize);
   const detections: Record<string, Detection[]> = {};

@@ -13,7 +13,13 @@ export interface Detection extends PassRef {
   /** On the receiver's clock. */
   tMs: number;
   hr?: number;
+  /** How many of the workout's earlier passes cannot be read. Set on reading, and never stored. */
+  unreadBefore?: number;
 }
+
+/** Whether every pass between the two is known, so that a time may span them. */
+export const inOneStretch = (a: Detection, b: Detection): boolean =>
+  a.epoch === b.epoch && a.unreadBefore === b.unreadBefore;
 
 /** Chips compare without case or outer spaces, so an id takes this form wherever it enters. */
 export const normalizeChipId = (typed: string): string =>

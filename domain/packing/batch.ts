@@ -28,7 +28,19 @@ const HR = range('A heart rate', 255, NO_HR);
 const chipRange = (chipCount: number): Range =>
   range("A chip's place in the batch", chipCount - 1);
 
-/** The version, the count and the chip ids, then a column for each field of the detections. */
+/** A prime, so that no change to one digit leaves the sum as it was. */
+const CHECKSUM_MODULUS = 1_048_573;
+
+/** Without it, most changed characters would read as other times. */
+function checksumOf(numbers: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0; index < numbers.length; index++) {
+    sum = (sum * 31 + (numbers[index] ?? 0)) % CHECKSUM_MODULUS;
+  }
+  return sum;
+}
+
+/** The version, the count and the chip ids, a column for each field, and a checksum. */
 export function packBatch(detections: readonly Detection[]): string {
   if (detections.length < 1 || detections.length > BATCH_SIZE) {
     throw new PackingError(`A batch holds 1 to ${BATCH_SIZE} detections`);
@@ -54,16 +66,24 @@ export function packBatch(detections: readonly Detection[]): string {
   write(detections, TRANSMITTER, pass => pass.transmitterId);
   write(detections, TIME, pass => pass.tMs);
   write(detections, HR, pass => pass.hr ?? NO_HR);
+  numbers.push(checksumOf(numbers));
   return writeVarints(numbers);
 }
 
-type Columns = Record<keyof Detection, number[]> & {chipIds: string[]};
+type Columns = Record<Exclude<keyof Detection, 'unreadBefore'>, number[]> & {
+  chipIds: string[];
+};
 
 function readColumns(batch: string): Columns {
   if (batch.length > LONGEST_BATCH) {
     throw new PackingError(`A batch has at most ${LONGEST_BATCH} characters`);
   }
-  const reader = new ColumnReader(readVarints(batch));
+  const numbers = readVarints(batch);
+  const checksum = numbers.pop();
+  if (checksum !== checksumOf(numbers)) {
+    throw new PackingError('A batch does not match its checksum');
+  }
+  const reader = new ColumnReader(numbers);
   reader.number(FORMAT);
   const count = reader.number(COUNT);
   const lengths = reader.column(reader.number(COUNT), CHIP_LENGTH);

@@ -21,8 +21,26 @@ export const packBatches = (detections: readonly Detection[]): string[] =>
     packBatch(detections.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
   );
 
+/** Keeps the place of a batch that was damaged before it could sync. */
+export const LOST_BATCH = 'lost';
+
+/** A workout's detections. A missing batch leaves a hole, which those after it tell of. */
+export function joinBatches(
+  batches: readonly (Detection[] | undefined)[],
+): Detection[] {
+  let unreadBefore = 0;
+  const marked = batches.map((batch = []) => {
+    unreadBefore += batch.length === 0 ? BATCH_SIZE : 0;
+    return unreadBefore ? batch.map(pass => ({...pass, unreadBefore})) : batch;
+  });
+  return Array.of<Detection>().concat(...marked);
+}
+
+export const unpackUnlessLost = (batch: string): Detection[] | undefined =>
+  batch === LOST_BATCH ? undefined : unpackBatch(batch);
+
 export const unpackBatches = (batches: readonly string[]): Detection[] =>
-  batches.flatMap(unpackBatch);
+  joinBatches(batches.map(unpackUnlessLost));
 
 /** Throws a PackingError unless these are all the batches of so many detections. */
 export function checkBatches(
@@ -33,6 +51,7 @@ export function checkBatches(
     batches.length !== batchCountOf(detectionCount) ||
     batches.some(
       (batch, index) =>
+        batch !== LOST_BATCH &&
         countInBatch(batch) !== batchSizeAt(index, detectionCount),
     )
   ) {

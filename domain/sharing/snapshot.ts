@@ -2,6 +2,7 @@ import type {Correction, Detection, ExercisePlan, Workout} from '../model';
 import {newId} from '../model';
 import {attribute} from '../timing/attribution';
 import {athletesPasses} from './athletesPasses';
+import {holesAsEpochs} from './holesAsEpochs';
 
 export interface WorkoutSnapshot {
   workout: Workout;
@@ -64,9 +65,10 @@ function withoutHeartRateColumn(plan: ExercisePlan): ExercisePlan {
  * that no more leaves it, and the server takes one of that, since it cannot trust a sender.
  */
 export function takeSnapshot(
-  {workout, detections}: WorkoutSnapshot,
+  original: WorkoutSnapshot,
   {withHeartRate}: {withHeartRate: boolean},
 ): WorkoutSnapshot {
+  const {workout, detections} = holesAsEpochs(original);
   const attribution = attribute(workout.roster, workout.corrections);
   const passes = athletesPasses(workout, attribution, detections);
   const chipIds = new Set(attribution.stints.keys());

@@ -1,4 +1,5 @@
 import type {Detection} from '../model';
+import {inOneStretch} from '../model';
 import {speedMps} from './course';
 import type {AthleteFigures, CountedLap, Lap} from './results';
 import {counts} from './results';
@@ -98,7 +99,7 @@ export class AthleteLedger {
     }
     // Runs overlap only where one was given to an athlete who was running at the time.
     const restMs = run.start.tMs - lastTrip.lastPass.tMs;
-    const rested = run.start.epoch === lastTrip.lastPass.epoch && restMs > 0;
+    const rested = inOneStretch(lastTrip.lastPass, run.start) && restMs > 0;
     return {
       number,
       run: lap.run + 1,

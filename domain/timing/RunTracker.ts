@@ -1,4 +1,5 @@
 import type {Detection, TimingRules} from '../model';
+import {inOneStretch} from '../model';
 import {stopsOf} from './course';
 import type {IgnoredReason} from './results';
 
@@ -40,7 +41,7 @@ export class RunTracker {
   /** Null between runs. */
   position: Position | null = null;
   private stops: number[];
-  private epoch = -1;
+  private firstOfStretch: Detection | null = null;
   private readonly countedAtMs = new Map<number, number>();
 
   constructor(private readonly rules: TimingRules) {
@@ -48,8 +49,8 @@ export class RunTracker {
   }
 
   step(pass: Detection): Step {
-    if (pass.epoch !== this.epoch) {
-      this.epoch = pass.epoch;
+    if (!this.firstOfStretch || !inOneStretch(this.firstOfStretch, pass)) {
+      this.firstOfStretch = pass;
       this.position = null;
       this.countedAtMs.clear();
     }

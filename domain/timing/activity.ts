@@ -1,4 +1,5 @@
 import type {Detection} from '../model';
+import {inOneStretch} from '../model';
 import type {Activity} from './results';
 import type {Position} from './RunTracker';
 
@@ -26,6 +27,7 @@ export function activityOf(
   return {
     epoch: run.start.epoch,
     underWay: {runStartMs: run.start.tMs, lapStartMs, expiresMs},
-    restingSinceMs: lastPass?.epoch === run.start.epoch ? lastPass.tMs : null,
+    restingSinceMs:
+      lastPass && inOneStretch(lastPass, run.start) ? lastPass.tMs : null,
   };
 }

@@ -1,7 +1,12 @@
 import {sql} from 'kysely';
 import type {BatchRun} from '../../domain/api';
 import {SYNC_LIMITS} from '../../domain/api';
-import {batchSizeAt, countInBatch} from '../../domain/packing';
+import {
+  batchCountOf,
+  batchSizeAt,
+  countInBatch,
+  LOST_BATCH,
+} from '../../domain/packing';
 import type {Db} from '../db/database';
 import {lockRevision} from './counter';
 import {anyOf, findRows} from './records';
@@ -74,7 +79,8 @@ export async function firstMissingBatch(
   const misfit = held.findIndex(
     (row, index) =>
       row.index !== index ||
-      row.detection_count !== batchSizeAt(index, detectionCount),
+      index >= batchCountOf(detectionCount) ||
+      ![0, batchSizeAt(index, detectionCount)].includes(row.detection_count),
   );
   if (misfit < 0) {
     return held.length;
@@ -98,7 +104,7 @@ export async function receiveAhead(
     owner_id: ownerId,
     workout_id: workoutId,
     index: from + offset,
-    detection_count: countInBatch(packed),
+    detection_count: packed === LOST_BATCH ? 0 : countInBatch(packed),
     packed,
   }));
   await db.transaction().execute(async trx => {

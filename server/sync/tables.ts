@@ -26,6 +26,7 @@ export interface BatchRow {
   owner_id: string;
   workout_id: string;
   index: number;
+  /** 0 for a lost batch that was sent ahead, which fits any place. */
   detection_count: number;
   packed: string;
 }

@@ -160,7 +160,7 @@ test.each([/^workout/, /^batch/])(
     await phone.sync.run();
     const remains = phone.disk.corrupt(key);
     await phone.launch();
-    await phone.store.loadDetections(id).catch(() => {});
+    await phone.store.loadDetections(id);
 
     await phone.sync.run();
     expect(await phone.store.loadDetections(id)).toEqual(detections);

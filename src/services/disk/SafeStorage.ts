@@ -46,6 +46,11 @@ export class SafeStorage {
     return this.queue.state.get();
   }
 
+  /** The device would not read this key when last asked, so nothing is written to it. */
+  isLocked(key: string): boolean {
+    return this.unreadable.get(key) === null;
+  }
+
   /** Hears every attempt that fails, retries too. */
   onWriteFailure(listener: () => void): Unsubscribe {
     return this.queue.failures.subscribe(listener);
@@ -118,7 +123,7 @@ export class SafeStorage {
           if (text === undefined) {
             throw new Error(`The device did not read ${key}`);
           }
-          if (this.unreadable.get(key) === null) {
+          if (this.isLocked(key)) {
             this.unreadable.delete(key);
           }
           if (text) {

@@ -19,6 +19,7 @@ export class Session {
   private finisherIds = new Set<string>();
   private ignoredPass: IgnoredPass | null = null;
   private shown: LiveSession | null = null;
+  private readonly unreadPasses: number;
   private readonly lapLists = new WeakMap<AthleteFigures, readonly Lap[]>();
 
   constructor(
@@ -26,6 +27,7 @@ export class Session {
     private readonly detections: Detection[],
     private cursor: Pick<ReceiverCursor, 'epoch' | 'lostPasses'>,
   ) {
+    this.unreadPasses = detections.at(-1)?.unreadBefore ?? 0;
     this.timing = this.derive();
   }
 
@@ -43,14 +45,15 @@ export class Session {
     cursor: ReceiverCursor,
     clockMs: number | null,
   ): {taken: Detection[]; finishes: Finish[]} {
-    const {detections} = this;
+    const {detections, unreadPasses: unreadBefore} = this;
     const countBefore = detections.length;
     const finishes: Finish[] = [];
     this.cursor = cursor;
-    for (const detection of burst) {
-      if (detections.length >= LIMITS.detections) {
+    for (const heard of burst) {
+      if (this.isFull) {
         break;
       }
+      const detection = unreadBefore ? {...heard, unreadBefore} : heard;
       const outcome = this.timing.add(detection);
       const reason = outcome.kind === 'ignored' ? outcome.reason : null;
       if (reason === 'repeat') {
@@ -90,9 +93,10 @@ export class Session {
       ),
       ignoredPass: this.ignoredPass,
       lostPasses: this.cursor.lostPasses,
+      unreadPasses: this.unreadPasses,
       epoch: this.cursor.epoch,
       detectionCount: detections.length,
-      isFull: detections.length >= LIMITS.detections,
+      isFull: this.isFull,
     };
     return this.shown;
   }
@@ -118,6 +122,10 @@ export class Session {
       detectionCount: this.detections.length,
       summary: this.timing.summary(),
     };
+  }
+
+  private get isFull(): boolean {
+    return this.detections.length + this.unreadPasses >= LIMITS.detections;
   }
 
   private derive(): Timing {

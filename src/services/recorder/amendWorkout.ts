@@ -3,7 +3,7 @@ import {isRunning} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
 import {workoutSchema} from '../../../domain/validation';
 import type {LocalStore} from '../storage';
-import type {Amendment} from './types';
+import type {Amended, Amendment} from './types';
 
 export const timesDiffer = (a: Workout, b: Workout): boolean =>
   a.roster !== b.roster || a.corrections !== b.corrections;
@@ -13,6 +13,7 @@ export async function amendWorkout(
   store: LocalStore,
   workoutId: string,
   amendment: Amendment,
+  seen: Amended = {},
 ): Promise<void> {
   const amendLatest = (): {before: Workout; after: Workout} => {
     const before = store.records.get().workout.find(({id}) => id === workoutId);
@@ -26,14 +27,14 @@ export async function amendWorkout(
     return {before, after: {...before, ...Object.fromEntries(changes)}};
   };
 
-  const {before, after} = amendLatest();
-  if (isRunning(after) || !timesDiffer(before, after)) {
-    void store.save({workout: [after]});
-    return;
+  let {before, after} = amendLatest();
+  if (!isRunning(after) && timesDiffer(before, after)) {
+    const detections = await store.loadDetections(workoutId, {final: true});
+    // Sync, or another amendment, may have changed the workout while they loaded.
+    ({before, after} = amendLatest());
+    after.summary = new Timing(after, detections).summary();
   }
-  const detections = await store.loadDetections(workoutId);
-  // Sync, or another amendment, may have changed the workout while they loaded.
-  const workout = amendLatest().after;
-  const summary = new Timing(workout, detections).summary();
-  void store.save({workout: [{...workout, summary}]});
+  // No other device knows of a running workout.
+  const basedOn = isRunning(after) ? [] : [{...before, ...seen}];
+  void store.save({workout: [after], basedOn});
 }

@@ -77,19 +77,13 @@ export function createRecorder(parts: RecorderParts): Recorder {
   async function readBack(workoutId: string): Promise<void> {
     const thisReading = (reading = {workoutId});
     const [detections, cursor] = await Promise.all([
-      store.loadDetections(workoutId).catch(() => null),
+      store.loadDetections(workoutId),
       store.loadCursor(workoutId),
     ]);
     const workout = store.records.get().workout.find(isRunning);
-    if (reading !== thisReading || !workout) {
-      return;
-    }
-    reading = null;
-    if (detections) {
+    if (reading === thisReading && workout) {
+      reading = null;
       reopen(workout, detections, cursor);
-    } else {
-      // The store tells of the damage and keeps the data. Left running, it would bar every Start.
-      void store.save({workout: [{...workout, endedAt: clock.now()}]});
     }
   }
 
@@ -137,7 +131,7 @@ export function createRecorder(parts: RecorderParts): Recorder {
       return workout;
     },
 
-    amend: (workoutId, amendment) => amendWorkout(store, workoutId, amendment),
+    amend: (...change) => amendWorkout(store, ...change),
     lapsOf: athleteId => session?.lapsOf(athleteId) ?? NO_LAPS,
     lapGapMs: lap => session?.timing.lapGapMs(lap) ?? null,
     lastPassOf: chipId => session?.timing.lastPassOf(chipId) ?? null,

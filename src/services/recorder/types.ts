@@ -46,6 +46,8 @@ export interface LiveSession {
   /** Set while the latest pass is one that gave no time. */
   ignoredPass: IgnoredPass | null;
   lostPasses: number;
+  /** Stored before this launch, and damaged since. */
+  unreadPasses: number;
   /** Only an `activity` of this epoch can be held against the receiver's clock. */
   epoch: number;
   detectionCount: number;
@@ -61,9 +63,11 @@ export interface Finish {
   fresh: boolean;
 }
 
-export type Amendment = (
-  workout: Workout,
-) => Partial<Pick<Workout, 'title' | 'note' | 'roster' | 'corrections'>>;
+export type Amended = Partial<
+  Pick<Workout, 'title' | 'note' | 'roster' | 'corrections'>
+>;
+
+export type Amendment = (workout: Workout) => Amended;
 
 export interface Recorder {
   /** Null while no session runs, and while one is being read back after a launch. */
@@ -76,9 +80,10 @@ export interface Recorder {
   stop(): Workout | null;
   /**
    * Changes a workout, running or finished, and all that is derived from it. Resolves once the
-   * change shows. Rejects, in words for the user, if it cannot be made.
+   * change shows. Rejects, in words for the user, if it cannot be made. A form passes the values
+   * that it was filled with as `seen`: if a sync has changed those since, the change goes to a copy.
    */
-  amend(workoutId: string, amendment: Amendment): Promise<void>;
+  amend(workoutId: string, amendment: Amendment, seen?: Amended): Promise<void>;
   /** Of the running session. The list is replaced when, and only when, the athlete's figures are. */
   lapsOf(athleteId: string): readonly Lap[];
   lapGapMs(lap: Lap): number | null;

@@ -28,7 +28,7 @@ export function createSharing(account: Account, store: LocalStore): Sharing {
       const {workout, detections} = takeSnapshot(
         {
           workout: original,
-          detections: await store.loadDetections(original.id),
+          detections: await store.loadDetections(original.id, {final: true}),
         },
         options,
       );

@@ -8,16 +8,25 @@ import type {
 import {
   contentOf,
   isRunning,
+  isWorkout,
   RECORD_KINDS,
   sameContent,
 } from '../../../domain/model';
 import type {Change} from '../disk';
 import type {Observable} from '../observable';
 import type {ReceiverCursor} from '../ports';
-import {readDetections} from './batches';
+import {
+  awaitsPasses,
+  readDetections,
+  readEveryBatch,
+  UnreadableDataError,
+} from './batches';
+import type {Edit} from './copies';
+import {keepAsCopy} from './copies';
 import {receiverCursorKey} from './keys';
-import type {Ledger} from './Ledger';
+import type {Commit, Ledger} from './Ledger';
 import {Recording} from './Recording';
+import {keepBesideNewer, setStaleApart} from './staleEdits';
 import type {Edits, Entry, LocalStore, RecordsSnapshot} from './types';
 
 /** What the user does to one account's data, or to the guest's. Use it once `opened` resolves. */
@@ -38,40 +47,23 @@ export class AccountStore implements LocalStore {
       .then(() => this.show('all'));
   }
 
-  async save(edits: Edits): Promise<void> {
+  async save(asked: Edits): Promise<void> {
     if (
-      edits.workout?.some(one => !isRunning(one) && this.mayBeUnread(one.id))
+      asked.workout?.some(one => !isRunning(one) && this.mayBeUnread(one.id))
     ) {
       await this.loaded;
     }
     // Whatever can throw, packing too, comes before any change.
-    this.ledger.assertWritable(edits);
-    const also: Change[] = [];
-    const workouts = (edits.workout ?? []).map(workout => {
-      const fresh = new Recording(workout.id);
-      const held = this.heldWorkout(workout.id);
-      if (!held || held.sync.deleted) {
-        also.push(...fresh.append(edits.detections?.[workout.id] ?? []));
-      }
-      const {detectionCount} = held && !fresh.detectionCount ? held : fresh;
-      return {fresh, workout: {...workout, detectionCount}};
-    });
-    for (const {workout, fresh} of workouts) {
-      if (!isRunning(workout)) {
-        also.push(...this.endRecording(workout.id));
-      } else if (!this.heldWorkout(workout.id)) {
-        this.recordings.set(workout.id, fresh);
-      }
-    }
-    const stored = {
-      ...edits,
-      team: edits.team?.map(team => this.ledger.table.teamAsStored(team)),
-      workout: workouts.map(({workout}) => workout),
-    };
-    const put = RECORD_KINDS.flatMap(kind =>
-      (stored[kind] ?? []).flatMap(record => this.edited(kind, record)),
+    const {table, storage} = this.ledger;
+    this.ledger.assertWritable(asked);
+    const {edits, stale} = setStaleApart(table, asked);
+    const copied = stale.map(({record}) => record).filter(isWorkout);
+    const batches =
+      copied.length > 0 ? await readEveryBatch(storage, copied) : null;
+    await this.ledger.commit(
+      this.applied(edits),
+      ...stale.flatMap(edit => this.copied(edit, batches?.get(edit.record.id))),
     );
-    await this.ledger.commit({put, also});
   }
 
   async remove(kind: RecordKind, id: string): Promise<void> {
@@ -103,34 +95,71 @@ export class AccountStore implements LocalStore {
       throw new Error(`The workout ${workoutId} is not running`);
     }
     await this.ledger.commit({
-      also: [
-        ...recording.append(detections),
-        [receiverCursorKey(workoutId), JSON.stringify(cursor)],
-      ],
+      also: [...recording.append(detections), recording.advance(cursor)],
     });
   }
 
-  async loadDetections(workoutId: string): Promise<Detection[]> {
+  async loadDetections(
+    workoutId: string,
+    {final = false} = {},
+  ): Promise<Detection[]> {
     if (this.mayBeUnread(workoutId)) {
       await this.loaded;
     }
+    const {storage} = this.ledger;
     const workout = this.heldWorkout(workoutId);
-    return workout ? readDetections(this.ledger.storage, workout) : [];
+    const detections = workout ? await readDetections(storage, workout) : [];
+    if (final && workout && awaitsPasses(storage, workout)) {
+      throw new UnreadableDataError();
+    }
+    return detections;
   }
 
   async loadCursor(workoutId: string): Promise<ReceiverCursor | null> {
-    const cursor = await this.ledger.storage.readOne<ReceiverCursor>(
-      receiverCursorKey(workoutId),
-      text => JSON.parse(text),
+    return this.recordings.get(workoutId)?.cursor ?? null;
+  }
+
+  private applied(edits: Edits): Commit {
+    const also: Change[] = [];
+    const workouts = (edits.workout ?? []).map(workout => {
+      const fresh = new Recording(workout.id);
+      const held = this.heldWorkout(workout.id);
+      if (!held || held.sync.deleted) {
+        also.push(...fresh.append(edits.detections?.[workout.id] ?? []));
+      }
+      const {detectionCount} = held && !fresh.detectionCount ? held : fresh;
+      return {fresh, workout: {...workout, detectionCount}};
+    });
+    for (const {workout, fresh} of workouts) {
+      if (!isRunning(workout)) {
+        also.push(...this.endRecording(workout.id));
+      } else if (!this.heldWorkout(workout.id)) {
+        this.recordings.set(workout.id, fresh);
+      }
+    }
+    const stored = {
+      ...edits,
+      team: edits.team?.map(team => this.ledger.table.teamAsStored(team)),
+      workout: workouts.map(({workout}) => workout),
+    };
+    const put = RECORD_KINDS.flatMap(kind =>
+      (stored[kind] ?? []).flatMap(record => this.edited(kind, record)),
     );
-    return cursor ?? null;
+    return {put, also};
+  }
+
+  /** A guest has no other device to be in conflict with, so the copy goes unmarked. */
+  private copied(edit: Edit, batches?: string[]): Commit[] {
+    return this.syncs
+      ? keepBesideNewer(this.ledger, edit, batches)
+      : [keepAsCopy(edit, this.ledger.local(), {batches}).commit];
   }
 
   private async show(loaded: RecordsSnapshot['loaded']): Promise<void> {
     const {table, storage} = this.ledger;
     for (const id of table.where(isRunning).map(({record}) => record.id)) {
       if (!this.recordings.has(id)) {
-        this.recordings.set(id, await Recording.resume(storage, id));
+        this.recordings.set(id, await new Recording(id).resume(storage));
       }
     }
     table.publish(loaded);

@@ -110,13 +110,13 @@ export class Ledger {
 
   /** Throws rather than let the user believe in a save that would be left unwritten. */
   assertWritable(edits: Edits): void {
-    const {refusal, unreadable} = this.storage;
+    const {refusal} = this.storage;
     if (refusal) {
       throw new Error(REFUSAL_MESSAGES[refusal]);
     }
     for (const kind of RECORD_KINDS) {
-      const locked = edits[kind]?.find(
-        ({id}) => unreadable.get(recordKey(kind, id)) === null,
+      const locked = edits[kind]?.find(({id}) =>
+        this.storage.isLocked(recordKey(kind, id)),
       );
       if (locked) {
         throw new UnreadableDataError(`The saved “${nameOf(locked)}”`);
@@ -125,10 +125,13 @@ export class Ledger {
   }
 
   /** Shows at once, and is written all or none. */
-  commit({put = [], purge = [], also = []}: Commit): Promise<void> {
+  commit(...parts: Commit[]): Promise<void> {
     if (this.erased) {
       return Promise.resolve();
     }
+    const put = parts.flatMap(part => part.put ?? []);
+    const purge = parts.flatMap(part => part.purge ?? []);
+    const also = parts.flatMap(part => part.also ?? []);
     if (put.length + purge.length === 0) {
       return this.storage.write(also);
     }

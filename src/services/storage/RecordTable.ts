@@ -1,4 +1,5 @@
 import type {
+  AnyRecord,
   RecordKind,
   RecordTypes,
   Stored,
@@ -90,6 +91,13 @@ export class RecordTable {
     });
   }
 
+  /** A team without the athletes who do not exist, and any other record as it is. */
+  asShown<T extends AnyRecord>(record: T): T {
+    const listed = 'athleteIds' in record ? record.athleteIds : [];
+    const athleteIds = this.existing(listed);
+    return athleteIds.length < listed.length ? {...record, athleteIds} : record;
+  }
+
   /** A team that is saved with its members as shown keeps the list that it has. */
   teamAsStored(team: Team): Team {
     const stored = this.get('team', team.id)?.athleteIds;
@@ -113,11 +121,6 @@ export class RecordTable {
       return shown.team;
     }
     this.publishedTeams = team.list();
-    return this.publishedTeams.map(each => {
-      const athleteIds = this.existing(each.athleteIds);
-      return athleteIds.length < each.athleteIds.length
-        ? {...each, athleteIds}
-        : each;
-    });
+    return this.publishedTeams.map(each => this.asShown(each));
   }
 }

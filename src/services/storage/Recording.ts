@@ -1,38 +1,69 @@
 import type {Detection} from '../../../domain/model';
 import {BATCH_SIZE, packBatches, unpackBatch} from '../../../domain/packing';
 import type {Change, SafeStorage} from '../disk';
+import type {ReceiverCursor} from '../ports';
 import {batchChanges, readBatchesSoFar} from './batches';
-import {batchKey} from './keys';
+import {batchKey, receiverCursorKey} from './keys';
+
+interface StoredCursor {
+  cursor: ReceiverCursor;
+  /** Where the open batch begins, if in the cursor's epoch: from there it can be fetched again. */
+  open?: {index: number; seq: number};
+}
 
 /** The growing end of a running workout. A detection rewrites only the last batch. */
 export class Recording {
-  constructor(
-    private readonly workoutId: string,
-    private closedBatches = 0,
-    private tail: readonly Detection[] = [],
-  ) {}
+  /** Where the receiver is to carry on. Null if that could not be read. */
+  cursor: ReceiverCursor | null = null;
+  private closedBatches = 0;
+  private tail: readonly Detection[] = [];
+  /** The passes of a damaged last batch. They count as unread until the receiver replaces it. */
+  private awaited: {epoch: number; count: number} | null = null;
 
-  static async resume(
-    storage: SafeStorage,
-    workoutId: string,
-  ): Promise<Recording> {
-    const {length} = await readBatchesSoFar(storage, workoutId);
-    const tail = await storage.readOne(
-      batchKey(workoutId, length - 1),
-      unpackBatch,
-    );
-    // A damaged last batch is left as it is, and the recording goes on in the next.
-    return new Recording(workoutId, tail ? length - 1 : length, tail);
-  }
+  constructor(private readonly workoutId: string) {}
 
   get detectionCount(): number {
-    return this.closedBatches * BATCH_SIZE + this.tail.length;
+    return (
+      this.closedBatches * BATCH_SIZE +
+      (this.awaited?.count ?? this.tail.length)
+    );
+  }
+
+  async resume(storage: SafeStorage): Promise<this> {
+    const {length} = await readBatchesSoFar(storage, this.workoutId);
+    const index = Math.max(length - 1, 0);
+    const key = batchKey(this.workoutId, index);
+    const tail = length > 0 ? await storage.readOne(key, unpackBatch) : [];
+    const {cursor = null, open} =
+      (await storage.readOne<StoredCursor>(
+        receiverCursorKey(this.workoutId),
+        text => JSON.parse(text),
+      )) ?? {};
+
+    this.closedBatches = index;
+    if (tail) {
+      this.cursor = cursor;
+      this.tail = tail;
+    } else if (cursor && open?.index === index && !storage.isLocked(key)) {
+      this.cursor = {...cursor, nextSeq: open.seq};
+      this.awaited = {epoch: cursor.epoch, count: cursor.nextSeq - open.seq};
+    } else {
+      // The batch is left as it is, and a new epoch keeps any lap from spanning it.
+      this.cursor = cursor && {...cursor, epoch: cursor.epoch + 1};
+      this.closedBatches += 1;
+    }
+    return this;
   }
 
   append(detections: readonly Detection[]): Change[] {
     if (detections.length === 0) {
       return [];
     }
+    if (this.awaited && this.awaited.epoch !== detections[0]?.epoch) {
+      // The receiver no longer had them, so their batch stays as a hole that the user is told of.
+      this.closedBatches += 1;
+    }
+    this.awaited = null;
     const open = this.tail.concat(detections);
     const changes = batchChanges(
       this.workoutId,
@@ -43,5 +74,17 @@ export class Recording {
     this.closedBatches += filled;
     this.tail = open.slice(filled * BATCH_SIZE);
     return changes;
+  }
+
+  /** After the detections that the cursor counts have been appended. */
+  advance(cursor: ReceiverCursor): Change {
+    this.cursor = cursor;
+    const {epoch, seq} = this.tail[0] ?? {...cursor, seq: cursor.nextSeq};
+    const stored: StoredCursor = {
+      cursor,
+      open:
+        epoch === cursor.epoch ? {index: this.closedBatches, seq} : undefined,
+    };
+    return [receiverCursorKey(this.workoutId), JSON.stringify(stored)];
   }
 }

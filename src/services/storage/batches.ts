@@ -1,6 +1,15 @@
-import type {Detection, Workout} from '../../../domain/model';
+import type {Detection, Stored, Workout} from '../../../domain/model';
 import {LIMITS} from '../../../domain/model';
-import {batchCountOf, unpackBatch} from '../../../domain/packing';
+import {
+  batchCountOf,
+  batchSizeAt,
+  countInBatch,
+  joinBatches,
+  LOST_BATCH,
+  packBatches,
+  unpackBatch,
+  unpackUnlessLost,
+} from '../../../domain/packing';
 import type {Change, SafeStorage} from '../disk';
 import {batchKey, batchKeys} from './keys';
 
@@ -26,20 +35,49 @@ export const batchChanges = (
 ): Change[] =>
   batches.map((batch, index) => [batchKey(workoutId, from + index), batch]);
 
-/** Each workout's packed text, by its id. One that cannot be read whole is left out. */
+/** A recording went on past this batch while it could not be read. Repeats change no time. */
+const filledTo = (size: number, passes: Detection[]): Detection[] =>
+  passes.length < size
+    ? passes.concat(Array(size - passes.length).fill(passes.at(-1)))
+    : passes;
+
+const checked = (text: string): {text: string; count: number} | undefined =>
+  text === LOST_BATCH ? undefined : {text, count: countInBatch(text)};
+
+/**
+ * Each workout's packed text, by its id, with `LOST_BATCH` for what is damaged. A workout with a
+ * batch that the device would not read is left out, since that may read well at the next launch.
+ */
 export async function readBatches(
   storage: SafeStorage,
   workouts: readonly Counted[],
 ): Promise<Map<string, string[]>> {
-  const texts = await storage.read(workouts.flatMap(batchKeysOf), String);
-  const whole = new Map<string, string[]>();
-  for (const workout of workouts) {
-    const batches = batchKeysOf(workout).map(key => texts.get(key));
-    if (batches.every(batch => batch !== undefined)) {
-      whole.set(workout.id, batches);
-    }
+  const sound = await storage.read(workouts.flatMap(batchKeysOf), checked);
+  const textsOf = (workout: Counted): string[] =>
+    batchKeysOf(workout).flatMap((key, index) => {
+      const size = batchSizeAt(index, workout.detectionCount);
+      const {text = LOST_BATCH, count = size} = sound.get(key) ?? {};
+      return count < size
+        ? packBatches(filledTo(size, unpackBatch(text)))
+        : text;
+    });
+  return new Map(
+    workouts
+      .filter(each => !batchKeysOf(each).some(key => storage.isLocked(key)))
+      .map(each => [each.id, textsOf(each)]),
+  );
+}
+
+/** As `readBatches`, but rejects rather than leave a workout out. */
+export async function readEveryBatch(
+  storage: SafeStorage,
+  workouts: readonly Counted[],
+): Promise<Map<string, string[]>> {
+  const batches = await readBatches(storage, workouts);
+  if (batches.size < workouts.length) {
+    throw new UnreadableDataError();
   }
-  return whole;
+  return batches;
 }
 
 /** For a workout that no record counts: its batches so far, an unreadable one as empty text. */
@@ -59,15 +97,30 @@ export async function readBatchesSoFar(
   }
 }
 
-/** A lap across missing passes would be a wrong time, so it is all of them or an error. */
+/** All that can be read of them. */
 export async function readDetections(
   storage: SafeStorage,
   workout: Counted,
 ): Promise<Detection[]> {
-  const batches = await storage.read(batchKeysOf(workout), unpackBatch);
-  const detections = Array.of<Detection>().concat(...batches.values());
-  if (detections.length < workout.detectionCount) {
-    throw new UnreadableDataError();
-  }
-  return detections;
+  const keys = batchKeysOf(workout);
+  const batches = await storage.read(keys, unpackUnlessLost);
+  return joinBatches(
+    keys.map((key, index) => {
+      const passes = batches.get(key);
+      return (
+        passes && filledTo(batchSizeAt(index, workout.detectionCount), passes)
+      );
+    }),
+  );
 }
+
+/** Whether the last reading missed passes that a sync or another launch may bring back. */
+export const awaitsPasses = (
+  storage: SafeStorage,
+  workout: Stored<Workout>,
+): boolean =>
+  batchKeysOf(workout).some(key =>
+    workout.sync.revision > 0
+      ? storage.unreadable.has(key)
+      : storage.isLocked(key),
+  );

@@ -86,7 +86,8 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
       using(store => store.remove(kind, id)).then(edited.emit),
     appendDetections: (...added) =>
       using(store => store.appendDetections(...added)),
-    loadDetections: id => using(store => store.loadDetections(id)),
+    loadDetections: (id, options) =>
+      using(store => store.loadDetections(id, options)),
     loadCursor: id => using(store => store.loadCursor(id)),
     onEdited: edited.subscribe,
     open,

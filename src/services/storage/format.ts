@@ -29,7 +29,7 @@ export async function upgrade(
 ): Promise<void> {
   const latest = migrations.length + 1;
   let version = await storage.readOne(FORMAT_KEY, parseVersion);
-  if (storage.unreadable.get(FORMAT_KEY) === null) {
+  if (storage.isLocked(FORMAT_KEY)) {
     storage.refuse('cannotOpen');
   } else if (version === undefined) {
     void storage.write([stamp(latest)]);

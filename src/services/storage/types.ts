@@ -31,6 +31,11 @@ export interface Entry {
 export type Edits = {[Kind in RecordKind]?: RecordTypes[Kind][]} & {
   /** All the detections of new workouts, by workout id. */
   detections?: Record<string, readonly Detection[]>;
+  /**
+   * The edited records as the user saw them, where a sync may have come in between, as under an
+   * open form. If one has changed or gone since, that stands, and its edit is saved as a copy.
+   */
+  basedOn?: readonly AnyRecord[];
 };
 
 /**
@@ -51,7 +56,13 @@ export interface LocalStore {
     detections: readonly Detection[],
     cursor: ReceiverCursor,
   ): Promise<void>;
-  /** In the order they were added. Rejects with UnreadableDataError rather than give a part. */
-  loadDetections(workoutId: string): Promise<Detection[]>;
+  /**
+   * All that can be read, in the order they were added. `final` is for what will be kept or sent:
+   * it rejects with UnreadableDataError while a sync or a launch may bring back the rest.
+   */
+  loadDetections(
+    workoutId: string,
+    options?: {final?: boolean},
+  ): Promise<Detection[]>;
   loadCursor(workoutId: string): Promise<ReceiverCursor | null>;
 }

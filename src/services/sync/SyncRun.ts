@@ -41,11 +41,7 @@ export class SyncRun {
 
   /** The cursor is written with the data that it stands for, and so never ahead of it. */
   commit(commits: Commit[], since = this.since): Promise<void> {
-    const written = this.ledger.commit({
-      put: commits.flatMap(({put = []}) => put),
-      purge: commits.flatMap(({purge = []}) => purge),
-      also: commits.flatMap(({also = []}) => also),
-    });
+    const written = this.ledger.commit(...commits);
     if (since === this.since) {
       return this.orFail(written);
     }

@@ -18,11 +18,3 @@ export function adopt(
     also: batchChanges(id, batches ?? []),
   };
 }
-
-/** Changes a record's sync info only. */
-export const restate = (
-  {kind, record}: Entry,
-  changes: Partial<SyncInfo>,
-): Commit => ({
-  put: [{kind, record: {...record, sync: {...record.sync, ...changes}}}],
-});

@@ -2,7 +2,7 @@ import type {PushedChange, PushResult} from '../../../domain/api';
 import {ApiError, BYTES_PER_DETECTION, SYNC_LIMITS} from '../../../domain/api';
 import {inSlices} from '../../../domain/inSlices';
 import {contentOf, isWorkout} from '../../../domain/model';
-import {readBatches, UnreadableDataError} from '../storage/batches';
+import {readEveryBatch, UnreadableDataError} from '../storage/batches';
 import type {Entry} from '../storage/types';
 import type {Answer} from './settle';
 import {settle} from './settle';
@@ -138,16 +138,11 @@ async function followUp(
   return current ? [{sent, result: {...result, current}, batches}] : [];
 }
 
-async function batchesOf(
+const batchesOf = (
   {ledger}: SyncRun,
   entries: Entry[],
-): Promise<Map<string, string[]>> {
-  const workouts = entries.flatMap(({record}) =>
-    isWorkout(record) ? record : [],
+): Promise<Map<string, string[]>> =>
+  readEveryBatch(
+    ledger.storage,
+    entries.flatMap(({record}) => (isWorkout(record) ? record : [])),
   );
-  const batches = await readBatches(ledger.storage, workouts);
-  if (batches.size < workouts.length) {
-    throw new UnreadableDataError();
-  }
-  return batches;
-}

@@ -1,10 +1,10 @@
 import type {PushResult, ServerRecord} from '../../../domain/api';
 import type {Conflict} from '../../../domain/model';
-import {copyOf, isAthlete, newId} from '../../../domain/model';
-import {batchChanges} from '../storage/batches';
+import {isAthlete} from '../../../domain/model';
+import {keepAsCopy, restate} from '../storage/copies';
 import type {Commit, Ledger} from '../storage/Ledger';
 import type {Entry} from '../storage/types';
-import {adopt, restate} from './adopt';
+import {adopt} from './adopt';
 
 export interface Answer {
   sent: Entry;
@@ -62,21 +62,13 @@ export function settle(
 
 function keepBoth(
   ledger: Ledger,
-  {kind, record}: Entry,
+  sent: Entry,
   current: ServerRecord,
-  batches: string[] = [],
+  batches?: string[],
 ): Commit[] {
-  const copy = copyOf(record, newId());
-  const sync = ledger.pending();
-  if (!current.data) {
-    // The original is gone, so it is the copy that tells why, once it has been pushed.
-    sync.conflict = {reason: 'deletedElsewhere'};
-  }
-  return [
-    adopt(current, record, {reason: 'bothChanged', copyId: copy.id}),
-    {
-      put: [{kind, record: {...copy, sync}}],
-      also: batchChanges(copy.id, batches),
-    },
-  ];
+  const {commit, conflict} = keepAsCopy(sent, ledger.pending(), {
+    batches,
+    originalIsGone: !current.data,
+  });
+  return [adopt(current, sent.record, conflict), commit];
 }
