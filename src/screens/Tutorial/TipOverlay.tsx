@@ -13,8 +13,6 @@ interface TipOverlayProps {
 
 /** No event tells that a view has moved on the screen, as it does when its page scrolls. */
 const FOLLOW_MS = 100;
-/** About the height of a tip with its arrow, at the usual text size. */
-const TIP_HEIGHT = 170;
 
 /** A bubble that points at its target. Touches beside it reach the app. */
 export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
