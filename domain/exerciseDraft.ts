@@ -15,7 +15,7 @@ export interface ExerciseDraft extends Omit<
   restAfterS: string;
 }
 
-const LEADING_METRIC: Record<TimingMode, Metric> = {
+export const LEADING_METRIC: Record<TimingMode, Metric> = {
   lap: 'lapTime',
   split: 'split',
   intermediate: 'intermediate',

@@ -17,6 +17,8 @@ export interface AthleteEntry extends Typed {
 }
 
 const BLANK = {name: '', chipId: '', errors: {}};
+const UNCLEAR_WHO =
+  'You already have this name. Tick the athlete below, or change the name.';
 
 /** One athlete after another, by name and chip. A name that is `known` makes no second athlete. */
 export function useAthleteEntry(
@@ -29,17 +31,15 @@ export function useAthleteEntry(
 
   function problemsOfAdding(): Partial<Typed> {
     const chip = normalizeChipId(chipId);
-    const [namesake, ...more] = matching(known, name).filter(
-      athlete =>
-        nameKey(athlete.name) === nameKey(name) &&
-        (!chip || chip === athlete.chipId),
+    const namesakes = matching(known, name).filter(
+      athlete => nameKey(athlete.name) === nameKey(name),
     );
-    if (namesake) {
+    const [meant, ...others] = namesakes.filter(
+      athlete => !chip || chip === athlete.chipId,
+    );
+    if (namesakes.length > 0) {
       return {
-        name:
-          more.length > 0
-            ? 'Several athletes have this name. Tick one below.'
-            : onAdd(namesake, false),
+        name: meant && others.length === 0 ? onAdd(meant, false) : UNCLEAR_WHO,
       };
     }
     const typed = {id: newId(), name, chipId, maxHr: ''};

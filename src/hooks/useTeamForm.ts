@@ -38,14 +38,11 @@ export function useTeamForm(
     validate: values => errorsOf(teamSchema, values),
     toEdits({newAthletes, ...team}) {
       const saved = teamSchema.cast(team);
-      const athlete = newAthletes.filter(({id}) =>
-        saved.athleteIds.includes(id),
-      );
-      return {saved, edits: {athlete, team: [saved]}};
+      return {saved, edits: {athlete: newAthletes, team: [saved]}};
     },
     onSaved,
   });
-  const {values, initialValues, setValues, setFieldValue} = form.formik;
+  const {values, initialValues, setValues} = form.formik;
   const {athleteIds, newAthletes} = values;
 
   const known = useMemo(() => {
@@ -81,10 +78,12 @@ export function useTeamForm(
     dirty: form.dirty || !entry.isBlank,
     setMember(athlete, isMember) {
       entry.clear();
-      void setFieldValue(
-        'athleteIds',
-        without(athlete).concat(isMember ? athlete.id : []),
-      );
+      void setValues({
+        ...values,
+        athleteIds: without(athlete).concat(isMember ? athlete.id : []),
+        // Unticking one who was typed here takes back a slip, and frees their chip.
+        newAthletes: newAthletes.filter(({id}) => id !== athlete.id),
+      });
     },
     // What is left may be half a search as well as a whole athlete, so the user decides.
     save: entry.isBlank ? form.save : () => entry.refuse(ENTRY_LEFT),

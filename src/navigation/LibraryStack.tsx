@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {lazyScreen} from './lazyScreen';
 import {Routes, type LibraryStackParams} from './routes';
 import {stackProps} from './ScreenFrame';
+import {Workout} from './WorkoutsStack';
 
 const Stack = createNativeStackNavigator<LibraryStackParams>();
 
@@ -52,5 +53,6 @@ export const LibraryStack: FC = () => (
     <Stack.Screen name={Routes.LEADERBOARD} component={Leaderboard} />
     <Stack.Screen name={Routes.IMPORT} component={Import} />
     <Stack.Screen name={Routes.INBOX} component={Inbox} />
+    <Stack.Screen name={Routes.WORKOUT} component={Workout} />
   </Stack.Navigator>
 );

@@ -39,6 +39,7 @@ const library: PathConfig<LibraryStackParams> = {
     [Routes.LEADERBOARD]: 'library/exercises/:exerciseId/leaderboard',
     [Routes.INBOX]: 'library/inbox',
     [Routes.IMPORT]: 'library/import',
+    [Routes.WORKOUT]: 'library/workouts/:id',
   },
 };
 

@@ -63,6 +63,8 @@ export type LibraryStackParams = {
   [Routes.LEADERBOARD]: {exerciseId: string};
   [Routes.INBOX]: undefined;
   [Routes.IMPORT]: undefined;
+  /** Here too, so that Back returns to the trend or the leaderboard that opened it. */
+  [Routes.WORKOUT]: WorkoutsStackParams[typeof Routes.WORKOUT];
 };
 
 export type LibraryScreenProps<Name extends keyof LibraryStackParams> =

@@ -56,7 +56,10 @@ export const CourseStretch: FC<CourseStretchProps> = ({
               <Transmitter number={segments.length > 0 ? number : undefined} />
             </Touchable>
           ) : (
-            <View key={offset} style={styles.stop} />
+            // The next row starts with this one.
+            <View key={offset} aria-hidden style={[styles.stop, styles.echo]}>
+              <Transmitter number={number} />
+            </View>
           ),
         )}
       </View>
@@ -122,6 +125,7 @@ const useStyles = makeStyles(colors => ({
     zIndex: 1,
   },
   stop: {width: size.target, alignItems: 'center'},
+  echo: {opacity: 0.35},
   legs: {flexDirection: 'row', paddingHorizontal: (size.target - LINE) / 2},
   leg: {flex: 1, alignItems: 'center', paddingHorizontal: 3},
   track: {marginBottom: 6, backgroundColor: colors.indigo},

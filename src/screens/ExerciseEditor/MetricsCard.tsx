@@ -1,9 +1,14 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {withMetric} from '../../../domain/exerciseDraft';
-import {METRIC_LABELS} from '../../../domain/format';
-import {type Metric, METRICS, type Segment} from '../../../domain/model';
+import {LEADING_METRIC, withMetric} from '../../../domain/exerciseDraft';
+import {METRIC_LABELS, MODE_LABELS} from '../../../domain/format';
+import {
+  type Metric,
+  METRICS,
+  type Segment,
+  type TimingMode,
+} from '../../../domain/model';
 import {lapDistanceM} from '../../../domain/timing';
 import {Card, CardHeading, Notice, Text, Toggle} from '../../components';
 import {space} from '../../utils';
@@ -11,6 +16,8 @@ import {space} from '../../utils';
 export const MetricsCard: FC = () => {
   const [{value: metrics}, {error}, {setValue}] = useField<Metric[]>('metrics');
   const [{value: segments}] = useField<Segment[]>('segments');
+  const [{value: mode}] = useField<TimingMode>('mode');
+  const leading = LEADING_METRIC[mode];
   return (
     <Card style={styles.card}>
       <CardHeading title="Data shown">
@@ -30,6 +37,11 @@ export const MetricsCard: FC = () => {
         ))}
       </View>
       {error && <Notice error message={error} />}
+      {!metrics.includes(leading) && (
+        <Notice
+          message={`${METRIC_LABELS[leading]} still shows, since ${MODE_LABELS[mode]} mode leads with it.`}
+        />
+      )}
       {metrics.includes('speed') && lapDistanceM(segments) === null && (
         <Notice message="To see speeds, fill in the course’s distances. Times need none." />
       )}

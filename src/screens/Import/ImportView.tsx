@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {View} from 'react-native';
 import type {Formatter} from '../../../domain/format';
 import {
   Button,
@@ -57,7 +58,14 @@ export const ImportView: FC<ImportViewProps> = ({
       )
     }>
     {fileName ? (
-      <FileCard {...{fileName, refusal, preview}} />
+      // A roster's preview holds no control, and the keyboard needs a place to scroll it from.
+      <View
+        role="region"
+        aria-label="Chosen file"
+        aria-live="polite"
+        tabIndex={0}>
+        <FileCard {...{fileName, refusal, preview}} />
+      </View>
     ) : (
       <Card>
         <EmptyState
@@ -88,15 +96,15 @@ export const ImportView: FC<ImportViewProps> = ({
           />
         )}
         <PlannedCard
+          title="Athletes"
+          planned={preview.athletes}
+          detailOf={athleteDetail}
+        />
+        <PlannedCard
           title="Teams"
           icon="account-group"
           planned={preview.teams}
           detailOf={teamDetail}
-        />
-        <PlannedCard
-          title="Athletes"
-          planned={preview.athletes}
-          detailOf={athleteDetail}
         />
       </>
     )}

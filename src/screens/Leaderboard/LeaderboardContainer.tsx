@@ -1,12 +1,11 @@
 import {type FC, useMemo} from 'react';
 import {disciplinesOfExercise} from '../../../domain/progress';
 import {selectHistory, selectRecordsById, useAppSelector} from '../../core';
-import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {useMarkWords} from '../Progress/useMarkWords';
-import {disciplineName} from '../Progress/wording';
+import {disciplineOption} from '../Progress/wording';
 import {LeaderboardView} from './LeaderboardView';
 
 export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
@@ -21,14 +20,13 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
   const openTab = useOpenTab();
-  const openRecord = useOpenRecord();
 
   const courses = useMemo(
     () =>
       history &&
       disciplinesOfExercise(history, exerciseId).map(course => ({
         ...course,
-        name: disciplineName(course, exercises, words.format),
+        option: disciplineOption(course, exercises, words.format),
       })),
     [history, exerciseId, exercises, words.format],
   );
@@ -50,7 +48,12 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
           {pop: true},
         )
       }
-      onOpen={({workout}) => openRecord('workout', workout.id)}
+      onOpen={mark =>
+        navigation.push(Routes.WORKOUT, {
+          id: mark.workout.id,
+          athlete: mark.athleteId,
+        })
+      }
       onStart={() => openTab({screen: Routes.SESSION_TAB})}
     />
   ) : (

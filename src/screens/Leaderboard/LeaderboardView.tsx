@@ -17,6 +17,7 @@ import {
   IconButton,
   Link,
   Notice,
+  type Option,
   PagedRows,
   PairedFigures,
   Screen,
@@ -32,7 +33,7 @@ import {periodOptions} from '../Progress/wording';
 interface LeaderboardViewProps {
   exercise: Exercise;
   /** Each course that the exercise was timed over. Null while the workouts load. */
-  courses: readonly (Discipline & {name: string})[] | null;
+  courses: readonly (Discipline & {option: Option<string>})[] | null;
   words: MarkWords;
   nameOf: (mark: Mark) => string;
   onEdit: () => void;
@@ -84,14 +85,11 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
         )}
         {courses && course && (
           <>
-            {courses.some(({name}) => name !== exercise.name) && (
+            {courses.some(({option}) => option.detail) && (
               <Dropdown
                 bare
                 label="Course"
-                options={courses.map(({key, name}) => ({
-                  value: key,
-                  label: name,
-                }))}
+                options={courses.map(({option}) => option)}
                 value={course.key}
                 onChange={setChosenKey}
               />

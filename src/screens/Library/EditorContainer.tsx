@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   type FC,
   type PropsWithChildren,
@@ -15,7 +16,7 @@ import {
   Screen,
   showToast,
 } from '../../components';
-import {useServices} from '../../core';
+import {selectRecord, useAppSelector, useServices} from '../../core';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {RECORD_SCREENS} from '../../hooks/useOpenRecord';
 import type {FormControls} from '../../hooks/useRecordForm';
@@ -23,6 +24,7 @@ import {Routes} from '../../navigation/routes';
 import {ShareContainer} from '../Share/ShareContainer';
 import {ShareHintContainer} from '../Share/ShareHintContainer';
 import {ConflictNoticeContainer} from '../Sync/ConflictNoticeContainer';
+import {AbsentRecordContainer} from './AbsentRecordContainer';
 import {SaveActions} from './SaveActions';
 import {type LibraryKind, SHELVES} from './shelves';
 import {useFollowRecord} from './useFollowRecord';
@@ -50,6 +52,10 @@ export const EditorContainer: FC<EditorContainerProps> = ({
   const navigation = useLibraryNavigation();
   const {discardDialog, allowLeaving} = useDiscardGuard(form.dirty);
   const catchUp = useFollowRecord(initial, form);
+  const isGone = useAppSelector(
+    state => Boolean(id) && !selectRecord(state, kind, id),
+  );
+  const isFocused = useIsFocused();
   const [deleting, setDeleting] = useState(false);
 
   const leaveSaved = useEffectEvent(() => {
@@ -77,9 +83,14 @@ export const EditorContainer: FC<EditorContainerProps> = ({
     );
   }
 
+  const title = `${id ? 'Edit' : 'New'} ${kind}`;
+  if (isGone && isFocused && !form.dirty) {
+    return <AbsentRecordContainer kind={kind} title={title} />;
+  }
+
   return (
     <Screen
-      title={`${id ? 'Edit' : 'New'} ${kind}`}
+      title={title}
       actions={
         <>
           <SaveActions kind={kind} form={form}>

@@ -1,10 +1,12 @@
 import type {FC} from 'react';
 import type {Mark} from '../../../domain/progress';
 import {Badge, Figure, fittedSize, ListRow} from '../../components';
+import {dotted} from '../Library/wording';
 import type {MarkWords} from './useMarkWords';
 
 interface MarkRowProps {
   title: string;
+  note?: string;
   mark: Mark;
   words: MarkWords;
   badge: string | false;
@@ -14,6 +16,7 @@ interface MarkRowProps {
 }
 
 export const MarkRow: FC<MarkRowProps> = ({
+  note,
   mark,
   words,
   badge,
@@ -26,7 +29,7 @@ export const MarkRow: FC<MarkRowProps> = ({
       {...row}
       aria-current={current}
       tone={current ? 'best' : 'plain'}
-      detail={words.dayAndSpeed(mark)}>
+      detail={dotted(note, words.dayAndSpeed(mark))}>
       {badge && <Badge label={badge} tone="amber" />}
       <Figure size={fittedSize(time, 20, 7)}>{time}</Figure>
     </ListRow>

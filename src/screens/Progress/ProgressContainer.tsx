@@ -7,13 +7,12 @@ import {
   selectRecordsById,
   useAppSelector,
 } from '../../core';
-import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {ProgressView} from './ProgressView';
 import {useMarkWords} from './useMarkWords';
-import {disciplineName} from './wording';
+import {disciplineOption} from './wording';
 
 export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
   route,
@@ -30,14 +29,13 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
   const openTab = useOpenTab();
-  const openRecord = useOpenRecord();
 
   const trends = useMemo(
     () =>
       history &&
       trendsOf(history, athleteId).map(trend => ({
         ...trend,
-        name: disciplineName(trend, exercises, words.format),
+        option: disciplineOption(trend, exercises, words.format),
       })),
     [history, athleteId, exercises, words.format],
   );
@@ -51,7 +49,12 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
       onEdit={() =>
         navigation.navigate(Routes.ATHLETE_EDITOR, {id: athleteId}, {pop: true})
       }
-      onOpen={({workout}) => openRecord('workout', workout.id)}
+      onOpen={mark =>
+        navigation.push(Routes.WORKOUT, {
+          id: mark.workout.id,
+          athlete: mark.athleteId,
+        })
+      }
       onStart={() => openTab({screen: Routes.SESSION_TAB})}
     />
   ) : (

@@ -17,6 +17,7 @@ import {
   EmptyState,
   IconButton,
   IconDisc,
+  type Option,
   PagedRows,
   Screen,
   Skeleton,
@@ -31,7 +32,7 @@ interface ProgressViewProps {
   athlete: Athlete;
   teamNames: string[];
   /** Null while the workouts load. */
-  trends: readonly (Trend & {name: string})[] | null;
+  trends: readonly (Trend & {option: Option<string>})[] | null;
   words: MarkWords;
   onEdit: () => void;
   onOpen: (mark: Mark) => void;
@@ -100,10 +101,7 @@ export const ProgressView: FC<ProgressViewProps> = ({
               <Dropdown
                 bare
                 label="Exercise"
-                options={trends.map(({key, name}) => ({
-                  value: key,
-                  label: name,
-                }))}
+                options={trends.map(({option}) => option)}
                 value={trend.key}
                 onChange={setChosenKey}
               />
@@ -118,7 +116,8 @@ export const ProgressView: FC<ProgressViewProps> = ({
                 {each => (
                   <MarkRow
                     key={each.key}
-                    title={each.name}
+                    title={each.option.label}
+                    note={each.option.detail}
                     mark={each.best}
                     words={words}
                     badge={hasNewBest(each, words.today) && 'New'}

@@ -1,4 +1,4 @@
-import {type FC, type PropsWithChildren} from 'react';
+import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Mark, Period} from '../../../domain/progress';
 import {
@@ -86,7 +86,7 @@ export const TrendView: FC<TrendViewProps> = ({
 );
 
 const styles = StyleSheet.create({
-  picker: {flexGrow: 8, flexBasis: 156, maxWidth: '100%'},
+  picker: {flexGrow: 8, maxWidth: '100%'},
   periods: {flexGrow: 1},
   heading: {justifyContent: 'space-between'},
 });

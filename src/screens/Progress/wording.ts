@@ -1,11 +1,11 @@
-import {type Formatter, SPORT_LABELS} from '../../../domain/format';
+import {countOf, type Formatter, SPORT_LABELS} from '../../../domain/format';
 import type {Exercise, ExercisePlan} from '../../../domain/model';
 import {
   type Discipline,
   disciplineKey,
   type Period,
 } from '../../../domain/progress';
-import {lapDistanceM, stopsOf} from '../../../domain/timing';
+import {lapDistanceM, stopsOf, transmitterCount} from '../../../domain/timing';
 import type {Option} from '../../components';
 
 const PERIOD_LABELS: Record<Period, string> = {
@@ -19,27 +19,40 @@ const PERIOD_LABELS: Record<Period, string> = {
 export const periodOptions = (...periods: Period[]): Option<Period>[] =>
   periods.map(value => ({value, label: PERIOD_LABELS[value]}));
 
+const MOST_SEGMENTS_LISTED = 3;
+
 /** `30 + 70 m`, or without distances `course 1–2–3`. */
 function courseOf({segments}: ExercisePlan, format: Formatter): string {
-  return lapDistanceM(segments)
+  const total = format.distanceWithUnit(lapDistanceM(segments));
+  if (segments.length === 0 || segments.length > MOST_SEGMENTS_LISTED) {
+    return total || countOf(transmitterCount(segments), 'transmitter');
+  }
+  return total
     ? `${segments.map(({distanceM}) => format.distance(distanceM)).join(' + ')} ${format.distanceUnit}`
-    : `course ${stopsOf(segments).join('–')}`.trim();
+    : `course ${stopsOf(segments).join('–')}`;
 }
 
-/** The exercise's present name, and what sets this discipline apart from it as it is now. */
-export function disciplineName(
-  {key, exerciseId, exercise}: Omit<Discipline, 'workouts'>,
+/** The exercise's present name, and as detail what sets the discipline apart from it. */
+export function disciplineOption(
+  {key: value, exerciseId, exercise}: Omit<Discipline, 'workouts'>,
   library: ReadonlyMap<string, Exercise>,
   format: Formatter,
-): string {
+): Option<string> {
   const present = library.get(exerciseId ?? '');
+  const course = courseOf(exercise, format);
   if (!present) {
-    return `${exercise.name} (${exerciseId ? 'deleted' : 'imported'}, ${courseOf(exercise, format)})`;
+    return {
+      value,
+      label: exercise.name,
+      detail: `${exerciseId ? 'Deleted' : 'Imported'}, ${course}`,
+    };
   }
-  if (key === disciplineKey({exerciseId, exercise: present})) {
-    return present.name;
-  }
-  const sport =
-    present.sport === exercise.sport ? '' : `${SPORT_LABELS[exercise.sport]}, `;
-  return `${present.name} (was ${sport}${courseOf(exercise, format)})`;
+  const isEdited = value !== disciplineKey({exerciseId, exercise: present});
+  const before =
+    present.sport === exercise.sport ? course : SPORT_LABELS[exercise.sport];
+  return {
+    value,
+    label: present.name,
+    detail: isEdited ? `Was ${before}` : undefined,
+  };
 }

@@ -1,7 +1,8 @@
 import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
-import {IconButton, Row, TextField} from '../../components';
+import {Button, Row, TextField} from '../../components';
 import type {AthleteEntry} from '../../hooks/useAthleteEntry';
+import {space} from '../../utils';
 import {CHIP_INPUT, NAME_INPUT} from '../AthleteEditor/inputs';
 
 interface AthleteEntryRowProps {
@@ -32,42 +33,47 @@ export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
   } as const;
 
   return (
-    <Row style={styles.row}>
-      <TextField
-        {...NAME_INPUT}
-        {...addsOnEnter}
-        ref={nameInput}
-        label="Find or add athlete"
-        placeholder="Name"
-        value={entry.name}
-        error={entry.errors.name}
-        style={styles.name}
-        onChangeText={name => entry.change({name})}
-      />
-      <TextField
-        {...CHIP_INPUT}
-        {...addsOnEnter}
-        label="Chip ID"
-        placeholder="Optional"
-        value={entry.chipId}
-        error={entry.errors.chipId}
-        style={styles.chip}
-        button={
-          <IconButton
-            icon="plus"
-            color="link"
-            label="Add to the team"
-            onPress={add}
-          />
-        }
-        onChangeText={chipId => entry.change({chipId})}
-      />
-    </Row>
+    <>
+      {' '}
+      <Row style={styles.row}>
+        <TextField
+          {...NAME_INPUT}
+          {...addsOnEnter}
+          ref={nameInput}
+          label="Find or add athlete"
+          placeholder="Name"
+          value={entry.name}
+          error={entry.errors.name}
+          style={styles.name}
+          onChangeText={name => entry.change({name})}
+        />
+        <TextField
+          {...CHIP_INPUT}
+          {...addsOnEnter}
+          label="Chip ID"
+          placeholder="Optional"
+          value={entry.chipId}
+          error={entry.errors.chipId}
+          style={styles.chip}
+          onChangeText={chipId => entry.change({chipId})}
+        />
+      </Row>
+      {!entry.isBlank && (
+        <Button
+          variant="outline"
+          icon="plus"
+          label="Add to the team"
+          style={styles.add}
+          onPress={add}
+        />
+      )}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start'},
-  name: {flex: 1},
-  chip: {width: 136},
+  name: {flex: 3},
+  chip: {flex: 2},
+  add: {marginBottom: space.sm},
 });

@@ -48,14 +48,8 @@ export const TeamFields: FC<TeamFieldsProps> = ({
         </CardHeading>
         <AthleteEntryRow entry={entry} />
         {membersError && <Notice error message={String(membersError)} />}
-        {shown.length === 0 && (
-          <Notice
-            message={
-              entry.name.trim()
-                ? `Press Enter or + to add ${entry.name.trim()} as a new athlete.`
-                : 'Type a name and press Enter, then the next one. Chips can wait.'
-            }
-          />
+        {shown.length === 0 && entry.isBlank && (
+          <Notice message="Type a name and press Enter, then the next one. Chips can wait." />
         )}
         {shown.map(athlete => (
           <CheckRow
