@@ -94,11 +94,20 @@ export class AccountSwitch {
     ]);
     if (!user) {
       this.becomeGuest(signOutOwed ? {} : null);
+      await this.dropLeftoverTokens();
     } else if (tokens) {
       this.connect(user, tokens);
     } else {
       this.state.set({status: 'signedIn', user});
       this.expire();
+    }
+  }
+
+  private async dropLeftoverTokens(): Promise<void> {
+    const tokens = await this.memory.readLeftoverTokens();
+    if (tokens) {
+      this.becomeGuest({refreshToken: tokens.refreshToken});
+      await this.memory.writeTokens(null);
     }
   }
 

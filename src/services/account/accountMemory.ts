@@ -19,7 +19,19 @@ export interface AccountMemory {
   write(remembered: Remembered): void;
   /** Null when the keystore has lost them. */
   readTokens(user: User): Promise<Tokens | null>;
+  /** Those of an account that the disk no longer knows: iOS keeps its keychain when an app is removed. */
+  readLeftoverTokens(): Promise<Tokens | null>;
   writeTokens(reply: SessionReply | null): Promise<void>;
+}
+
+async function readKeystore(
+  keystore: Keystore,
+): Promise<(Tokens & {userId: string}) | null> {
+  try {
+    return JSON.parse((await keystore.read()) ?? 'null');
+  } catch {
+    return null;
+  }
 }
 
 export const createAccountMemory = (
@@ -41,13 +53,12 @@ export const createAccountMemory = (
     if (!keystore) {
       return {};
     }
-    try {
-      const {userId, ...tokens} = JSON.parse((await keystore.read()) ?? '{}');
-      return userId === user.id ? tokens : null;
-    } catch {
-      return null;
-    }
+    const tokens = await readKeystore(keystore);
+    return tokens?.userId === user.id ? tokens : null;
   },
+
+  readLeftoverTokens: async () =>
+    keystore && !storage.isLocked(KEY) ? readKeystore(keystore) : null,
 
   async writeTokens(reply) {
     const written = reply
