@@ -5,6 +5,7 @@ import {requireSession} from './auth/authenticate';
 import {authRoutes} from './auth/routes';
 import type {Routes} from './context';
 import {limitRate} from './http/rateLimits';
+import {createSizeGuard} from './http/sizeGuard';
 import {shareRoutes} from './shares/routes';
 import {supportRoutes} from './support/routes';
 import {syncRoutes} from './sync/routes';
@@ -17,6 +18,7 @@ export const apiRoutes: Routes = async (api, context) => {
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  api.addHook('preValidation', async ({body}) => createSizeGuard()(body));
 
   api.get('/health', {logLevel: 'warn'}, async () => {
     await sql`select 1`.execute(context.db);

@@ -1,7 +1,7 @@
 import type {Workout} from '../model';
 import {isWorkout} from '../model';
+import {API_LIMITS} from './limits';
 import type {PushBody} from './sync';
-import {SYNC_LIMITS} from './sync';
 
 // Replies are gzipped, but a phone would take a second to gzip a season in JavaScript. So a push
 // leaves out the repetition itself: workouts name their exercise and their athletes by a place in
@@ -39,14 +39,16 @@ export function compactPush({since, changes}: PushBody): unknown {
  * nonsense, and at parts that add up to more than a request may hold.
  */
 export function createExpander(shared: string[]): (data: unknown) => unknown {
-  let room = SYNC_LIMITS.requestBytes;
+  let room: number = API_LIMITS.requestBytes;
+  // The same object each time, by which validation knows an athlete whom it has checked.
+  const parts = new Map<string, unknown>();
   const partAt = (place: number): unknown => {
     const text = shared[place] ?? '';
     room -= text.length;
     if (!(room >= 0)) {
       throw new RangeError('The shared parts add up to too much');
     }
-    return JSON.parse(text);
+    return parts.get(text) ?? parts.set(text, JSON.parse(text)).get(text);
   };
   return data => {
     if (typeof Object(data).exercise !== 'number') {

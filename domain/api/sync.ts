@@ -1,10 +1,9 @@
 import type {AnyRecord, Draft, RecordKind} from '../model';
+import {API_LIMITS} from './limits';
 
 export const SYNC_LIMITS = {
-  /** After decompression. The largest possible workout takes a fifth of it. */
-  requestBytes: 4 * 1024 * 1024,
   /** Enough for every athlete in one push, so that chips can change hands among them. */
-  changesPerPush: 10_000,
+  changesPerPush: API_LIMITS.listItems,
   /** What both sides aim at, so that a request is quick on a poor connection. */
   pageBytes: 512 * 1024,
   recordsPerPull: 200,
@@ -69,11 +68,18 @@ export interface PushReply {
   cursor: string | null;
 }
 
+export interface LostRevisions {
+  after: number;
+  upTo: number;
+}
+
 /** GET /sync/pull?since= */
 export interface PullReply {
   records: ServerRecord[];
   cursor: string;
   remaining: number;
+  /** After a restore from backup: revisions that this device was given, and the server has lost. */
+  lost?: LostRevisions;
 }
 
 /** The body of PUT /sync/batches/:workoutId, and the reply to GET with `?from=`. */

@@ -68,7 +68,10 @@ const soundEntries = new WeakSet<RosterEntry>();
 const exactEntry = rosterEntrySchema.required().noUnknown().strict();
 const soundEntry = mixed<RosterEntry>().defined();
 const rosterEntry = lazy(entry => {
-  if (soundEntries.has(entry) || exactEntry.isValidSync(entry)) {
+  if (
+    soundEntries.has(entry) ||
+    exactEntry.isValidSync(entry, {disableStackTrace: true})
+  ) {
     soundEntries.add(entry);
     return soundEntry;
   }

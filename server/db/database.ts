@@ -1,7 +1,7 @@
 import type {FastifyBaseLogger} from 'fastify';
 import {Kysely, PostgresDialect, sql} from 'kysely';
 import type {RawBuilder} from 'kysely';
-import {DatabaseError, Pool} from 'pg';
+import {DatabaseError, Pool, TypeOverrides, types} from 'pg';
 import type {Tables} from './schema';
 
 /** The database, or a transaction on it. */
@@ -14,8 +14,12 @@ export function openDatabase(
   url: string,
   log: Pick<FastifyBaseLogger, 'warn'>,
 ): Db {
+  // pg gives a bigint as text. Ours are revisions, which a number holds exactly.
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({
     connectionString: url,
+    types: parsers,
     application_name: 'lapbeam',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,

@@ -17,7 +17,7 @@ import {
   previewWorkout,
   takeSnapshot,
 } from '../../domain/sharing';
-import {parse, refuseLongLists} from '../http/parse';
+import {parse} from '../http/parse';
 
 /** The recipient's copy, ready to be added. */
 export interface SharedRecord {
@@ -61,6 +61,5 @@ function readWorkout(body: unknown): CleanShare {
 
 /** Does not trust the sender's snapshot to be clean, and takes its own. */
 export function readShare(kind: ShareKind, body: unknown): CleanShare {
-  refuseLongLists(body);
   return kind === 'exercise' ? readExercise(body) : readWorkout(body);
 }

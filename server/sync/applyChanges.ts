@@ -4,7 +4,7 @@ import {batchCountOf, batchSizeAt} from '../../domain/packing';
 import type {Db} from '../db/database';
 import {deleteBatches, firstMissingBatch, saveBatches} from './batches';
 import {athletesDeniedTheirChip} from './chips';
-import {lockRevision, saveRevision} from './counter';
+import {lockRevision, saveRevisions} from './counter';
 import {acceptance, changedRow, judge, withReceipt} from './judge';
 import type {Change} from './readChanges';
 import {findRows, saveRows} from './records';
@@ -22,7 +22,7 @@ export async function applyChanges(
   ownerId: string,
   changes: Change[],
 ): Promise<Applied> {
-  const revisionBefore = await lockRevision(trx, ownerId);
+  const {last: revisionBefore, next: first} = await lockRevision(trx, ownerId);
   const stored = await findRows(
     trx,
     ownerId,
@@ -54,9 +54,9 @@ export async function applyChanges(
     }
   }
 
-  let revision = revisionBefore;
+  let next = first;
   const nextRow = (change: Change): RecordRow =>
-    changedRow(ownerId, change, stored.get(change.id), ++revision);
+    changedRow(ownerId, change, stored.get(change.id), next++);
   const denied = await athletesDeniedTheirChip(trx, ownerId, applying);
   for (const change of applying) {
     const {id, data} = change;
@@ -83,7 +83,10 @@ export async function applyChanges(
     replacing.flatMap(change => batchRows(ownerId, change)),
   );
   await saveRows(trx, rows);
-  await saveRevision(trx, ownerId, revision);
+  const revision = next > first ? next - 1 : revisionBefore;
+  if (revision > revisionBefore) {
+    await saveRevisions(trx, ownerId, {first, last: revision});
+  }
   return {results, revisionBefore, revision};
 }
 

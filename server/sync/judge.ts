@@ -27,7 +27,8 @@ export function judge(
   // After a lost reply, the device has not heard of the revision that it made itself.
   const base = receipt?.revision ?? change.baseRevision;
   const madeAnew = base === 0 && stored.data === null && data !== null;
-  if (base !== stored.revision && !madeAnew) {
+  // A base beyond the stored revision was lost in a restore, and already includes what is stored.
+  if (base < stored.revision && !madeAnew) {
     return sameContent(data, dataOf(stored))
       ? 'agree'
       : {outcome: 'conflict', current: toServerRecord(stored)};

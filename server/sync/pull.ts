@@ -6,7 +6,7 @@ import type {Db} from '../db/database';
 import {readBatches} from './batches';
 import {lastRevision} from './counter';
 import type {Cursor} from './cursor';
-import {readCursor, writeCursor} from './cursor';
+import {lostRevisions, readCursor, upToDateAt, writeCursor} from './cursor';
 import {findRows, toServerRecord} from './records';
 
 export async function pull(
@@ -14,21 +14,28 @@ export async function pull(
   ownerId: string,
   since: string | null,
 ): Promise<PullReply> {
-  const last = await lastRevision(db, ownerId);
-  const cursor = readCursor(since, last);
+  const cursor = readCursor(since);
+  const latest = writeCursor(upToDateAt(await lastRevision(db, ownerId)));
   // Most pulls are an open app asking whether anything is new.
-  return cursor.position === last
-    ? {records: [], cursor: writeCursor(last), remaining: 0}
-    : db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute(snapshot => readPage(snapshot, ownerId, cursor));
+  if (writeCursor(cursor) === latest) {
+    return {records: [], cursor: latest, remaining: 0};
+  }
+  const lost = await lostRevisions(db, ownerId, cursor);
+  // Starting over brings back the records whose deletion was lost, so that all devices agree.
+  const from = lost
+    ? {...upToDateAt(0), caughtUpAt: Math.min(cursor.caughtUpAt, lost.after)}
+    : cursor;
+  const page = await db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(snapshot => readPage(snapshot, ownerId, from));
+  return {...page, lost};
 }
 
 async function readPage(
   snapshot: Db,
   ownerId: string,
-  {position, caughtUpAt}: Cursor,
+  {position, caughtUpAt, heardOf}: Cursor,
 ): Promise<PullReply> {
   const changed = snapshot
     .selectFrom('records')
@@ -72,7 +79,11 @@ async function readPage(
       ...toServerRecord(row),
       batches: batches.get(row.id),
     })),
-    cursor: writeCursor(reached, remaining > 0 ? caughtUpAt : reached),
+    cursor: writeCursor({
+      position: reached,
+      caughtUpAt: remaining > 0 ? caughtUpAt : reached,
+      heardOf: Math.max(heardOf, reached),
+    }),
     remaining,
   };
 }

@@ -1,7 +1,7 @@
 import type {PushReply} from '../../domain/api';
 import type {Db} from '../db/database';
 import {applyChanges} from './applyChanges';
-import {readCursor, writeCursor} from './cursor';
+import {lostRevisions, readCursor, upToDateAt, writeCursor} from './cursor';
 import {readChanges} from './readChanges';
 
 interface UnreadPush {
@@ -25,13 +25,19 @@ export async function push(
         read.filter(item => 'draft' in item),
       ),
     );
-  // A device that was up to date need not pull back what it has just pushed.
-  const wasUpToDate =
-    readCursor(since, revisionBefore).position === revisionBefore;
+  let cursor = readCursor(since);
+  // After a restore the cursor stays as it is, for the next pull to tell what was lost.
+  if (!(await lostRevisions(db, ownerId, cursor))) {
+    // A device that was up to date need not pull back what it has just pushed.
+    cursor =
+      cursor.position === revisionBefore
+        ? upToDateAt(revision)
+        : {...cursor, heardOf: revision};
+  }
   return {
     results: read.flatMap(item =>
       'draft' in item ? (results.get(item) ?? []) : item,
     ),
-    cursor: wasUpToDate ? writeCursor(revision) : since,
+    cursor: writeCursor(cursor),
   };
 }

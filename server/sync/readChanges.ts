@@ -14,7 +14,8 @@ import {
   wholeNumberField,
   workoutSchema,
 } from '../../domain/validation';
-import {parse, refuseLongLists, unreadable} from '../http/parse';
+import {parse, unreadable} from '../http/parse';
+import {createSizeGuard} from '../http/sizeGuard';
 
 export interface Change extends Omit<PushedChange, 'deleted' | 'data'> {
   data: AnyRecord | null;
@@ -57,7 +58,20 @@ const changeSchema = object({
   batches: textsField,
 });
 
-function readChange(sent: unknown, expanded: Schema): Change {
+type Expand = (compact: unknown) => unknown;
+
+/** Shared parts arrive as text, so the check of the request has not seen inside them. */
+function guardedExpander(shared: string[]): Expand {
+  const expanded = mixed().transform(createExpander(shared));
+  const guard = createSizeGuard();
+  return compact => {
+    const data = parse(expanded, compact);
+    guard(data);
+    return data;
+  };
+}
+
+function readChange(sent: unknown, expand: Expand): Change {
   const {
     deleted,
     data: compact,
@@ -67,8 +81,7 @@ function readChange(sent: unknown, expanded: Schema): Change {
   if (deleted) {
     return {...change, data: null};
   }
-  const typed = parse(expanded, compact);
-  refuseLongLists(typed);
+  const typed = expand(compact);
   const data = parse(SCHEMAS[change.kind], typed);
   if (data.id !== change.id) {
     throw unreadable('id');
@@ -84,13 +97,13 @@ export async function readChanges(
   sent: unknown[],
   shared: string[] = [],
 ): Promise<(Change | Refusal)[]> {
-  const expanded = mixed().transform(createExpander(shared));
+  const expand = guardedExpander(shared);
   const read: (Change | Refusal)[] = [];
   const ids = new Set<string>();
   let turnBegan = performance.now();
   for (const item of sent) {
     try {
-      const change = readChange(item, expanded);
+      const change = readChange(item, expand);
       read.push(
         ids.has(change.id) ? refusal('A push names a record once') : change,
       );

@@ -13,19 +13,13 @@ import {pull} from './pull';
 import {push} from './push';
 import {textsField} from './readChanges';
 
-const {requestBytes, changesPerPush, batchesPerRequest} = SYNC_LIMITS;
+const {batchesPerRequest} = SYNC_LIMITS;
 const MOST_BATCHES = batchCountOf(LIMITS.detections);
 
 const pullQuery = object({since: cursorField});
 const pushBody = pullQuery.shape({
   shared: textsField,
-  changes: mixed<unknown[]>(Array.isArray)
-    .required()
-    .test(
-      'count',
-      `A push has at most ${formatCount(changesPerPush)} changes`,
-      ({length}) => length <= changesPerPush,
-    ),
+  changes: mixed<unknown[]>(Array.isArray).required(),
 });
 
 const workoutParams = object({workoutId: idField});
@@ -46,9 +40,7 @@ const batchesBody = batchesQuery.shape({
 });
 
 export const syncRoutes: Routes = async (app, {db}) => {
-  const limited = {bodyLimit: requestBytes};
-
-  app.post('/sync/push', limited, async ({userId, body}) =>
+  app.post('/sync/push', async ({userId, body}) =>
     push(db, userId, parse(pushBody, body)),
   );
 
@@ -56,7 +48,7 @@ export const syncRoutes: Routes = async (app, {db}) => {
     pull(db, userId, parse(pullQuery, query).since),
   );
 
-  app.put('/sync/batches/:workoutId', limited, async (request, reply) => {
+  app.put('/sync/batches/:workoutId', async (request, reply) => {
     const {workoutId} = parse(workoutParams, request.params);
     const run = parse(batchesBody, request.body);
     await receiveAhead(db, request.userId, workoutId, run).catch(error => {

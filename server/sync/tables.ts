@@ -33,6 +33,8 @@ export interface BatchRow {
 
 export interface SyncTables {
   sync_counters: {owner_id: string; revision: number};
+  /** The revisions that each push was given. */
+  revision_spans: {owner_id: string; first: number; last: number};
   records: RecordRow;
   detection_batches: BatchRow;
 }

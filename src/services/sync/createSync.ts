@@ -59,7 +59,9 @@ export function createSync({account, store, clock}: SyncParts): Sync {
       await run.begin();
       await repair(run);
       await push(run);
-      await pull(run);
+      if ((await pull(run)).serverLostData) {
+        await push(run);
+      }
       await run.commit([{also: ledger.takeStrayBatches()}]);
       const lastSyncAt = clock.now();
       void ledger.commit({also: [[LAST_SYNC_KEY, String(lastSyncAt)]]});

@@ -1,4 +1,5 @@
-import type {ServerRecord} from '../../../domain/api';
+import type {LostRevisions, ServerRecord} from '../../../domain/api';
+import {restate} from '../storage/copies';
 import type {Commit, Ledger} from '../storage/Ledger';
 import {adopt} from './adopt';
 import type {SyncRun} from './SyncRun';
@@ -16,8 +17,24 @@ function take(ledger: Ledger, record: ServerRecord): Commit[] {
     : [adopt(record, held, held?.sync.conflict)];
 }
 
-export async function pull(run: SyncRun): Promise<void> {
+function makePending(ledger: Ledger, {after, upTo}: LostRevisions): Commit[] {
+  return ledger.table
+    .where(
+      ({sync}) => !sync.draft && sync.revision > after && sync.revision <= upTo,
+    )
+    .map(entry => {
+      const {state, draft} = ledger.pending();
+      return restate(entry, {state, draft});
+    });
+}
+
+/** `serverLostData` tells of a restore from backup. What this device has of it is now pending. */
+export async function pull(run: SyncRun): Promise<{serverLostData: boolean}> {
   let page = await run.api.pull(run.since);
+  const {lost} = page;
+  if (lost) {
+    await run.commit(makePending(run.ledger, lost));
+  }
   let done = 0;
   while (true) {
     const {records, cursor, remaining} = page;
@@ -42,8 +59,9 @@ export async function pull(run: SyncRun): Promise<void> {
         cursor,
       ),
     ]);
-    if (!next) {
-      return;
+    // A restore between two pages is left for the next sync, which starts at this cursor.
+    if (!next || next.lost) {
+      return {serverLostData: lost !== undefined};
     }
     done += records.length;
     page = next;
