@@ -34,6 +34,8 @@ export function useAthleteForm(
   const library = useAppSelector(state => selectRecords(state, 'athlete'));
 
   const form = useRecordForm<AthleteValues, Athlete>({
+    kind: 'athlete',
+    id: initial.id,
     initialValues: () => ({
       id: initial.id ?? newId(),
       name: initial.name ?? '',

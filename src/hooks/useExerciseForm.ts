@@ -36,6 +36,8 @@ export function useExerciseForm(initial: Partial<Exercise>): ExerciseForm {
   );
 
   const form = useRecordForm<ExerciseValues, Exercise>({
+    kind: 'exercise',
+    id: initial.id,
     initialValues: () => ({
       ...draftOf({...blankPlan(sport), ...initial, id: initial.id ?? newId()}),
       unit: distanceUnit,

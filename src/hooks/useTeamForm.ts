@@ -29,6 +29,8 @@ export function useTeamForm(
   const library = useAppSelector(state => selectRecords(state, 'athlete'));
 
   const form = useRecordForm<TeamValues, Team>({
+    kind: 'team',
+    id: initial.id,
     initialValues: () => ({
       id: initial.id ?? newId(),
       name: initial.name ?? '',

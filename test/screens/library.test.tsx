@@ -79,7 +79,7 @@ test('a team gains an athlete, who then has a progress page', async () => {
 });
 
 test('an open form follows a change from elsewhere, but never drops what was typed', async () => {
-  const {press, user, services} = await openLibrary();
+  const {press, user, services, records} = await openLibrary();
   await press('radio', 'Athletes');
   await press('button', /^Mara Velden/);
   const name = await screen.findByLabelText('Name');
@@ -90,13 +90,14 @@ test('an open form follows a change from elsewhere, but never drops what was typ
   await user.type(name, 'os');
   await act(() => services.store.save({athlete: [{...mara, maxHr: 190}]}));
   expect(name).toHaveDisplayValue('Mara Vos');
-  await press('button', 'Start again');
+  await press('button', 'Discard mine');
   expect(screen.getByLabelText('Maximum heart rate')).toHaveDisplayValue('190');
 
+  await user.type(name, ' II');
   await act(() => services.store.remove('athlete', mara.id));
-  expect(
-    screen.getByText('This athlete is not in your library'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/deleted while you were editing/)).toBeOnTheScreen();
+  await press('button', 'Save athlete');
+  expect(records().athlete).toMatchObject([{name: 'Mara Velden II (copy)'}]);
 });
 
 test('a roster is previewed and imported', async () => {

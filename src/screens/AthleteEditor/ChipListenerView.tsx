@@ -2,30 +2,17 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, Link, ListRow, Notice} from '../../components';
 import type {ChipListener} from '../../hooks/useChipListener';
-import type {LinkState} from '../../services/ports';
+import type {LinkState, ReceiverState} from '../../services/ports';
+import {LINK_WORDS} from '../NewSession/linkWords';
 
-const CONNECTING = 'Connecting to the receiver…';
+const STUCK: readonly LinkState[] = ['idle', 'notFound', 'failed', 'denied'];
 
-const WORDS: Record<LinkState, string> = {
-  connected: 'Listening. Carry the chip past a transmitter.',
-  scanning: CONNECTING,
-  connecting: CONNECTING,
-  reconnecting: CONNECTING,
-  choosing: 'Choose your receiver.',
-  idle: 'No receiver is connected.',
-  notFound: 'No receiver found. Switch it on and bring it closer.',
-  failed: 'The receiver did not connect.',
-  bluetoothOff: 'Bluetooth is off. Switch it on.',
-  denied: 'Allow Lapbeam to use Bluetooth in your device’s settings.',
-  unsupported: 'This device cannot reach a receiver. Type the chip’s ID.',
-};
-const STUCK: readonly LinkState[] = [
-  'idle',
-  'notFound',
-  'failed',
-  'bluetoothOff',
-  'denied',
-];
+function wordsFor({link, problem}: ReceiverState): string {
+  const {advice, status} = LINK_WORDS[link];
+  return link === 'connected'
+    ? 'Listening. Carry the chip past a transmitter.'
+    : (problem ?? advice ?? status);
+}
 
 export const ChipListenerView: FC<ChipListener> = ({
   receiver,
@@ -35,9 +22,7 @@ export const ChipListenerView: FC<ChipListener> = ({
 }) => (
   <View aria-live="polite" style={styles.listener}>
     {receiver ? (
-      <Notice
-        icon="access-point"
-        message={receiver.problem ?? WORDS[receiver.link]}>
+      <Notice icon="access-point" message={wordsFor(receiver)}>
         {STUCK.includes(receiver.link) && (
           <Link label="Retry" onPress={start} />
         )}

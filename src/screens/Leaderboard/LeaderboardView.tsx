@@ -9,14 +9,10 @@ import {
   type Period,
 } from '../../../domain/progress';
 import {
-  Button,
   Card,
   CardHeading,
   Dropdown,
-  EmptyState,
   IconButton,
-  Link,
-  Notice,
   type Option,
   PagedRows,
   PairedFigures,
@@ -27,6 +23,7 @@ import {
 } from '../../components';
 import {StandingRow} from '../../components/table';
 import {exerciseDetail} from '../Library/wording';
+import {NoTimes, NoTimesInPeriod} from '../Progress/NoTimes';
 import type {MarkWords} from '../Progress/useMarkWords';
 import {periodOptions} from '../Progress/wording';
 
@@ -77,11 +74,10 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
         </CardHeading>
         {!courses && <Skeleton />}
         {courses?.length === 0 && (
-          <EmptyState
-            title="No times yet"
-            message="Time this exercise in a session, and each athlete’s best appears here.">
-            <Button icon="play" label="Start a session" onPress={onStart} />
-          </EmptyState>
+          <NoTimes
+            message="Time this exercise in a session, and each athlete’s best appears here."
+            onStart={onStart}
+          />
         )}
         {courses && course && (
           <>
@@ -109,9 +105,7 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
                 right={{value: words.time(leader), label: 'Best lap'}}
               />
             ) : (
-              <Notice message="No times in this period.">
-                <Link label="Show all" onPress={() => setPeriod('all')} />
-              </Notice>
+              <NoTimesInPeriod onShowAll={() => setPeriod('all')} />
             )}
           </>
         )}

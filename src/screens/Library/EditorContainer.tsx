@@ -27,7 +27,6 @@ import {ConflictNoticeContainer} from '../Sync/ConflictNoticeContainer';
 import {AbsentRecordContainer} from './AbsentRecordContainer';
 import {SaveActions} from './SaveActions';
 import {type LibraryKind, SHELVES} from './shelves';
-import {useFollowRecord} from './useFollowRecord';
 import {useLibraryNavigation} from './useLibraryNavigation';
 
 interface EditorContainerProps extends PropsWithChildren {
@@ -51,7 +50,6 @@ export const EditorContainer: FC<EditorContainerProps> = ({
   const {store} = useServices();
   const navigation = useLibraryNavigation();
   const {discardDialog, allowLeaving} = useDiscardGuard(form.dirty);
-  const catchUp = useFollowRecord(initial, form);
   const isGone = useAppSelector(
     state => Boolean(id) && !selectRecord(state, kind, id),
   );
@@ -127,11 +125,11 @@ export const EditorContainer: FC<EditorContainerProps> = ({
         </>
       }>
       {id && <ConflictNoticeContainer kind={kind} id={id} />}
-      {id && catchUp && (
+      {form.isStale && (
         <Card>
           <Notice
-            message={`This ${kind} was changed while you were editing. Saving replaces that change.`}>
-            <Link label="Start again" onPress={catchUp} />
+            message={`This ${kind} was ${isGone ? 'deleted' : 'changed'} while you were editing. Saving keeps yours as a copy.`}>
+            <Link label="Discard mine" onPress={form.reset} />
           </Notice>
         </Card>
       )}

@@ -2,29 +2,20 @@ import {type FC, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import type {Athlete} from '../../../domain/model';
+import {firstDayOf, type Mark, type Period} from '../../../domain/progress';
 import {
-  firstDayOf,
-  hasNewBest,
-  type Mark,
-  type Period,
-  type Trend,
-} from '../../../domain/progress';
-import {
-  Button,
   Card,
   CardHeading,
   Dropdown,
-  EmptyState,
   IconButton,
   IconDisc,
-  type Option,
-  PagedRows,
   Screen,
   Skeleton,
 } from '../../components';
 import {space, useLayout} from '../../utils';
 import {chipLabel, dotted} from '../Library/wording';
-import {MarkRow} from './MarkRow';
+import {MarkLists, type NamedTrend} from './MarkLists';
+import {NoTimes} from './NoTimes';
 import {TrendView} from './TrendView';
 import type {MarkWords} from './useMarkWords';
 
@@ -32,7 +23,7 @@ interface ProgressViewProps {
   athlete: Athlete;
   teamNames: string[];
   /** Null while the workouts load. */
-  trends: readonly (Trend & {option: Option<string>})[] | null;
+  trends: readonly NamedTrend[] | null;
   words: MarkWords;
   onEdit: () => void;
   onOpen: (mark: Mark) => void;
@@ -87,11 +78,10 @@ export const ProgressView: FC<ProgressViewProps> = ({
           </CardHeading>
           {!trends && <Skeleton />}
           {trends?.length === 0 && (
-            <EmptyState
-              title="No times yet"
-              message="Time this athlete in a session, and their personal bests and trend appear here.">
-              <Button icon="play" label="Start a session" onPress={onStart} />
-            </EmptyState>
+            <NoTimes
+              message="Time this athlete in a session, and their personal bests and trend appear here."
+              onStart={onStart}
+            />
           )}
           {trends && trend && (
             <TrendView
@@ -110,46 +100,13 @@ export const ProgressView: FC<ProgressViewProps> = ({
         </Card>
         {trends && trend && (
           <View style={[styles.cards, sideBySide && styles.side]}>
-            <Card>
-              <CardHeading title="Personal bests" />
-              <PagedRows items={trends} first={12}>
-                {each => (
-                  <MarkRow
-                    key={each.key}
-                    title={each.option.label}
-                    note={each.option.detail}
-                    mark={each.best}
-                    words={words}
-                    badge={hasNewBest(each, words.today) && 'New'}
-                    current={each === trend}
-                    onPress={() => {
-                      setChosenKey(each.key);
-                      page.current?.scrollTo({y: 0});
-                    }}
-                  />
-                )}
-              </PagedRows>
-            </Card>
-            {marks.length > 0 && (
-              <Card>
-                <CardHeading title="Workout by workout" />
-                <PagedRows
-                  key={trend.key}
-                  items={[...marks].reverse()}
-                  first={5}>
-                  {mark => (
-                    <MarkRow
-                      key={mark.workout.id}
-                      title={mark.workout.title}
-                      mark={mark}
-                      words={words}
-                      badge={mark === trend.best && 'Best'}
-                      onPress={() => onOpen(mark)}
-                    />
-                  )}
-                </PagedRows>
-              </Card>
-            )}
+            <MarkLists
+              {...{trends, trend, marks, words, onOpen}}
+              onChoose={({key}) => {
+                setChosenKey(key);
+                page.current?.scrollTo({y: 0});
+              }}
+            />
           </View>
         )}
       </View>

@@ -1,15 +1,8 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Mark, Period} from '../../../domain/progress';
-import {
-  Link,
-  Notice,
-  PairedFigures,
-  Row,
-  Segmented,
-  type Stat,
-  Text,
-} from '../../components';
+import {PairedFigures, Row, Segmented, type Stat, Text} from '../../components';
+import {NoTimesInPeriod} from './NoTimes';
 import {TrendChartView} from './TrendChartView';
 import type {MarkWords} from './useMarkWords';
 import {periodOptions} from './wording';
@@ -78,9 +71,7 @@ export const TrendView: FC<TrendViewProps> = ({
         <TrendChartView {...{marks, words, onOpen}} />
       </>
     ) : (
-      <Notice message="No times in this period.">
-        <Link label="Show all" onPress={() => onPeriod('all')} />
-      </Notice>
+      <NoTimesInPeriod onShowAll={() => onPeriod('all')} />
     )}
   </>
 );
