@@ -16,6 +16,22 @@ export class MemoryDisk {
   private launch = 0;
   private death: {atWrite: number; announce: () => void} | null = null;
 
+  constructor(image: Record<string, Record<string, string>> = {}) {
+    for (const [name, values] of Object.entries(image)) {
+      this.stores.set(name, new Map(Object.entries(values)));
+    }
+  }
+
+  /** All that it holds, as the constructor takes it. */
+  image() {
+    return Object.fromEntries(
+      [...this.stores].map(([name, values]) => [
+        name,
+        Object.fromEntries(values),
+      ]),
+    );
+  }
+
   /** The values of one named storage, to look at or change behind the app's back. */
   contents(name: string) {
     const values = this.stores.get(name) ?? new Map<string, string>();

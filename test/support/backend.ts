@@ -31,10 +31,12 @@ export class Backend {
   private passwordHash = '';
   private addresses = 0;
 
-  async open() {
+  /** `fill` may give the database its contents before the server first sees it. */
+  async open(fill?: (db: Db) => Promise<void>) {
     this.database = await createScratchDatabase();
     this.catcher = await startMailCatcher();
     this.db = openDatabase(this.database.url, {warn() {}});
+    await fill?.(this.db);
     this.passwordHash = await hashPassword(PASSWORD);
     this.server = await this.start();
   }
