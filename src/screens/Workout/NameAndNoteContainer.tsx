@@ -25,7 +25,11 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
     schema,
     initialValues: {title, note},
     async send(values) {
-      await recorder.amend(id, () => ({...values, note: values.note.trim()}));
+      await recorder.amend(
+        id,
+        () => ({...values, note: values.note.trim()}),
+        form.initialValues,
+      );
       onClose();
     },
   });

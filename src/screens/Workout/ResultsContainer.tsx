@@ -1,8 +1,9 @@
 import {type FC, useContext, useMemo, useState} from 'react';
+import {missingPassesNote} from '../../../domain/format';
 import {describeCorrections} from '../../../domain/history';
 import type {Detection, Stored, Workout} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
-import {IconButton} from '../../components';
+import {IconButton, Notice} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
 import {CorrectionsCard} from '../Corrections/CorrectionsCard';
 import {
@@ -52,6 +53,7 @@ export const ResultsContainer: FC<ResultsContainerProps> = ({
     () => describeCorrections({exercise, roster, corrections}, timing, format),
     [exercise, roster, corrections, timing, format],
   );
+  const missing = missingPassesNote(workout, detections);
   const isTeam = standings.length > 1;
   const shown = isTeam
     ? standings.find(({athlete}) => athlete.athleteId === route.athleteId)
@@ -78,6 +80,7 @@ export const ResultsContainer: FC<ResultsContainerProps> = ({
               {inPane && remove}
             </>
           }>
+          {missing && <Notice error message={missing} />}
           {isTeam && shown ? (
             <AthleteSwitch
               standings={standings}

@@ -1,0 +1,90 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {anAthlete, aPlan, aWorkout, course, passes} from '../support/builders';
+import {renderApp} from '../support/renderApp';
+
+jest.useFakeTimers();
+
+async function launchWithWorkout() {
+  const app = await renderApp();
+  await screen.findByText('No workouts yet');
+  const detections = passes('1@0 2@5000 1@12340 2@17400 1@24900');
+  const workout = aWorkout(
+    {
+      exercise: aPlan({
+        mode: 'intermediate',
+        segments: course('1→2→1', 40, 60),
+      }),
+    },
+    detections,
+  );
+  await act(async () => {
+    void app.services.store.save({
+      athlete: [anAthlete({name: 'Kofi Brandel', chipId: 'B2'})],
+      workout: [workout],
+      detections: {[workout.id]: detections},
+    });
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+  return {...app, saved: () => app.services.store.records.get().workout[0]};
+}
+
+test('a workout is filtered for, renamed, exported and deleted', async () => {
+  const {press, user, platform, saved} = await launchWithWorkout();
+  await press('button', 'Filters');
+  await press('checkbox', 'Track and field');
+  await press('radio', 'Custom');
+  await press('button', 'Show 1 workout');
+
+  await press('button', /Speed day/);
+  expect(
+    await screen.findByRole('button', {name: /^Lap 1, Time 12.34.*Best/}),
+  ).toHaveTextContent(/1 to 25\.005\.008\.00/);
+  expect(
+    screen.getByRole('img', {name: /the fastest of 2 laps is 8.10 m\/s/}),
+  ).toBeOnTheScreen();
+
+  await press('button', 'Edit name and note');
+  const name = await screen.findByLabelText('Workout name');
+  await user.clear(name);
+  await press('button', 'Save');
+  await screen.findByText('Enter a name');
+  await user.paste(name, ' Tempo ');
+  await user.paste(screen.getByLabelText('Note'), 'Headwind');
+  await press('button', 'Save');
+  await waitFor(() =>
+    expect(saved()).toMatchObject({title: 'Tempo', note: 'Headwind'}),
+  );
+
+  await press('button', 'Export PDF');
+  await press('switch', /Include intermediates/);
+  await press('button', 'Export');
+  await waitFor(() => expect(platform.files.sentPdfs).toHaveLength(1));
+  expect(platform.files.sentPdfs[0].html).toContain('7.34');
+
+  await press('button', 'Delete workout');
+  await press('button', 'Delete');
+  expect(await screen.findByText('No workouts yet')).toBeOnTheScreen();
+});
+
+test('a run goes to an athlete of the library, who leaves again with Undo', async () => {
+  const {press, saved} = await launchWithWorkout();
+  const before = saved();
+  await press('button', /Speed day/);
+  await press('button', /^Lap 2,/);
+  await press('button', /Give this run/);
+  await press('button', /Kofi Brandel/);
+  expect(await screen.findByText('Standings')).toBeOnTheScreen();
+  expect(saved().roster[1]).toMatchObject({name: 'Kofi Brandel', chipId: null});
+
+  await press('button', 'Undo: Run given to Kofi Brandel');
+  await screen.findByRole('button', {name: /^Lap 2,/});
+  expect(saved()).toEqual({...before, sync: expect.anything()});
+});
+
+test('a workout with damaged passes keeps its card, and says what is missing', async () => {
+  const {press, platform} = await launchWithWorkout();
+  platform.disk.corrupt(/batch/);
+  expect(await screen.findByText('12.34')).toBeOnTheScreen();
+  await press('button', /Speed day/);
+  expect(await screen.findByText(/5 passes.*not be read/)).toBeOnTheScreen();
+});
