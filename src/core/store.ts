@@ -24,10 +24,12 @@ export function createAppStore(services: Services): {
     middleware: defaults =>
       defaults({
         thunk: false,
-        immutableCheck: {ignoredPaths: sliceNames},
+        // The checks time themselves by the wall clock, so a busy machine would set off warnings.
+        immutableCheck: {ignoredPaths: sliceNames, warnAfter: Infinity},
         serializableCheck: {
           ignoredPaths: sliceNames,
           ignoredActions: [...actionTypes, FLUSH, PERSIST],
+          warnAfter: Infinity,
         },
       }),
   });
