@@ -76,17 +76,21 @@ test('passes that the device only failed to read are not given up', async () => 
   expect(await tablet.store.loadDetections(id)).toEqual(detections);
 });
 
-test('no summary is derived from a part of the passes while a sync can bring the rest', async () => {
-  const {id, edits} = aTimedWorkout(1_200);
-  await phone.store.save(edits);
-  await phone.sync.run();
-  phone.disk.corrupt(SECOND_BATCH);
-  const correct = () => amendWorkout(phone.store, id, addCorrection(exclusion));
-  await expect(correct()).rejects.toThrow(/sync/);
-  await phone.sync.run();
-  await correct();
-  expect(phone.find('workout', id).summary[0].lapCount).toBe(398);
-});
+test.each(['garbled', ''])(
+  'no summary is derived from a part of the passes while a sync can bring the rest (%j)',
+  async text => {
+    const {id, edits} = aTimedWorkout(1_200);
+    await phone.store.save(edits);
+    await phone.sync.run();
+    phone.disk.contents(`account-${phone.user.id}`).set(`batch/${id}/1`, text);
+    const correct = () =>
+      amendWorkout(phone.store, id, addCorrection(exclusion));
+    await expect(correct()).rejects.toThrow(/sync/);
+    await phone.sync.run();
+    await correct();
+    expect(phone.find('workout', id).summary[0].lapCount).toBe(398);
+  },
+);
 
 test('one changed character is damage, and never a wrong time', async () => {
   const {id, edits} = aTimedWorkout(9);

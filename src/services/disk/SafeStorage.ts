@@ -89,6 +89,14 @@ export class SafeStorage {
     );
   }
 
+  /** For a key that ought to hold something: it counts as damaged, unless it is unreadable already. */
+  reportMissing(key: string): void {
+    if (!this.unreadable.has(key)) {
+      this.unreadable.set(key, '');
+      this.onHealthChange();
+    }
+  }
+
   refuse(refusal: Refusal): void {
     this.refusal ??= refusal;
     this.onHealthChange();

@@ -106,10 +106,10 @@ export class AccountStore implements LocalStore {
     if (this.mayBeUnread(workoutId)) {
       await this.loaded;
     }
-    const {storage} = this.ledger;
+    const {ledger} = this;
     const workout = this.heldWorkout(workoutId);
-    const detections = workout ? await readDetections(storage, workout) : [];
-    if (final && workout && awaitsPasses(storage, workout)) {
+    const detections = workout ? await readDetections(ledger, workout) : [];
+    if (final && workout && awaitsPasses(ledger.storage, workout)) {
       throw new UnreadableDataError();
     }
     return detections;

@@ -12,6 +12,7 @@ import {
 } from '../../../domain/packing';
 import type {Change, SafeStorage} from '../disk';
 import {batchKey, batchKeys} from './keys';
+import type {RecordTable} from './RecordTable';
 
 type Counted = Pick<Workout, 'id' | 'detectionCount'>;
 
@@ -99,11 +100,17 @@ export async function readBatchesSoFar(
 
 /** All that can be read of them. */
 export async function readDetections(
-  storage: SafeStorage,
+  {storage, table}: {storage: SafeStorage; table: RecordTable},
   workout: Counted,
 ): Promise<Detection[]> {
   const keys = batchKeysOf(workout);
   const batches = await storage.read(keys, unpackUnlessLost);
+  // A workout that was deleted meanwhile has lost nothing.
+  if (table.get('workout', workout.id)) {
+    keys
+      .filter(key => !batches.has(key))
+      .forEach(key => storage.reportMissing(key));
+  }
   return joinBatches(
     keys.map((key, index) => {
       const passes = batches.get(key);
