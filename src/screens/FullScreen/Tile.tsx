@@ -34,7 +34,8 @@ export const Tile: FC<TileProps> = ({
   const styles = useStyles();
   const {standing, reading, gapMs} = now;
   const leads = showsRank && standing.rank === 1;
-  const isDoubtful = reading?.lap === now.doubtfulLap && reading !== null;
+  const isDoubtful = reading !== null && reading.lap === now.doubtfulLap;
+  const figure = tileFigure(reading, metric, format);
   const aside =
     metric === 'speed' ? format.speedUnit : format.gap(gapMs || null);
   return (
@@ -76,14 +77,20 @@ export const Tile: FC<TileProps> = ({
         </Figure>
       </Row>
       <View style={styles.body}>
-        <Figure
-          size={fontSize}
-          color={leads ? 'accent' : 'onHeader'}
-          align="center"
-          allowFontScaling={false}
-          style={[styles.figure, {height: Math.ceil(fontSize * 1.25)}]}>
-          {tileFigure(reading, metric, format)}
-        </Figure>
+        {figure ? (
+          <Figure
+            size={fontSize}
+            color={leads ? 'accent' : 'onHeader'}
+            align="center"
+            allowFontScaling={false}
+            style={[styles.figure, {height: Math.ceil(fontSize * 1.25)}]}>
+            {figure}
+          </Figure>
+        ) : (
+          <Text variant="display" color="quiet" align="center">
+            No {metric} yet
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -7,10 +7,7 @@ export function tileFigure(
   metric: TileMetric,
   format: Formatter,
 ): string {
-  const figure =
-    reading &&
-    (metric === 'time'
-      ? format.time(reading.timeMs)
-      : format.speed(reading.speedMps));
-  return figure || '–.––';
+  return metric === 'time'
+    ? format.time(reading && reading.timeMs)
+    : format.speed(reading && reading.speedMps);
 }

@@ -35,7 +35,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
   const {standing, reading} = now;
   const {athlete, rank, bestLap} = standing;
   const shows = (metric: Metric): boolean => exercise.metrics.includes(metric);
-  const time = format.time(reading && reading.timeMs) || '–.––';
+  const time = format.time(reading && reading.timeMs);
   const isLapTime = reading?.timeMs === reading?.lap.lapMs;
   const about = [
     exercise.name,
@@ -56,13 +56,22 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
         <Text variant="caption" color="quiet" align="center">
           {about.filter(Boolean).join(' · ')}
         </Text>
-        <Figure
-          size={Math.min(LARGEST, sizeToFit(time, width))}
-          color={reading ? 'text' : 'quiet'}
-          align="center"
-          style={styles.time}>
-          {time}
-        </Figure>
+        {reading ? (
+          <Figure
+            size={Math.min(LARGEST, sizeToFit(time, width))}
+            align="center"
+            style={styles.time}>
+            {time}
+          </Figure>
+        ) : (
+          <Text
+            variant="display"
+            color="quiet"
+            align="center"
+            style={styles.waiting}>
+            No time yet
+          </Text>
+        )}
         <View style={[styles.centred, styles.facts]}>
           {factsOf(scene, now, [...without, ...paired]).map(fact => (
             <FactText key={fact.metric} fact={fact} large />
@@ -90,6 +99,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
 const styles = StyleSheet.create({
   centred: {justifyContent: 'center'},
   name: {flexShrink: 1},
+  waiting: {paddingVertical: space.xl},
   time: {marginTop: -6, marginBottom: -10},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg},
 });

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {countOf} from '../../../domain/format';
+import {countOf, unreadPassesNote} from '../../../domain/format';
 import type {Workout} from '../../../domain/model';
 import {Notice} from '../../components';
 import {useAppSelector} from '../../core';
@@ -13,8 +13,12 @@ interface LooseEndsContainerProps {
 export const LooseEndsContainer: FC<LooseEndsContainerProps> = ({workout}) => {
   const chips = useAppSelector(({live}) => live?.unknownChips);
   const lostPasses = useAppSelector(({live}) => live?.lostPasses ?? 0);
+  const unread = useAppSelector(({live}) =>
+    unreadPassesNote(live?.unreadPasses ?? 0),
+  );
   return (
     <>
+      {unread && <Notice error message={unread} />}
       {lostPasses > 0 && (
         <Notice
           error

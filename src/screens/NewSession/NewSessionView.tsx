@@ -80,8 +80,8 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
                 progress: Number(isConnected),
               }
         }>
-        <TutorialOfferContainer />
         <ReceiverPrompt receiver={receiver} {...prompt} />
+        <TutorialOfferContainer />
         <View>
           <TutorialTarget tip="exercise">
             <Dropdown

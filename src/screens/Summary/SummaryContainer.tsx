@@ -1,6 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {FormikProvider, useFormik} from 'formik';
-import {type FC, useEffect, useMemo} from 'react';
+import {type FC, useEffect, useMemo, useState} from 'react';
+import {missingPassesNote} from '../../../domain/format';
 import {isRunning, type Stored, type Workout} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
 import {workoutSchema} from '../../../domain/validation';
@@ -37,11 +38,13 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
     () => detections && new Timing(workout, detections),
     [workout, detections],
   );
+  const missing = detections && missingPassesNote(workout, detections);
+  const [seen] = useState({title: workout.title});
   const formik = useFormik({
-    initialValues: {title: workout.title},
+    initialValues: seen,
     validationSchema: titleSchema,
     onSubmit: named =>
-      recorder.amend(workout.id, () => named).then(onSaved, tell),
+      recorder.amend(workout.id, () => named, seen).then(onSaved, tell),
   });
 
   return (
@@ -50,6 +53,7 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
         workout={workout}
         onSave={formik.submitForm}
         onDiscard={() => store.remove('workout', workout.id).catch(tell)}>
+        {missing && <Notice error message={missing} />}
         {timing && (
           <>
             <UnknownChipsContainer
