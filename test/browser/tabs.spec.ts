@@ -88,3 +88,31 @@ test('the offer warns of a form that is not saved', async ({page}) => {
   await page.getByRole('textbox', {name: 'Name'}).fill('Mara');
   await shows(await secondTab(page, '/workouts'), 'changes that are not saved');
 });
+
+test('a tab that cannot save keeps the app until it can', async ({page}) => {
+  await page.goto('/settings');
+  await page.getByRole('button', {name: /^Distance/}).click();
+  const freeSpace = await page.evaluateHandle(() => {
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('No space', 'QuotaExceededError');
+    };
+    return () => Object.assign(IDBObjectStore.prototype, {put});
+  });
+  await page.getByRole('radio', {name: 'Yards'}).click();
+  await shows(page, 'This device is full');
+
+  const second = await secondTab(page, '/settings');
+  await takeOver(second);
+  await shows(second, 'That tab cannot save');
+  await expect(
+    second.getByRole('button', {name: 'Use Lapbeam here'}),
+  ).toBeEnabled();
+
+  await freeSpace.evaluate(free => {
+    free();
+  });
+  await expect(page.getByText('This device is full')).toBeHidden();
+  await takeOver(second);
+  await shows(second, 'Yards');
+});

@@ -142,7 +142,7 @@ export const FAQ: readonly FaqTopic[] = [
       {
         question: 'Why was I not notified of a share?',
         answer:
-          'Lapbeam looks for shares only while it is open, so you hear of one the next time that you open it. If it is still missing, check that it was sent to the address that you sign in with.',
+          'Lapbeam looks for shares only while it is open and no session is running, so you may hear of one later. If it is still missing, check that it was sent to the address that you sign in with.',
       },
       {
         question: 'Where is my data after I sign out?',

@@ -48,7 +48,7 @@ export const TIPS: readonly Tip[] = [
   {
     name: 'stop',
     title: 'Stop after the last run',
-    text: 'Until then, it records on every tab.',
+    text: 'Until then, it keeps recording.',
     button: 'Got it',
     brief: true,
   },
