@@ -42,7 +42,7 @@ export const AthleteLaps: FC<AthleteLapsProps> = ({
       hint={
         laps.length > 0
           ? `Pick a ${table.naming === 'run' ? 'run' : 'lap'} to exclude it or correct who ran it.`
-          : `${name} has no times in this workout.`
+          : `There are no times to show for ${name}.`
       }
     />
   );

@@ -47,14 +47,20 @@ export const TablePage = <Item,>({
       ListHeaderComponent={
         <View style={apart && [styles.cards, {paddingTop: gutter}]}>
           {above}
-          <View style={[styles.slice, styles.top, apart && styles.padded]}>
-            {rows.length > 0 && head}
-          </View>
+          {rows.length > 0 && (
+            <View style={[styles.slice, styles.top, apart && styles.padded]}>
+              {head}
+            </View>
+          )}
         </View>
       }
       ListFooterComponent={
         <View style={apart && [styles.cards, {paddingBottom: gutter}]}>
-          <View style={[styles.slice, styles.foot]}>
+          <View
+            style={[
+              styles.slice,
+              rows.length > 0 ? styles.foot : styles.whole,
+            ]}>
             <Text variant="caption" color="quiet" align="center">
               {hint}
             </Text>
@@ -74,6 +80,7 @@ const useStyles = makeStyles(colors => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  whole: {paddingVertical: space.xl, borderRadius: radius.card},
   padded: {paddingTop: space.md},
   foot: {
     paddingTop: space.sm,

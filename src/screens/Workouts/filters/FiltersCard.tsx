@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {countOf, SPORT_LABELS} from '../../../../domain/format';
 import {type Sport, SPORTS} from '../../../../domain/model';
 import {
@@ -8,13 +8,11 @@ import {
   Dropdown,
   Link,
   type Option,
-  Row,
   Text,
 } from '../../../components';
 import {space} from '../../../utils';
 import type {History} from '../useHistory';
-import {DateRange} from './DateRange';
-import {FacetContainer} from './FacetContainer';
+import {FilterFields} from './FilterFields';
 
 interface FiltersCardProps {
   history: History;
@@ -32,27 +30,19 @@ export const FiltersCard: FC<FiltersCardProps> = ({history}) => {
       <CardHeading title="Filters">
         <Link label="Clear all" onPress={history.allCleared} />
       </CardHeading>
-      <View>
-        <Row>
-          {/* Several sports can have been ticked while the window was narrower. */}
-          <Dropdown
-            label="Sport"
-            options={SPORT_OPTIONS}
-            value={sports.length > 1 ? null : (sports[0] ?? 'any')}
-            placeholder={countOf(sports.length, 'sport')}
-            style={styles.sport}
-            onChange={sport =>
-              history.filtersChanged({sports: sport === 'any' ? [] : [sport]})
-            }
-          />
-          <FacetContainer facet="exercise" history={history} />
-        </Row>
-        <Row>
-          <FacetContainer facet="team" history={history} />
-          <FacetContainer facet="athlete" history={history} />
-        </Row>
-        <DateRange history={history} />
-      </View>
+      <FilterFields history={history}>
+        {/* Several sports can have been ticked while the window was narrower. */}
+        <Dropdown
+          label="Sport"
+          options={SPORT_OPTIONS}
+          value={sports.length > 1 ? null : (sports[0] ?? 'any')}
+          placeholder={countOf(sports.length, 'sport')}
+          style={styles.sport}
+          onChange={sport =>
+            history.filtersChanged({sports: sport === 'any' ? [] : [sport]})
+          }
+        />
+      </FilterFields>
       <Text variant="caption" color="quiet" align="center">
         {history.pickedDay
           ? 'Pick the day again to see every day.'

@@ -1,10 +1,8 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
 import {countOf} from '../../../../domain/format';
-import {Button, Row, Sheet} from '../../../components';
+import {Button, Sheet} from '../../../components';
 import type {History} from '../useHistory';
-import {DateRange} from './DateRange';
-import {FacetContainer} from './FacetContainer';
+import {FilterFields} from './FilterFields';
 import {SportChipsContainer} from './SportChipsContainer';
 
 interface FiltersSheetProps {
@@ -33,15 +31,6 @@ export const FiltersSheet: FC<FiltersSheetProps> = ({history, ...sheet}) => (
       </>
     }>
     <SportChipsContainer history={history} />
-    <View>
-      <Row>
-        <FacetContainer facet="exercise" history={history} />
-      </Row>
-      <Row>
-        <FacetContainer facet="team" history={history} />
-        <FacetContainer facet="athlete" history={history} />
-      </Row>
-      <DateRange history={history} />
-    </View>
+    <FilterFields history={history} />
   </Sheet>
 );
