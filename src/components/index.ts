@@ -3,7 +3,7 @@ export {CourseDrawing} from './art/CourseDrawing';
 export {Transmitter} from './art/Transmitter';
 export {Figure} from './base/Figure';
 export {Icon} from './base/Icon';
-export {moveWithArrows} from './base/keys';
+export {moveWithArrows, outOfTabOrder} from './base/keys';
 export {Row} from './base/Row';
 export {SPORT_ICONS, SPORT_OPTIONS} from './base/sportIcons';
 export {Text} from './base/Text';

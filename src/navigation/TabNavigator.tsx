@@ -2,7 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type {FC, ReactNode} from 'react';
+import type {FC, PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {Platform} from 'react-native';
 import {useAppSelector} from '../core';
 import {useRunningSession} from '../hooks/useRunningSession';
@@ -12,6 +12,7 @@ import {Routes, type TabParams} from './routes';
 import {SessionStack} from './SessionStack';
 import {SettingsStack} from './SettingsStack';
 import {TabBar} from './TabBar';
+import {TabFrame} from './TabFrame';
 import {LIVE_BADGE} from './tabs';
 import {useAccountKey, useAccountRouting} from './useAccountRouting';
 import {WorkoutsStack} from './WorkoutsStack';
@@ -20,6 +21,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => (
   <TabBar {...props} />
+);
+
+const renderTab = ({children}: PropsWithChildren): ReactElement => (
+  <TabFrame>{children}</TabFrame>
 );
 
 export const TabNavigator: FC = () => {
@@ -33,6 +38,7 @@ export const TabNavigator: FC = () => {
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{headerShown: false}}
+      screenLayout={renderTab}
       tabBar={renderTabBar}>
       <Tab.Group navigationKey={accountKey}>
         <Tab.Screen name={Routes.WORKOUTS_TAB} component={WorkoutsStack} />
