@@ -1,4 +1,4 @@
-import type {Workout} from '../model';
+import type {RosterEntry, Workout} from '../model';
 import {roundMs} from '../timing/rounding';
 import {ranked} from '../timing/standings';
 
@@ -8,8 +8,17 @@ export interface Place {
   bestMs: number;
 }
 
+/** A workout, or as much of one as the preview of a share has. */
+export interface Summarised extends Pick<Workout, 'summary' | 'resolutionMs'> {
+  roster: Pick<RosterEntry, 'athleteId' | 'name'>[];
+}
+
 /** The three lowest best times, from the cached summary. Times that are shown alike share a rank. */
-export const topThree = ({summary, roster, resolutionMs}: Workout): Place[] =>
+export const topThree = ({
+  summary,
+  roster,
+  resolutionMs,
+}: Summarised): Place[] =>
   ranked(
     summary.slice(0, 3),
     (a, b) => roundMs(a.bestMs, resolutionMs) - roundMs(b.bestMs, resolutionMs),

@@ -49,6 +49,7 @@ export const ICON_NAMES = [
   'hockey-sticks',
   'inbox-arrow-down',
   'information-outline',
+  'key-outline',
   'lifebuoy',
   'lightbulb-on-outline',
   'lock-outline',

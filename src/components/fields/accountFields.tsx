@@ -1,7 +1,8 @@
 import {useFormikContext} from 'formik';
 import type {FC, RefObject} from 'react';
-import type {TextInput} from 'react-native';
+import {StyleSheet, type TextInput} from 'react-native';
 import {API_LIMITS} from '../../../domain/api/limits';
+import {space} from '../../utils';
 import {FormTextField} from './FormTextField';
 import type {TextFieldProps} from './TextField';
 
@@ -26,6 +27,7 @@ const Entry: FC<EntryProps> = ({next, ...props}) => {
       enterKeyHint={next ? 'next' : 'go'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={onEnter}
+      style={next && styles.followed}
       {...props}
     />
   );
@@ -82,9 +84,13 @@ export const CodeField: AccountField = props => (
     name="code"
     label="Code"
     hint={`${API_LIMITS.codeDigits} digits, good for ${API_LIMITS.codeMinutes} minutes`}
-    icon="numeric"
+    icon="key-outline"
     inputMode="numeric"
     autoComplete="one-time-code"
     {...props}
   />
 );
+
+const styles = StyleSheet.create({
+  followed: {marginBottom: space.xs},
+});

@@ -24,7 +24,7 @@ export const AccountContainer: FC = () => {
   const download = useErrand(account.downloadData);
   const signOut = useErrand(async () => {
     await account.signOut();
-    showToast('You are signed out.');
+    showToast('You are signed out');
   });
 
   return (

@@ -32,18 +32,18 @@ export const AccountFormsContainer: FC<AccountFormsContainerProps> = ({
     schema: profileSchema,
     initialValues: {displayName: user.displayName},
     enableReinitialize: true,
-    send: body => account.rename(body).then(done('Name changed.')),
+    send: body => account.rename(body).then(done('Name changed')),
   });
   const password = useRequestForm({
     schema: changePasswordSchema,
     initialValues: {password: '', newPassword: ''},
-    send: body => account.changePassword(body).then(done('Password changed.')),
+    send: body => account.changePassword(body).then(done('Password changed')),
   });
   const deletion = useRequestForm({
     schema: deleteAccountSchema,
     initialValues: {password: ''},
     send: body =>
-      account.deleteAccount(body).then(done('Your account is deleted.')),
+      account.deleteAccount(body).then(done('Your account is deleted')),
   });
 
   return (

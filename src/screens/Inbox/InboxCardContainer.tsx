@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {FC} from 'react';
 import {Card, CardHeading, Icon, IconDisc} from '../../components';
-import {useAppSelector} from '../../core';
+import {useAppSelector, useServices} from '../../core';
 import {type LibraryStackParams, Routes} from '../../navigation/routes';
 import {selectReach} from '../Account/account.slice';
 import {selectInbox} from './inbox.slice';
@@ -12,11 +12,20 @@ import {inboxSummary} from './inboxSummary';
 export const InboxCardContainer: FC = () => {
   const navigation =
     useNavigation<NativeStackNavigationProp<LibraryStackParams>>();
+  const {notifier} = useServices().platform;
   const inbox = useAppSelector(selectInbox);
   const reach = useAppSelector(selectReach);
 
+  function open(): void {
+    navigation.navigate(Routes.INBOX);
+    // Here the user sees what notifications are for, and some browsers ask only after a press.
+    if (reach === 'open') {
+      void notifier.register();
+    }
+  }
+
   return (
-    <Card onPress={() => navigation.navigate(Routes.INBOX)}>
+    <Card onPress={open}>
       <CardHeading
         title="Shared inbox"
         detail={inboxSummary(inbox, reach)}

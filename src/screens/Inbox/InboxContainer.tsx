@@ -3,7 +3,7 @@ import {Button, Screen} from '../../components';
 import {useAppSelector} from '../../core';
 import {useErrand} from '../../hooks/useErrand';
 import {useServerCalls} from '../../hooks/useSync';
-import {selectReach} from '../Account/account.slice';
+import {selectAccount, selectReach} from '../Account/account.slice';
 import {SignInPromptContainer} from '../Account/SignInPromptContainer';
 import {selectInbox} from './inbox.slice';
 import {InboxView} from './InboxView';
@@ -14,7 +14,8 @@ const PAGE_SIZE = 20;
 
 export const InboxContainer: FC = () => {
   const inbox = useAppSelector(selectInbox);
-  const reach = useAppSelector(selectReach);
+  const {status, user} = useAppSelector(selectAccount);
+  const offline = useAppSelector(selectReach) === 'offline';
   const {refreshInbox} = useServerCalls();
   const retry = useErrand(refreshInbox);
   const onAccepted = useAcceptedToast();
@@ -27,19 +28,19 @@ export const InboxContainer: FC = () => {
 
   return (
     <Screen title="Shared inbox">
-      {reach === 'guest' || reach === 'expired' ? (
+      {status !== 'signedIn' ? (
         <SignInPromptContainer
           icon="inbox-arrow-down"
           title="Sign in to receive shares"
           message="Other Lapbeam users send workouts and exercises to the address of your account."
         />
       ) : (
-        <InboxView {...inbox} offline={reach === 'offline'} retry={retry}>
+        <InboxView {...inbox} {...{offline, retry}} email={user.email}>
           {shares.slice(0, shownCount).map(share => (
             <ShareCardContainer
               key={share.id}
               share={share}
-              disabled={reach === 'offline'}
+              disabled={offline}
               onAccepted={onAccepted}
             />
           ))}

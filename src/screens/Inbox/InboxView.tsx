@@ -4,11 +4,19 @@ import type {Errand} from '../../hooks/useErrand';
 import type {InboxState} from '../../services/sharing';
 
 interface InboxViewProps extends InboxState, PropsWithChildren {
+  /** The user's own. */
+  email: string;
   offline: boolean;
   retry: Errand;
 }
 
-const NoShares: FC<InboxViewProps> = ({shares, problem, offline, retry}) => {
+const NoShares: FC<InboxViewProps> = ({
+  shares,
+  problem,
+  email,
+  offline,
+  retry,
+}) => {
   if (offline) {
     return (
       <EmptyState
@@ -32,7 +40,7 @@ const NoShares: FC<InboxViewProps> = ({shares, problem, offline, retry}) => {
     <EmptyState
       icon="inbox-arrow-down"
       title="Nothing waiting"
-      message="To get a workout or an exercise from another Lapbeam user, give them the address that you sign in with."
+      message={`Other Lapbeam users can share workouts and exercises with you at ${email}.`}
     />
   ) : (
     <Skeleton heading rows={2} />

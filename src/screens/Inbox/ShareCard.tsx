@@ -21,7 +21,7 @@ import {
   Text,
 } from '../../components';
 import type {Errand} from '../../hooks/useErrand';
-import {SharedTimes} from './SharedTimes';
+import {SummaryTimes} from '../Workouts/SummaryTimes';
 
 interface ShareCardProps {
   share: InboxShare;
@@ -66,7 +66,11 @@ export const ShareCard: FC<ShareCardProps> = ({
           formatDistance={format.distanceWithUnit}
         />
       ) : (
-        <SharedTimes workout={share} format={format} />
+        <SummaryTimes
+          workout={{...share, summary: share.leaders, roster: share.leaders}}
+          athleteCount={share.athleteCount}
+          format={format}
+        />
       )}
       <Row>
         <Icon name="account-arrow-right-outline" size={18} color="quiet" />

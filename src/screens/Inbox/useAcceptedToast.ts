@@ -18,7 +18,7 @@ export function useAcceptedToast(): (share: AcceptedShare) => void {
   );
 
   const confirm = useEffectEvent(({kind, name}: AcceptedShare, id?: string) => {
-    const message = `Added “${name}” to your ${HOMES[kind]}.`;
+    const message = `Added “${name}” to your ${HOMES[kind]}`;
     if (id) {
       const onPress = (): void => openRecord(kind, id);
       showToast(message, {action: {label: 'Open', onPress}});

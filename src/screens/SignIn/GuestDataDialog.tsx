@@ -19,7 +19,7 @@ const stayOpen = (): void => {};
 export const GuestDataDialog: FC<GuestDataDialogProps> = ({data, onAnswer}) => (
   <Dialog
     visible={data !== undefined}
-    title="Move your data into this account?"
+    title="Bring your data along?"
     onClose={stayOpen}
     actions={
       <>

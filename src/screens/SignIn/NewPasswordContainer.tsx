@@ -1,28 +1,21 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {FormikProvider} from 'formik';
-import {type FC, useEffect} from 'react';
+import type {FC} from 'react';
 import {confirmResetSchema} from '../../../domain/api';
 import {showToast} from '../../components';
 import {useServices} from '../../core';
 import {useRequestForm} from '../../hooks/useRequestForm';
-import {type RootStackParams, Routes} from '../../navigation/routes';
+import type {RootStackParams, Routes} from '../../navigation/routes';
+import {CODE_SENT, CodeCardContainer} from './CodeCardContainer';
 import {NewPasswordView} from './NewPasswordView';
-import {CODE_SENT, ResendContainer} from './ResendContainer';
-import {SignInCardContainer} from './SignInCardContainer';
 import {useSignInFlow} from './signInFlow';
 
 export const NewPasswordContainer: FC<
   NativeStackScreenProps<RootStackParams, typeof Routes.NEW_PASSWORD>
-> = ({navigation, route}) => {
+> = ({route}) => {
   const {account} = useServices();
   const {ask} = useSignInFlow();
   const email = route.params?.sentTo ?? '';
-
-  useEffect(() => {
-    if (!email) {
-      navigation.replace(Routes.RESET);
-    }
-  }, [email, navigation]);
 
   const form = useRequestForm({
     schema: confirmResetSchema,
@@ -40,14 +33,10 @@ export const NewPasswordContainer: FC<
   }
 
   return (
-    <SignInCardContainer
-      title="Password"
-      heading="Check your e-mail"
-      message={`Enter the code that we sent to ${email}, and choose a new password.`}
-      footer={<ResendContainer resend={resend} />}>
+    <CodeCardContainer title="Password" {...{email, resend}}>
       <FormikProvider value={form}>
         <NewPasswordView />
       </FormikProvider>
-    </SignInCardContainer>
+    </CodeCardContainer>
   );
 };

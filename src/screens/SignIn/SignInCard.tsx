@@ -8,6 +8,8 @@ export interface SignInCardProps extends PropsWithChildren {
   title: string;
   heading: string;
   message: string;
+  /** Ends the message, on a line of its own. */
+  email?: string;
   /** A second card, under the form. */
   footer?: ReactNode;
 }
@@ -20,6 +22,7 @@ export const SignInCard: FC<SignInCardProps> = ({
   title,
   heading,
   message,
+  email,
   footer,
   children,
 }) => {
@@ -37,6 +40,7 @@ export const SignInCard: FC<SignInCardProps> = ({
             </Text>
             <Text color="quiet" align="center">
               {message}
+              {email ? <Text variant="strong">{`\n${email}`}</Text> : null}
             </Text>
           </View>
           {children}

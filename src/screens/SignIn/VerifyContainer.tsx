@@ -6,8 +6,7 @@ import {showToast} from '../../components';
 import {useServices} from '../../core';
 import {useRequestForm} from '../../hooks/useRequestForm';
 import {type RootStackParams, Routes} from '../../navigation/routes';
-import {CODE_SENT, ResendContainer} from './ResendContainer';
-import {SignInCardContainer} from './SignInCardContainer';
+import {CODE_SENT, CodeCardContainer} from './CodeCardContainer';
 import {useSignInFlow} from './signInFlow';
 import {VerifyView} from './VerifyView';
 
@@ -44,17 +43,10 @@ export const VerifyContainer: FC<
   }
 
   return (
-    <SignInCardContainer
-      title="Sign up"
-      heading="Check your e-mail"
-      message={`Enter the code that we sent to ${email || 'your address'}.`}
-      footer={<ResendContainer resend={resend} />}>
+    <CodeCardContainer title="Sign up" {...{email, resend}}>
       <FormikProvider value={form}>
-        <VerifyView
-          asksEmail={!email}
-          asksPassword={!form.initialValues.password}
-        />
+        <VerifyView asksPassword={!form.initialValues.password} />
       </FormikProvider>
-    </SignInCardContainer>
+    </CodeCardContainer>
   );
 };

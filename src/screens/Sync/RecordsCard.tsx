@@ -1,7 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount} from '../../../domain/format';
-import {nameOf, type RecordKind} from '../../../domain/model';
+import {formatFullDate} from '../../../domain/format/dates';
+import {isWorkout, nameOf, type RecordKind} from '../../../domain/model';
 import {Card, CardHeading, ListRow, Text} from '../../components';
 import type {Entry} from '../../services/storage';
 import type {IconName} from '../../utils';
@@ -24,6 +25,14 @@ const KINDS: Record<RecordKind, {label: string; icon: IconName}> = {
 /** A first sign-in can leave whole seasons pending. The rest move up as these clear. */
 const MOST_ROWS = 10;
 
+function detailOf({kind, record}: Entry): string {
+  if (record.sync.conflict) {
+    return conflictWords(kind, record.sync.conflict).title;
+  }
+  const {label} = KINDS[kind];
+  return isWorkout(record) ? `${label} · ${formatFullDate(record)}` : label;
+}
+
 export const RecordsCard: FC<RecordsCardProps> = ({
   entries,
   onOpen,
@@ -38,11 +47,7 @@ export const RecordsCard: FC<RecordsCardProps> = ({
             key={record.id}
             icon={KINDS[kind].icon}
             title={nameOf(record)}
-            detail={
-              record.sync.conflict
-                ? conflictWords(kind, record.sync.conflict).title
-                : KINDS[kind].label
-            }
+            detail={detailOf({kind, record})}
             onPress={() => onOpen(kind, record.id)}
           />
         ))}

@@ -12,7 +12,6 @@ import type {SyncSummary} from './useSyncSummary';
 interface SyncViewProps {
   summary: SyncSummary;
   reach: Reach;
-  running: boolean;
   conflicts: readonly Entry[];
   /** Without the deleted records. */
   pending: readonly Entry[];
@@ -24,7 +23,6 @@ interface SyncViewProps {
 export const SyncView: FC<SyncViewProps> = ({
   summary: {icon, label, message, lastSync, pendingCount, fractionDone},
   reach,
-  running,
   conflicts,
   pending,
   onSync,
@@ -53,7 +51,7 @@ export const SyncView: FC<SyncViewProps> = ({
             variant="dark"
             icon="sync"
             label="Sync now"
-            busy={running}
+
             disabled={reach === 'offline'}
             onPress={onSync}
           />

@@ -1,8 +1,6 @@
 import {type FC, memo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {createFormatter, whoTrained} from '../../../domain/format';
 import {formatWhen} from '../../../domain/format/dates';
-import {topThree} from '../../../domain/history';
 import {
   isRunning,
   type Stored,
@@ -16,9 +14,7 @@ import {
   SPORT_ICONS,
   SyncMark,
 } from '../../components';
-import {StandingRow} from '../../components/table/StandingRow';
-import {space} from '../../utils';
-import {TimeTiles} from './TimeTiles';
+import {SummaryTimes} from './SummaryTimes';
 
 interface TimesProps {
   workout: Stored<Workout>;
@@ -32,36 +28,19 @@ interface WorkoutCardProps extends TimesProps {
   onPress: (workout: Workout) => void;
 }
 
-const Times: FC<TimesProps> = ({workout, units}) => {
-  const format = createFormatter(units, workout.resolutionMs);
-  const [first] = workout.summary;
-  if (isRunning(workout)) {
-    return (
-      <Notice
-        icon="timer-outline"
-        message="Recording now. Open it to follow the times live."
-      />
-    );
-  }
-  if (!first) {
-    return <Notice message="No times count in this workout." />;
-  }
-  if (workout.roster.length === 1) {
-    return <TimeTiles {...first} format={format} />;
-  }
-  return (
-    <View style={styles.places}>
-      {topThree(workout).map(({rank, name, bestMs}, place) => (
-        <StandingRow
-          key={place}
-          rank={rank}
-          name={name}
-          time={format.time(bestMs)}
-        />
-      ))}
-    </View>
+const Times: FC<TimesProps> = ({workout, units}) =>
+  isRunning(workout) ? (
+    <Notice
+      icon="timer-outline"
+      message="Recording now. Open it to follow the times live."
+    />
+  ) : (
+    <SummaryTimes
+      workout={workout}
+      athleteCount={workout.roster.length}
+      format={createFormatter(units, workout.resolutionMs)}
+    />
   );
-};
 
 export const WorkoutCard = memo<WorkoutCardProps>(
   ({workout, units, today, current, onPress}) => (
@@ -76,7 +55,3 @@ export const WorkoutCard = memo<WorkoutCardProps>(
     </Card>
   ),
 );
-
-const styles = StyleSheet.create({
-  places: {gap: space.xs},
-});
