@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {type Athlete, newId, normalizeChipId} from '../../domain/model';
 import {matching, nameKey} from '../../domain/search';
 import {athleteSchema} from '../../domain/validation';
@@ -60,6 +60,6 @@ export function useAthleteEntry(
       return added;
     },
     refuse: reason => setEntry({...entry, errors: {name: reason}}),
-    clear: () => setEntry(BLANK),
+    clear: useCallback(() => setEntry(BLANK), []),
   };
 }

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {type Athlete, newId, type Team} from '../../domain/model';
 import {matching} from '../../domain/search';
 import {teamSchema} from '../../domain/validation';
@@ -20,6 +20,13 @@ export interface TeamForm extends RecordForm<TeamValues> {
 
 const ENTRY_LEFT =
   'Add the athlete that you typed, or clear the name and chip.';
+
+const withMember = (
+  athleteIds: string[],
+  {id}: Athlete,
+  isMember: boolean,
+): string[] =>
+  athleteIds.filter(other => other !== id).concat(isMember ? id : []);
 
 /** For `TeamFields`. Without an id in `initial`, it makes a new team. */
 export function useTeamForm(
@@ -57,13 +64,10 @@ export function useTeamForm(
     ];
   }, [library, initialValues, newAthletes]);
 
-  const without = (athlete: Athlete): string[] =>
-    athleteIds.filter(id => id !== athlete.id);
-
   const entry = useAthleteEntry(known, (athlete, isNew) => {
     const next = {
       ...values,
-      athleteIds: [...without(athlete), athlete.id],
+      athleteIds: withMember(athleteIds, athlete, true),
       newAthletes: isNew ? [athlete, ...newAthletes] : newAthletes,
     };
     const refusal = errorsOf<Team>(teamSchema, next).athleteIds?.toString();
@@ -73,20 +77,26 @@ export function useTeamForm(
     return refusal;
   });
 
+  const {clear} = entry;
+  const setMember = useCallback(
+    (athlete: Athlete, isMember: boolean) => {
+      clear();
+      void setValues(last => ({
+        ...last,
+        athleteIds: withMember(last.athleteIds, athlete, isMember),
+        // Unticking one who was typed here takes back a slip, and frees their chip.
+        newAthletes: last.newAthletes.filter(({id}) => id !== athlete.id),
+      }));
+    },
+    [clear, setValues],
+  );
+
   return {
     ...form,
     entry,
     candidates: matching(known, entry.name),
     dirty: form.dirty || !entry.isBlank,
-    setMember(athlete, isMember) {
-      entry.clear();
-      void setValues({
-        ...values,
-        athleteIds: without(athlete).concat(isMember ? athlete.id : []),
-        // Unticking one who was typed here takes back a slip, and frees their chip.
-        newAthletes: newAthletes.filter(({id}) => id !== athlete.id),
-      });
-    },
+    setMember,
     // What is left may be half a search as well as a whole athlete, so the user decides.
     save: entry.isBlank ? form.save : () => entry.refuse(ENTRY_LEFT),
     reset() {

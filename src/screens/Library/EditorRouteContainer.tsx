@@ -29,8 +29,9 @@ export const EditorRouteContainer = <Kind extends LibraryKind>({
     selectRecord(state, kind, isNew ? copyOf : id),
   );
   // A record that another device deletes keeps its form, and with it what the user has typed.
+  // A change of account, which loads another library, does not.
   const [record, setRecord] = useState(stored);
-  if (stored && stored !== record) {
+  if ((stored || loading) && stored !== record) {
     setRecord(stored);
   }
 

@@ -1,16 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
 import {
   type FC,
   type PropsWithChildren,
   type ReactNode,
   useDeferredValue,
-  useMemo,
   useState,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
-import {matching} from '../../../domain/search';
 import {Button, EmptyState, Row, SearchField, Skeleton} from '../../components';
-import {type ShelfRecord, ShelfRow, type ShelfRowProps} from './ShelfRow';
+import {ShelfList} from './ShelfList';
+import type {ShelfRecord, ShelfRowProps} from './ShelfRow';
 import {type LibraryKind, SHELVES} from './shelves';
 
 interface ShelfViewProps
@@ -20,9 +18,6 @@ interface ShelfViewProps
   records: readonly ShelfRecord[] | null;
   onNew: () => void;
 }
-
-/** A new record at the top of the list is to be seen, not kept above the rows in view. */
-const UNANCHORED = {disabled: true};
 
 /** Fills a card. Its children stand beside the New button. */
 export const ShelfView: FC<ShelfViewProps> = ({
@@ -35,7 +30,6 @@ export const ShelfView: FC<ShelfViewProps> = ({
   const {shelf, icon, whenEmpty} = SHELVES[kind];
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
-  const found = useMemo(() => matching(records ?? [], query), [records, query]);
 
   function list(): ReactNode {
     if (!records) {
@@ -46,30 +40,7 @@ export const ShelfView: FC<ShelfViewProps> = ({
         <EmptyState icon={icon} title={`No ${shelf} yet`} message={whenEmpty} />
       );
     }
-    if (found.length === 0) {
-      return (
-        <EmptyState
-          icon="magnify"
-          title={`No ${shelf} match`}
-          message="Check the spelling, or clear the search."
-        />
-      );
-    }
-    // Out of the flow, so that the list takes the room that is left and does not stretch the page.
-    return (
-      <View style={StyleSheet.absoluteFill}>
-        <FlashList
-          key={query}
-          data={found}
-          keyExtractor={({id}) => id}
-          renderItem={({item}) => <ShelfRow {...row} record={item} />}
-          maintainVisibleContentPosition={UNANCHORED}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          nestedScrollEnabled
-        />
-      </View>
-    );
+    return <ShelfList {...row} {...{shelf, records, query}} />;
   }
 
   const isEmpty = records?.length === 0;

@@ -13,7 +13,7 @@ interface TrendChartViewProps {
   onOpen: (mark: Mark) => void;
 }
 
-const PLOT_HEIGHT = 150;
+const PLOT = {lowest: 150, highest: 420, heightToWidth: 0.45};
 const ABOVE = 10;
 const BELOW = 24;
 const AXIS = {fontFamily: fonts.figure, fontSize: 12};
@@ -39,9 +39,13 @@ export const TrendChartView: FC<TrendChartViewProps> = ({
       AXIS,
     ) + 14;
   const width = fullWidth - left;
+  const height = Math.min(
+    PLOT.highest,
+    Math.max(PLOT.lowest, width * PLOT.heightToWidth),
+  );
   const {line, area, ticks, points} = useMemo(
-    () => trendChart(marks, width, PLOT_HEIGHT),
-    [marks, width],
+    () => trendChart(marks, width, height),
+    [marks, width, height],
   );
   const keptInside = (x: number, room: number): number =>
     Math.min(width - room / 2, Math.max(room / 2, x));
@@ -60,7 +64,7 @@ export const TrendChartView: FC<TrendChartViewProps> = ({
 
   return (
     <View onLayout={onLayout}>
-      <Svg aria-hidden width="100%" height={ABOVE + PLOT_HEIGHT + BELOW}>
+      <Svg aria-hidden width="100%" height={ABOVE + height + BELOW}>
         <G transform={`translate(${left} ${ABOVE})`}>
           {ticks.map(({timeMs, y}) => (
             <G key={timeMs}>
@@ -80,7 +84,7 @@ export const TrendChartView: FC<TrendChartViewProps> = ({
               {...AXIS}
               key={mark.workout.id}
               x={x}
-              y={PLOT_HEIGHT + 18}
+              y={height + 18}
               textAnchor="middle"
               fill={colors.quiet}>
               {words.day(mark)}

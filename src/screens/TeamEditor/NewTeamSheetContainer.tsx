@@ -1,8 +1,13 @@
 import type {FC} from 'react';
+import {View} from 'react-native';
 import type {Team} from '../../../domain/model';
 import {useTeamForm} from '../../hooks/useTeamForm';
+import {useLayout} from '../../utils';
 import {FormSheet, type NewRecordSheetProps} from '../Library/FormSheet';
 import {TeamFields} from './TeamFields';
+
+/** Enough to fill the sheet, which would otherwise sink and rise as typing filters the list. */
+const SHARE_OF_HEIGHT = 0.8;
 
 export const NewTeamSheetContainer: FC<NewRecordSheetProps<Team>> = ({
   onSaved,
@@ -12,9 +17,12 @@ export const NewTeamSheetContainer: FC<NewRecordSheetProps<Team>> = ({
     onSaved(team);
     sheet.onClose();
   });
+  const minHeight = useLayout().height * SHARE_OF_HEIGHT;
   return (
     <FormSheet {...sheet} kind="team" form={form}>
-      <TeamFields form={form} />
+      <View style={{minHeight}}>
+        <TeamFields form={form} />
+      </View>
     </FormSheet>
   );
 };

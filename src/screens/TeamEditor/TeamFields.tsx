@@ -3,20 +3,11 @@ import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount} from '../../../domain/format';
 import {LIMITS} from '../../../domain/model';
-import {
-  Badge,
-  CardHeading,
-  CheckRow,
-  FormTextField,
-  IconDisc,
-  Link,
-  Notice,
-  Text,
-} from '../../components';
+import {CardHeading, FormTextField, Link, Notice, Text} from '../../components';
 import type {TeamForm} from '../../hooks/useTeamForm';
 import {space} from '../../utils';
-import {chipLabel} from '../Library/wording';
 import {AthleteEntryRow} from './AthleteEntryRow';
+import {MemberRow} from './MemberRow';
 
 interface TeamFieldsProps {
   form: TeamForm;
@@ -52,15 +43,13 @@ export const TeamFields: FC<TeamFieldsProps> = ({
           <Notice message="Type a name and press Enter, then the next one. Chips can wait." />
         )}
         {shown.map(athlete => (
-          <CheckRow
+          <MemberRow
             key={athlete.id}
-            title={athlete.name}
-            detail={chipLabel(athlete)}
-            leading={<IconDisc name={athlete.name} size={40} />}
-            checked={members.has(athlete.id)}
-            onChange={checked => setMember(athlete, checked)}>
-            {newAthletes.includes(athlete) && <Badge label="New" />}
-          </CheckRow>
+            athlete={athlete}
+            isMember={members.has(athlete.id)}
+            isNew={newAthletes.includes(athlete)}
+            onChange={setMember}
+          />
         ))}
         {shown.length < candidates.length && (
           <Link
