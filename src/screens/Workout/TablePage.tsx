@@ -80,7 +80,11 @@ const useStyles = makeStyles(colors => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  whole: {paddingVertical: space.xl, borderRadius: radius.card},
+  whole: {
+    marginTop: space.xl,
+    paddingVertical: space.xl,
+    borderRadius: radius.card,
+  },
   padded: {paddingTop: space.md},
   foot: {
     paddingTop: space.sm,
