@@ -2,7 +2,7 @@ import {niceTicks} from '../chart/ticks';
 import type {Mark} from './marks';
 import {better} from './marks';
 
-export interface TrendPoint {
+interface TrendPoint {
   mark: Mark;
   x: number;
   y: number;
