@@ -39,7 +39,7 @@ export {Notice} from './feedback/Notice';
 export {Skeleton} from './feedback/Skeleton';
 export {Spinner} from './feedback/Spinner';
 export {Status} from './feedback/Status';
-export {showToast, Toasts} from './feedback/Toasts';
+export {showFailure, showToast, Toasts} from './feedback/Toasts';
 export * from './fields/accountFields';
 export {DateField} from './fields/DateField';
 export {Dropdown} from './fields/Dropdown';

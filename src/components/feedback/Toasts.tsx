@@ -38,6 +38,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   });
 }
 
+/** For a promise that rejects in words for the user. */
+export const showFailure = ({message}: Error): void =>
+  showToast(message, {error: true});
+
 const ToastPill: FC<ToastPillProps> = ({message, visible, error, action}) => {
   const styles = useStyles();
   // A browser reads out only a status region that was there before its words.

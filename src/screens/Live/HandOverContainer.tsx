@@ -55,6 +55,7 @@ export const HandOverContainer: FC<HandOverContainerProps> = ({
         {handOvers.map(each => (
           <Button
             key={each.chipId + each.taker.athleteId}
+            grow
             variant="outline"
             label={each.label}
             aria-label={`${title} ${each.label}`}

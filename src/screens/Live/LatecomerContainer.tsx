@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {type Athlete, newId, type Workout} from '../../../domain/model';
-import {showToast} from '../../components';
+import {showFailure, showToast} from '../../components';
 import {selectRecords, useAppSelector, useServices} from '../../core';
 import {addLatecomer, removeLatecomer} from '../../services/recorder';
 import {rosterEntryOf} from '../../services/recorder/newWorkout';
@@ -12,8 +12,6 @@ interface LatecomerContainerProps {
   visible: boolean;
   onClose: () => void;
 }
-
-const tell = ({message}: Error): void => showToast(message, {error: true});
 
 export const LatecomerContainer: FC<LatecomerContainerProps> = ({
   workout,
@@ -28,19 +26,19 @@ export const LatecomerContainer: FC<LatecomerContainerProps> = ({
     const undo = {
       label: 'Undo',
       onPress: () =>
-        recorder.amend(workout.id, removeLatecomer(athlete)).catch(tell),
+        recorder.amend(workout.id, removeLatecomer(athlete)).catch(showFailure),
     };
     recorder
       .amend(workout.id, addLatecomer(athlete))
       .then(
         () => showToast(`${athlete.name} has joined`, {action: undo}),
-        tell,
+        showFailure,
       );
   };
 
   const addNew = (name: string): void => {
     const athlete = {id: newId(), name, chipId: null, maxHr: null};
-    store.save({athlete: [athlete]}).catch(tell);
+    store.save({athlete: [athlete]}).catch(showFailure);
     add(athlete);
   };
 

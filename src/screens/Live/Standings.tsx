@@ -1,7 +1,8 @@
 import type {FC, ReactNode} from 'react';
-import {FlatList, type ListRenderItem, StyleSheet, View} from 'react-native';
+import {FlatList, type ListRenderItem, StyleSheet} from 'react-native';
 import {Row, Text} from '../../components';
 import {space} from '../../utils';
+import {TutorialTarget} from '../Tutorial/TutorialTarget';
 import type {Columns} from './columns';
 
 interface StandingsProps {
@@ -29,7 +30,7 @@ export const Standings: FC<StandingsProps> = ({
     windowSize={3}
     keyboardShouldPersistTaps="handled"
     ListHeaderComponent={
-      <View style={styles.header}>
+      <TutorialTarget tip="live" style={styles.header}>
         {header}
         <Row aria-hidden gap={0} style={styles.headings}>
           <Text variant="small" color="quiet" style={styles.athlete}>
@@ -48,7 +49,7 @@ export const Standings: FC<StandingsProps> = ({
             ),
           )}
         </Row>
-      </View>
+      </TutorialTarget>
     }
   />
 );

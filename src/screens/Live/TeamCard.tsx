@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {countOf} from '../../../domain/format';
 import {Card, Row, Text} from '../../components';
 import {space} from '../../utils';
-import {TutorialTarget} from '../Tutorial/TutorialTarget';
 import {ElapsedContainer} from './ElapsedContainer';
 import {LatestPassContainer} from './LatestPassContainer';
 import {StandingsContainer} from './StandingsContainer';
@@ -45,9 +44,9 @@ export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
         </Row>
       )}
       <StandingsContainer {...standings} />
-      <TutorialTarget tip="live" style={styles.inset}>
+      <View style={styles.inset}>
         <LatestPassContainer />
-      </TutorialTarget>
+      </View>
     </Card>
   );
 };

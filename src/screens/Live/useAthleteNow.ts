@@ -13,7 +13,7 @@ import type {Scene} from './useScene';
 export interface AthleteNow {
   standing: Standing;
   reading: Reading | null;
-  /** Of the latest lap, or in a race to the leader. */
+  /** Of the reading's lap, or in a race to the leader. */
   gapMs: number | null;
   /** The reading's lap or else the best one, if it deserves a look. */
   doubtfulLap: Lap | undefined;
@@ -41,10 +41,13 @@ export function useAthleteNow(
   const reading = readingOf(workout.exercise, standing);
   const isRace =
     workout.exercise.rankBy === 'total' && workout.roster.length > 1;
+  // Beside a time from the middle of a lap, the gap of the lap before would mislead.
+  const readGapMs =
+    reading?.lap === standing.latestCountedLap ? lapGapMs : null;
   return {
     standing,
     reading,
-    gapMs: isRace ? standing.gapMs : lapGapMs,
+    gapMs: isRace ? standing.gapMs : readGapMs,
     doubtfulLap: [reading?.lap, bestLap]
       .flatMap(lap => lap ?? [])
       .find(lap => isDoubtful(lap, medianMs)),

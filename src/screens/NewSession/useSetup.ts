@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import type {Athlete} from '../../../domain/model';
-import {showToast} from '../../components';
+import {showFailure} from '../../components';
 import {useAppDispatch, useAppSelector, useServices} from '../../core';
 import {type Choices, choicesOf} from './choices';
 import {selectSetup, type Setup, setupChanged} from './setup.slice';
@@ -61,7 +61,6 @@ export function useSetup(): SetupForm {
       setAbsentIds(ids =>
         isPresent ? ids.filter(id => id !== athleteId) : [...ids, athleteId],
       ),
-    start: () =>
-      start().catch(({message}: Error) => showToast(message, {error: true})),
+    start: () => start().catch(showFailure),
   };
 }

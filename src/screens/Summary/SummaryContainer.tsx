@@ -5,13 +5,14 @@ import {missingPassesNote} from '../../../domain/format';
 import {isRunning, type Stored, type Workout} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
 import {workoutSchema} from '../../../domain/validation';
-import {Card, Notice, Screen, showToast, Skeleton} from '../../components';
+import {Card, Notice, Screen, showFailure, Skeleton} from '../../components';
 import {
   selectLoaded,
   selectRecord,
   useAppSelector,
   useServices,
 } from '../../core';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useOpenRecord} from '../../hooks/useOpenRecord';
 import {Routes, type SessionStackParams} from '../../navigation/routes';
 import {UnknownChipsContainer} from '../Corrections/UnknownChipsContainer';
@@ -27,7 +28,6 @@ interface SummaryProps {
 }
 
 const titleSchema = workoutSchema.pick(['title']);
-const tell = ({message}: Error): void => showToast(message, {error: true});
 
 /** The workout has been stored since Stop, so Save has only its name left to save. */
 const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
@@ -44,15 +44,24 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
     initialValues: seen,
     validationSchema: titleSchema,
     onSubmit: named =>
-      recorder.amend(workout.id, () => named, seen).then(onSaved, tell),
+      recorder.amend(workout.id, () => named, seen).then(leave, showFailure),
   });
+
+  const {discardDialog, allowLeaving} = useDiscardGuard(formik.dirty);
+
+  function leave(): void {
+    allowLeaving();
+    onSaved();
+  }
 
   return (
     <FormikProvider value={formik}>
       <SummaryView
         workout={workout}
         onSave={formik.submitForm}
-        onDiscard={() => store.remove('workout', workout.id).catch(tell)}>
+        onDiscard={() =>
+          store.remove('workout', workout.id).catch(showFailure)
+        }>
         {missing && <Notice error message={missing} />}
         {timing && (
           <>
@@ -71,6 +80,7 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
         )}
         {!timing && !error && <Skeleton />}
       </SummaryView>
+      {discardDialog}
     </FormikProvider>
   );
 };
