@@ -27,6 +27,16 @@ test('the Android app decides on every permission that a library brings', () => 
   );
 });
 
+test('the iOS app has each usage string that the Bluetooth request looks for', () => {
+  const wanted = matches(
+    'node_modules/react-native-permissions/ios/Bluetooth/RNPermissionHandlerBluetooth.mm',
+    /@"(NS\w+UsageDescription)"/g,
+  );
+  expect(matches('ios/Lapbeam/Info.plist', /<key>(NSBluetooth\w+)</g)).toEqual(
+    wanted,
+  );
+});
+
 test('the iOS app registers every font', () => {
   expect(matches('ios/Lapbeam/Info.plist', /<string>fonts\/(.+)</g)).toEqual(
     readdirSync('assets/fonts').filter(name => name.endsWith('.ttf')),

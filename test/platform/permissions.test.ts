@@ -1,4 +1,4 @@
-import {systemPermissions} from '../support/libraries';
+import {bluetooth, systemPermissions} from '../support/libraries';
 import {Platform} from 'react-native';
 import {permissions} from '../../src/platform/native/permissions';
 
@@ -28,6 +28,11 @@ test.each(systems)(
     );
   },
 );
+
+test('Bluetooth that is switched off is not taken for a refusal', async () => {
+  bluetooth.state.set('PoweredOff');
+  expect(await permissions.requestBluetooth()).toBe(true);
+});
 
 test("after refusals, the way on is the system's settings", async () => {
   systemPermissions.userAllows = false;

@@ -26,9 +26,15 @@ function neededForBluetooth(): Permission[] {
 const allGranted = (statuses: Record<string, PermissionStatus>): boolean =>
   Object.values(statuses).every(status => status === RESULTS.GRANTED);
 
+const hasBluetooth = (): Promise<boolean> =>
+  checkMultiple(neededForBluetooth()).then(allGranted);
+
 export const permissions: Permissions = {
-  hasBluetooth: () => checkMultiple(neededForBluetooth()).then(allGranted),
-  requestBluetooth: () =>
-    requestMultiple(neededForBluetooth()).then(allGranted),
+  hasBluetooth,
+  async requestBluetooth() {
+    // While Bluetooth is off, iOS answers a request with "unavailable", whatever the user allowed.
+    await requestMultiple(neededForBluetooth());
+    return hasBluetooth();
+  },
   openSettings: () => openSettings('application'),
 };

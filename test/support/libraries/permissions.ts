@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {bluetooth} from './blePlx';
 import {perTest} from './perTest';
 
 export const {PERMISSIONS, RESULTS} = jest.requireActual(
@@ -50,7 +51,9 @@ export async function requestMultiple(permissions: string[]) {
       missing.forEach(each => systemPermissions.granted.add(each));
     }
   }
-  return checkMultiple(permissions);
+  return Platform.OS === 'ios' && bluetooth.state.get() === 'PoweredOff'
+    ? Object.fromEntries(permissions.map(each => [each, RESULTS.UNAVAILABLE]))
+    : checkMultiple(permissions);
 }
 
 export async function openSettings() {
