@@ -161,6 +161,21 @@ describe('on a phone', () => {
     },
   );
 
+  test('a session catches up after flight mode', async () => {
+    const receiver = receiverOn(createOnPhone());
+    await receiver.tapConnect();
+    receiver.startSession(0);
+    bluetooth.state.set('PoweredOff');
+    await settle();
+    hear(0);
+    expect(receiver.heard).toEqual([]);
+
+    bluetooth.state.set('PoweredOn');
+    await settle();
+    expect(receiver.heard).toHaveLength(1);
+    expect(bluetooth.scanning).toBe(false);
+  });
+
   if (Platform.OS === 'ios') {
     test('a receiver that iOS kept connected is found, though it does not advertise', async () => {
       bluetooth.restoresLink = true;
@@ -186,18 +201,18 @@ describe('in a browser', () => {
     expect(createInBrowser()).toBeUndefined();
   });
 
+  // The messages of Chromium's bluetooth_error.cc.
   test.each([
-    ['closed', 'idle'],
-    ['blocked', 'denied'],
-  ] as const)(
-    'a chooser that is %s leaves the link %s',
-    async (chooser, link) => {
-      browser.chooser = chooser;
-      expect(await receiverOn(createInBrowser()).tapConnect()).toMatchObject({
-        link,
-      });
-    },
-  );
+    ['User cancelled the requestDevice() chooser.', 'idle'],
+    ['User or their enterprise policy has disabled Web Bluetooth.', 'denied'],
+    ['Bluetooth adapter not available.', 'unsupported'],
+    ['Web Bluetooth API globally disabled.', 'unsupported'],
+  ])('"%s" leaves the link %s', async (refusal, link) => {
+    browser.refusal = refusal;
+    expect(await receiverOn(createInBrowser()).tapConnect()).toMatchObject({
+      link,
+    });
+  });
 
   test("a session refuses a neighbour's receiver, and takes none of its passes", async () => {
     const receiver = receiverOn(createInBrowser());

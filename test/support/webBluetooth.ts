@@ -83,18 +83,12 @@ export function createWebBluetooth(receiver: SimulatedReceiver) {
   };
 
   const bluetooth = {
-    chooser: 'picks' as 'picks' | 'closed' | 'blocked',
-    getAvailability: async () => true,
+    refusal: null as string | null,
     requestDevice: jest.fn(async () => {
-      if (bluetooth.chooser === 'picks') {
+      if (bluetooth.refusal === null) {
         return Object.assign(device, {gatt});
       }
-      throw failure(
-        'NotFoundError',
-        bluetooth.chooser === 'closed'
-          ? 'User cancelled the requestDevice() chooser.'
-          : 'User or their enterprise policy has disabled Web Bluetooth.',
-      );
+      throw failure('NotFoundError', bluetooth.refusal);
     }),
   };
   return bluetooth;

@@ -1,11 +1,8 @@
-import {Buffer} from 'buffer';
 import {Platform as System} from 'react-native';
 import type {BleError, Device, State} from 'react-native-ble-plx';
-import {BleErrorCode, BleManager} from 'react-native-ble-plx';
+import {BleErrorCode, BleManager, ScanMode} from 'react-native-ble-plx';
 import type {Listener} from '../../services/observable';
 import type {
-  ByteLink,
-  LinkEvents,
   RadioState,
   ReceiverDevice,
   ReceiverTransport,
@@ -17,9 +14,11 @@ import {
   UUIDS,
   whenAborted,
 } from '../../services/receiver';
+import {connect} from './bluetoothLink';
 
-/** iOS needs none: its attempt stays open, and wakes the app when the receiver is back. */
-const ANDROID_CONNECT_TIMEOUT_MS = 10_000;
+/** By default Android listens for half a second in five, and a second receiver would show late. */
+const SCAN_OPTIONS = {scanMode: ScanMode.LowLatency};
+const LOOK_FOR_MS = 10_000;
 
 /** `Unknown` and `Resetting` are left out: another state follows them. */
 const RADIO_STATES: Partial<Record<State, RadioState>> = {
@@ -28,9 +27,6 @@ const RADIO_STATES: Partial<Record<State, RadioState>> = {
   Unauthorized: 'denied',
   Unsupported: 'unsupported',
 };
-
-const bytesOf = (base64: string | null): Uint8Array =>
-  Buffer.from(base64 ?? '', 'base64');
 
 const receiverOf = ({id, localName, name}: Device): ReceiverDevice => ({
   id,
@@ -45,70 +41,12 @@ const scanErrorOf = (error: BleError): Error =>
       )
     : error;
 
-async function connect(
-  manager: BleManager,
-  id: string,
-  events: LinkEvents,
-  signal: AbortSignal,
-): Promise<ByteLink> {
-  throwIfAborted(signal);
-  await manager.connectToDevice(
-    id,
-    System.OS === 'android' ? {timeout: ANDROID_CONNECT_TIMEOUT_MS} : {},
-  );
-  throwIfAborted(signal);
-  await manager.discoverAllServicesAndCharacteristicsForDevice(id);
-  throwIfAborted(signal);
-
-  // The library reports our own closing just as it does a drop.
-  const onDrop = (): void => {
-    if (!signal.aborted) {
-      events.onDrop();
-    }
-  };
-  const monitor = (uuid: string, listener: Listener<Uint8Array>) =>
-    manager.monitorCharacteristicForDevice(
-      id,
-      UUIDS.service,
-      uuid,
-      (_error, changed) =>
-        changed && !signal.aborted
-          ? listener(bytesOf(changed.value))
-          : onDrop(),
-    );
-  const subscriptions = [
-    manager.onDeviceDisconnected(id, onDrop),
-    monitor(UUIDS.status, events.onStatus),
-    monitor(UUIDS.detection, events.onDetection),
-  ];
-  signal.addEventListener('abort', () =>
-    subscriptions.forEach(subscription => subscription.remove()),
-  );
-
-  return {
-    async readStatus() {
-      const {value} = await manager.readCharacteristicForDevice(
-        id,
-        UUIDS.service,
-        UUIDS.status,
-      );
-      return bytesOf(value);
-    },
-    async writeControl(frame) {
-      await manager.writeCharacteristicWithResponseForDevice(
-        id,
-        UUIDS.service,
-        UUIDS.control,
-        Buffer.from(frame).toString('base64'),
-      );
-    },
-  };
-}
-
 export function createBluetooth(): ReceiverTransport {
   let created: BleManager | undefined;
   /** Links that iOS kept while the app was closed. A connected receiver does not advertise. */
   let restored: Device[] = [];
+  /** The ids that a scan has shown since Bluetooth was last switched on. */
+  const seen = new Set<string>();
   let lastLinkClosed: Promise<unknown> = Promise.resolve();
 
   // Not before it is needed: making the manager raises the permission prompt on iOS.
@@ -123,10 +61,48 @@ export function createBluetooth(): ReceiverTransport {
   const watchRadio = (listener: Listener<RadioState>, withPresent: boolean) =>
     manager().onStateChange(state => {
       const radio = RADIO_STATES[state];
+      if (radio !== 'on') {
+        seen.clear();
+      }
       if (radio) {
         listener(radio);
       }
     }, withPresent);
+
+  const scan: ReceiverTransport['scan'] = async (onFound, signal) => {
+    try {
+      await new Promise<void>((resolve, reject) => {
+        manager()
+          .startDeviceScan([UUIDS.service], SCAN_OPTIONS, (error, device) => {
+            if (error) {
+              reject(scanErrorOf(error));
+            } else if (device && !signal.aborted) {
+              seen.add(device.id);
+              onFound(receiverOf(device));
+            }
+          })
+          .catch(reject);
+        restored.splice(0).forEach(device => onFound(receiverOf(device)));
+        void whenAborted(signal).then(resolve);
+      });
+    } finally {
+      await manager().stopDeviceScan();
+    }
+  };
+
+  /** Only a scan tells Android that an address is a random one, as that of most boards is. */
+  async function lookFor(id: string, signal: AbortSignal): Promise<void> {
+    throwIfAborted(signal);
+    const search = new AbortController();
+    const stop = () => search.abort();
+    const timer = setTimeout(stop, LOOK_FOR_MS);
+    signal.addEventListener('abort', stop);
+    // Where the scan is refused, Android may still know the address.
+    await scan(found => found.id === id && stop(), search.signal).catch(
+      () => {},
+    );
+    clearTimeout(timer);
+  }
 
   return {
     hasChooser: false,
@@ -141,25 +117,7 @@ export function createBluetooth(): ReceiverTransport {
 
     onRadio: listener => watchRadio(listener, false).remove,
 
-    async scan(onFound, signal) {
-      try {
-        await new Promise<void>((resolve, reject) => {
-          manager()
-            .startDeviceScan([UUIDS.service], null, (error, device) => {
-              if (error) {
-                reject(scanErrorOf(error));
-              } else if (device && !signal.aborted) {
-                onFound(receiverOf(device));
-              }
-            })
-            .catch(reject);
-          restored.splice(0).forEach(device => onFound(receiverOf(device)));
-          void whenAborted(signal).then(resolve);
-        });
-      } finally {
-        await manager().stopDeviceScan();
-      }
-    },
+    scan,
 
     // The library knows a link by its device alone, so a late cancel would hit the next link.
     open(id, events, signal) {
@@ -168,9 +126,12 @@ export function createBluetooth(): ReceiverTransport {
         manager()
           .cancelDeviceConnection(id)
           .catch(() => {});
-      const link = lastLinkClosed.then(() =>
-        connect(manager(), id, events, signal),
-      );
+      const link = lastLinkClosed.then(async () => {
+        if (System.OS === 'android' && !seen.has(id)) {
+          await lookFor(id, signal);
+        }
+        return connect(manager(), id, events, signal);
+      });
       // The first cancel ends a waiting attempt; the second, one that got through regardless.
       lastLinkClosed = Promise.allSettled([
         link,

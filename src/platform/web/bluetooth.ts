@@ -17,8 +17,11 @@ async function choose(bluetooth: Bluetooth): Promise<BluetoothDevice | null> {
       filters: [{services: [UUIDS.service]}],
     });
   } catch (error) {
-    // Chromium calls a closed chooser and a blocked site both NotFoundError.
-    if (/denied|disabled|blocked|disallowed/i.test(String(error))) {
+    // To Chromium, a missing radio, a blocked site and a closed chooser are all NotFoundError.
+    if (/not available|not supported|globally disabled/.test(String(error))) {
+      throw new LinkError('unsupported');
+    }
+    if (/denied|disabled|disallowed/.test(String(error))) {
       throw new LinkError('denied');
     }
     if (String(error).startsWith('NotFoundError')) {
@@ -39,9 +42,8 @@ export function createBluetooth(): ReceiverTransport | undefined {
 
   return {
     hasChooser: true,
-    // A browser does not tell that Bluetooth is off: its chooser says so to the user.
-    radio: async () =>
-      (await bluetooth.getAvailability()) ? 'on' : 'unsupported',
+    // Only the chooser tells what is wrong. `getAvailability` is false for a blocked site too.
+    radio: async () => 'on',
     onRadio: () => () => {},
 
     async scan(onFound, signal) {

@@ -16,6 +16,8 @@ export const BleErrorCode = {
   LocationServicesDisabled: 601,
 };
 
+export const ScanMode = {LowLatency: 2};
+
 /** The phone's radio, and the receiver in reach: `bluetooth.receiver.hear(…)`, `.beat()`. */
 export const bluetooth = perTest(() => ({
   receiver: new SimulatedReceiver({
@@ -49,10 +51,14 @@ export class BleManager {
   private readonly monitors = new Map<string, Function>();
   private link: ByteLink | null = null;
   private discovered = false;
+  /** Android learns the type of an address from a scan, and forgets it with the radio. */
+  private knowsAddress = false;
+  private stopListening = () => {};
   private cancelWaiting: (() => void) | null = null;
 
   constructor(options) {
     bluetooth.managerOptions = options;
+    bluetooth.state.subscribe(() => (this.knowsAddress = false));
     const restored = bluetooth.restoresLink
       ? {connectedPeripherals: [deviceOf(this.receiver)]}
       : null;
@@ -72,17 +78,24 @@ export class BleManager {
   async startDeviceScan(uuids, _options, listener) {
     bluetooth.scanning = true;
     await Promise.resolve();
-    const advertises = this.receiver.inReach.get() && !bluetooth.restoresLink;
+    const hear = () => {
+      if (this.receiver.inReach.get() && !bluetooth.restoresLink) {
+        this.knowsAddress = true;
+        listener(null, deviceOf(this.receiver));
+        listener(null, deviceOf(this.receiver));
+      }
+    };
     if (!bluetooth.locationOn) {
       listener(failure('LocationServicesDisabled'), null);
-    } else if (advertises && uuids.includes(UUIDS.service)) {
-      listener(null, deviceOf(this.receiver));
-      listener(null, deviceOf(this.receiver));
+    } else if (uuids.includes(UUIDS.service)) {
+      this.stopListening = this.receiver.inReach.subscribe(hear);
+      hear();
     }
   }
 
   async stopDeviceScan() {
     bluetooth.scanning = false;
+    this.stopListening();
   }
 
   async connectToDevice(_id, {timeout = 0} = {}) {
@@ -90,6 +103,9 @@ export class BleManager {
       // It first asks whether the device is connected, and if so drops that link.
       await Promise.resolve();
       this.receiver.dropLink();
+      if (!this.knowsAddress) {
+        throw failure('DeviceDisconnected');
+      }
     }
     if (!this.receiver.inReach.get()) {
       await this.waitForReach(timeout);
