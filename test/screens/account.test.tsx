@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {anAthlete} from '../support/builders';
+import {anAthlete, anExercise} from '../support/builders';
 import {createTestPlatform} from '../support/createTestPlatform';
 import {renderApp} from '../support/renderApp';
 import {renderSignedIn, wait} from '../support/renderSignedIn';
@@ -31,6 +31,36 @@ test('signing in puts both tokens in the keystore, and signing out removes them'
   await user.press(screen.getAllByRole('button', {name: 'Sign out'}).pop()!);
   expect(await screen.findByText('This device')).toBeOnTheScreen();
   expect(platform.keystore.secret).toBeNull();
+});
+
+test('Sign-in waits for Stop, and leads an unfinished sign-up to its code', async () => {
+  const server = createScriptedServer();
+  const {press, user, platform, services} = await renderApp(
+    createTestPlatform({network: server.network}),
+  );
+  await act(() => platform.receiver.connect());
+  await act(async () =>
+    services.recorder.start({
+      exercise: anExercise(),
+      team: null,
+      athletes: [anAthlete()],
+    }),
+  );
+  await press('tab', 'Settings');
+  await press('button', 'Account, Sign in');
+  expect(await screen.findByText('A session is running')).toBeVisible();
+  expect(screen.queryByLabelText('E-mail')).toBeNull();
+
+  await act(async () => services.recorder.stop());
+  server.failure = 'unverified';
+  await user.paste(await screen.findByLabelText('E-mail'), MARA.email);
+  await user.paste(screen.getByLabelText('Password'), 'secret');
+  await press('button', 'Sign in');
+  expect(await screen.findByLabelText('Code')).toBeVisible();
+
+  await press('button', 'Send a new code');
+  await screen.findByLabelText('Your name');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(MARA.email);
 });
 
 test('an ended sign-in leads to Sign-in once, and the data stays usable', async () => {

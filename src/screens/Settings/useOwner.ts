@@ -30,8 +30,7 @@ export function useOwner(): Owner {
       right: {value: formatCount(pendingCount), label: 'Pending'},
       medallion: {
         value: initialsOf(user.displayName),
-        // A short sync goes from nought to done, which would make the ring blink.
-        progress: fractionDone || 1,
+        progress: fractionDone ?? 1,
       },
     };
   }

@@ -43,7 +43,7 @@ export const ShareDialog: FC<ShareDialogProps> = ({
     {kind === 'workout' && (
       <Toggle
         label="Include heart rate"
-        detail="This is health data, so ask the athletes first."
+        detail="Health data: ask the athletes first."
         checked={withHeartRate}
         style={styles.toggle}
         onChange={onHeartRate}

@@ -15,7 +15,7 @@ export interface SignInCardProps extends PropsWithChildren {
 }
 
 const ICON_SIZE = 88;
-const ROOMY_FROM = 380;
+const ROOMY_FROM = {width: 380, height: 800};
 
 /** The page of every screen on the way into an account. */
 export const SignInCard: FC<SignInCardProps> = ({
@@ -26,10 +26,12 @@ export const SignInCard: FC<SignInCardProps> = ({
   footer,
   children,
 }) => {
-  const sides = useLayout().width >= ROOMY_FROM && styles.roomy;
+  const {width, height} = useLayout();
+  const sides = width >= ROOMY_FROM.width && styles.roomy;
+  const top = height >= ROOMY_FROM.height && styles.lowered;
   return (
     <Screen title={title}>
-      <View style={styles.column}>
+      <View style={[styles.column, top]}>
         <Card style={[styles.card, sides]}>
           <View style={styles.icon}>
             <AppIcon size={ICON_SIZE} />
@@ -54,12 +56,13 @@ export const SignInCard: FC<SignInCardProps> = ({
 const styles = StyleSheet.create({
   column: {width: '100%', maxWidth: 440, alignSelf: 'center', gap: space.xl},
   card: {
-    marginTop: ICON_SIZE / 2 + 24,
+    marginTop: ICON_SIZE / 2,
     paddingTop: 0,
     paddingBottom: 24,
     borderRadius: 50,
     borderBottomRightRadius: 0,
   },
+  lowered: {paddingTop: 24},
   roomy: {paddingHorizontal: 24},
   icon: {alignSelf: 'center', marginTop: -ICON_SIZE / 2},
   words: {gap: space.xs, marginVertical: 6},

@@ -21,7 +21,8 @@ export const VerifyContainer: FC<
   const {displayName, password = ''} = typed;
   const email = route.params?.sentTo ?? '';
 
-  useEffect(() => () => setTyped({}), [setTyped]);
+  // The password is kept no longer than this screen.
+  useEffect(() => () => setTyped({email}), [email, setTyped]);
 
   const form = useRequestForm({
     schema,
@@ -36,7 +37,7 @@ export const VerifyContainer: FC<
       form.resetForm();
       showToast(CODE_SENT);
     } else {
-      setTyped({email, password});
+      setTyped({email});
       navigation.popTo(Routes.SIGN_UP);
       showToast('Confirm your details, and we will send a new code.');
     }

@@ -48,7 +48,6 @@ export const SyncView: FC<SyncViewProps> = ({
           <Button label="Sign in again" onPress={onSignIn} />
         ) : (
           <Button
-            variant="dark"
             icon="sync"
             label="Sync now"
 

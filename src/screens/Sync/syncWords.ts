@@ -51,7 +51,7 @@ const CAUSES: Partial<Record<SyncFailure['code'], string>> = {
 
 function whyItFailed({code, message}: SyncFailure): string {
   const cause = CAUSES[code];
-  return cause ? `${cause} ${SAFE}, and Lapbeam keeps trying.` : message;
+  return cause ? `${cause} ${SAFE}, and Lapbeam will try again.` : message;
 }
 
 function whatIsUnderWay({phase, done, total}: SyncProgress): string {
@@ -77,7 +77,7 @@ export function syncWords(facts: SyncFacts): SyncWords {
     return {
       icon: 'cloud-alert-outline',
       tone: 'danger',
-      label: 'Cannot sync',
+      label: facts.running ? 'Retrying…' : 'Cannot sync',
       message: whyItFailed(failure),
     };
   }

@@ -10,7 +10,7 @@ export interface SyncSummary extends SyncWords {
   /** The time if it was today, or else the day. */
   lastSync: string;
   pendingCount: number;
-  /** From 0 to 1, or null while there is nothing to count. */
+  /** From 0 to 1. Null for a sync of one step, which would only make a bar blink. */
   fractionDone: number | null;
 }
 
@@ -35,6 +35,6 @@ export function useSyncSummary(): SyncSummary {
     ...syncWords({...status, reach, sessionRuns, pendingCount, conflictCount}),
     lastSync: formatLastSync(lastSyncAt, today),
     pendingCount,
-    fractionDone: progress && progress.done / progress.total,
+    fractionDone: progress?.done ? progress.done / progress.total : null,
   };
 }
