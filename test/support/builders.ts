@@ -17,13 +17,11 @@ export function course(
   ...distancesM: (number | null)[]
 ): Segment[] {
   const stops = path.split('→').map(Number);
-  return stops
-    .slice(1)
-    .map((toTx, index) => ({
-      fromTx: stops[index],
-      toTx,
-      distanceM: distancesM[index] ?? null,
-    }));
+  return stops.slice(1).map((toTx, index) => ({
+    fromTx: stops[index],
+    toTx,
+    distanceM: distancesM[index] ?? null,
+  }));
 }
 
 /** `passes('1@0 2@12500')`: one chip's passes as transmitter@time, numbered from `seq`. */
