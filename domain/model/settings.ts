@@ -1,17 +1,8 @@
-export const TIME_FORMATS = ['ss.hh', 'mm:ss.hh'] as const;
-export type TimeFormat = (typeof TIME_FORMATS)[number];
-
-export const DISTANCE_UNITS = ['m', 'km', 'yd', 'mi'] as const;
-export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
-
-export const SPEED_UNITS = ['m/s', 'km/h', 'mph', 'min/km'] as const;
-export type SpeedUnit = (typeof SPEED_UNITS)[number];
-
-export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type ThemeChoice = (typeof THEME_CHOICES)[number];
-
-export const TILE_METRICS = ['time', 'speed'] as const;
-export type TileMetric = (typeof TILE_METRICS)[number];
+export type TimeFormat = 'ss.hh' | 'mm:ss.hh';
+export type DistanceUnit = 'm' | 'km' | 'yd' | 'mi';
+export type SpeedUnit = 'm/s' | 'km/h' | 'mph' | 'min/km';
+export type ThemeChoice = 'system' | 'light' | 'dark';
+export type TileMetric = 'time' | 'speed';
 
 /** How the user wants figures written. */
 export interface Units {
