@@ -53,6 +53,25 @@ const STORE_AND_SERVICES = {
   message: 'A view takes props. Wire it in a container or a hook.',
 };
 
+const RAW_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^(Figure|FieldLabel|Lettering)$/])' +
+    ' > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message:
+    'React Native renders strings, including whitespace, only inside <Text>.',
+};
+// These pass the type check because tsconfig.json also covers the web app and the server.
+const GLOBALS_MISSING_IN_HERMES = [
+  'Buffer',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'structuredClone',
+  'TextDecoder',
+  'window',
+];
+
 const forbid = (files, ...patterns) => ({
   files,
   rules: {'no-restricted-imports': ['error', {patterns}]},
@@ -84,7 +103,15 @@ module.exports = [
   },
   {
     files: ['src/**/*.tsx', 'watch/**/*.tsx'],
-    rules: {'react-native/no-color-literals': 'error'},
+    rules: {
+      'react-native/no-color-literals': 'error',
+      'no-restricted-syntax': ['error', RAW_TEXT],
+    },
+  },
+  {
+    files: ['domain/**', 'src/**', 'watch/**'],
+    ignores: ['**/*.web.*', 'src/platform/web/**'],
+    rules: {'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES]},
   },
 
   // Who may import whom. For each file, the last entry that names it holds.

@@ -34,7 +34,6 @@ export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
 
   return (
     <>
-      {' '}
       <Row style={styles.row}>
         <TextField
           {...NAME_INPUT}
