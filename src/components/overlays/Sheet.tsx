@@ -1,5 +1,6 @@
 import {type ComponentRef, type FC, useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useLayout} from '../../utils';
@@ -24,7 +25,10 @@ export const Sheet: FC<ModalProps> = ({
 }) => {
   const styles = useStyles();
   const layout = useLayout();
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    visible && isVisible ? height : 0,
+  );
   const phase = useModalPhase(visible, onHidden);
   const sheet = useRef<ComponentRef<typeof BottomSheet>>(null);
 
@@ -60,7 +64,10 @@ export const Sheet: FC<ModalProps> = ({
         openDuration={MODAL_MS}
         closeDuration={MODAL_MS}
         customStyles={{
-          wrapper: styles.scrim,
+          wrapper: [
+            styles.scrim,
+            {paddingTop: top, paddingBottom: keyboardHeight},
+          ],
           container: styles.sheet,
           draggableIcon: styles.handle,
         }}
@@ -70,7 +77,9 @@ export const Sheet: FC<ModalProps> = ({
           supportedOrientations: ['portrait', 'landscape'],
         }}
         customAvoidingViewProps={{
-          behavior: 'padding',
+          // `keyboardHeight` replaces this: on Android, KeyboardAvoidingView observes only the
+          // activity's window, and a Modal has its own.
+          behavior: undefined,
           onAccessibilityEscape: onClose,
         }}
         onClose={() => onDismissed.current?.()}>
@@ -97,7 +106,7 @@ export const Sheet: FC<ModalProps> = ({
             {children}
           </ScrollView>
           <View
-            style={{paddingBottom: Math.max(space.lg, bottom)}}
+            style={{paddingBottom: Math.max(space.lg, bottom - keyboardHeight)}}
             onLayout={event => setFootHeight(event.nativeEvent.layout.height)}>
             {actions && (
               <Row wrap style={styles.actions}>
