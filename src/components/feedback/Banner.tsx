@@ -6,6 +6,7 @@ import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 import {Link} from '../controls/Link';
 import {Spinner} from './Spinner';
+import {useAlertAnnouncement} from './useAlertAnnouncement';
 
 export interface Action {
   label: string;
@@ -31,6 +32,7 @@ export const Banner: FC<BannerProps> = ({
   style,
 }) => {
   const styles = useStyles();
+  useAlertAnnouncement(title);
   return (
     <Row
       role="alert"

@@ -4,6 +4,7 @@ import {type IconName, space} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {Inset} from '../cards/Inset';
+import {useAlertAnnouncement} from './useAlertAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   message: string;
@@ -18,20 +19,23 @@ export const Notice: FC<NoticeProps> = ({
   error,
   icon = error ? 'alert-circle-outline' : 'information-outline',
   children,
-}) => (
-  <Inset
-    {...(error && {role: 'alert', 'aria-live': 'assertive'})}
-    style={styles.notice}>
-    <Icon name={icon} size={20} color={error ? 'danger' : 'link'} />
-    <Text
-      variant="caption"
-      color={error ? 'danger' : 'text'}
-      style={styles.message}>
-      {message}
-    </Text>
-    {children}
-  </Inset>
-);
+}) => {
+  useAlertAnnouncement(error ? message : undefined);
+  return (
+    <Inset
+      {...(error && {role: 'alert', 'aria-live': 'assertive'})}
+      style={styles.notice}>
+      <Icon name={icon} size={20} color={error ? 'danger' : 'link'} />
+      <Text
+        variant="caption"
+        color={error ? 'danger' : 'text'}
+        style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </Inset>
+  );
+};
 
 const styles = StyleSheet.create({
   notice: {

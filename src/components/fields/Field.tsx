@@ -2,6 +2,7 @@ import type {FC, PropsWithChildren} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {space, typography} from '../../utils';
 import {Text} from '../base/Text';
+import {useAlertAnnouncement} from '../feedback/useAlertAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -34,22 +35,25 @@ export const Field: FC<FrameProps> = ({
   noteId,
   style,
   children,
-}) => (
-  <View style={style}>
-    {!bare && <FieldLabel>{label}</FieldLabel>}
-    {children}
-    <View
-      id={noteId}
-      aria-live="polite"
-      style={[styles.note, !bare && styles.kept]}>
-      {error || hint ? (
-        <Text variant="caption" color={error ? 'danger' : 'quiet'}>
-          {error || hint}
-        </Text>
-      ) : null}
+}) => {
+  useAlertAnnouncement(error);
+  return (
+    <View style={style}>
+      {!bare && <FieldLabel>{label}</FieldLabel>}
+      {children}
+      <View
+        id={noteId}
+        aria-live="polite"
+        style={[styles.note, !bare && styles.kept]}>
+        {error || hint ? (
+          <Text variant="caption" color={error ? 'danger' : 'quiet'}>
+            {error || hint}
+          </Text>
+        ) : null}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   label: {marginHorizontal: space.lg, marginBottom: 2},

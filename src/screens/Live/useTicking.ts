@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useReducer} from 'react';
+import {AppState} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 const TICK_MS = 200;
@@ -7,9 +8,16 @@ const TICK_MS = 200;
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 
+function notifyListeners(): void {
+  // Timers keep firing in the background during a session, where rendering wastes battery.
+  if (AppState.currentState !== 'background') {
+    listeners.forEach(tick => tick());
+  }
+}
+
 function subscribe(listener: () => void): () => void {
   if (listeners.size === 0) {
-    timer = setInterval(() => listeners.forEach(tick => tick()), TICK_MS);
+    timer = setInterval(notifyListeners, TICK_MS);
   }
   listeners.add(listener);
   return () => {
