@@ -3,6 +3,7 @@ import type {InferType, StringSchema} from 'yup';
 
 const SHORTEST_SECRET = 32;
 const PORT_RULE = 'the port to listen on, like 8080';
+const SMTP_SCHEME = /^smtps?:\/\/./;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 const setting = (form: RegExp, rule: string): StringSchema<string> =>
@@ -17,8 +18,12 @@ const settingsSchema = object({
     "PostgreSQL's address, like postgres://user:password@host:5432/lapbeam",
   ),
   SMTP_URL: setting(
-    /^smtps?:\/\/./,
+    SMTP_SCHEME,
     "the mail server's address, like smtps://user:password@host:465",
+  ).test(
+    'url',
+    'a valid URL, with its password percent-encoded',
+    value => !SMTP_SCHEME.test(value) || URL.canParse(value),
   ),
   MAIL_FROM: setting(
     /\S@\S/,

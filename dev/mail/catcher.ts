@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 import type {CaughtMail} from './caughtMail';
 
 export interface MailCatcher {
@@ -12,12 +12,15 @@ export interface MailCatcher {
 }
 
 /** A real SMTP server on a free local port, which delivers nothing. */
-export async function startMailCatcher(): Promise<MailCatcher> {
+export async function startMailCatcher(
+  options: SMTPServerOptions = {},
+): Promise<MailCatcher> {
   const mails: CaughtMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    ...options,
     onData(stream, {envelope}, done) {
       simpleParser(stream).then(mail => {
         mails.unshift({

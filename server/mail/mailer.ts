@@ -20,8 +20,11 @@ export function createMailer({
   MAIL_FROM,
   SUPPORT_EMAIL,
 }: Settings): Mailer {
+  const {username, searchParams} = new URL(SMTP_URL);
   const transport = createTransport({
     url: SMTP_URL,
+    // By default, nodemailer sends credentials in plaintext to a server without STARTTLS.
+    requireTLS: username !== '' && !searchParams.has('requireTLS'),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
