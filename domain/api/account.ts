@@ -64,7 +64,7 @@ export type SignUpBody = InferType<typeof signUpSchema>;
 export const verifySchema = object({
   email: emailField,
   code: codeField,
-  /** Ties the code to the caller's own sign-up, should a stranger have begun another since. */
+  /** Identifies the caller's own sign-up. Required unless sent from that sign-up's IP address. */
   password: passwordField.optional(),
 });
 export type VerifyBody = InferType<typeof verifySchema>;

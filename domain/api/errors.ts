@@ -30,16 +30,6 @@ export interface ErrorBody {
 export const isServerErrorCode = (code: unknown): code is ServerErrorCode =>
   Object.keys(ERROR_STATUS).some(known => known === code);
 
-const PASSING: readonly ErrorCode[] = [
-  'unauthorized',
-  'tooMany',
-  'internal',
-  'unavailable',
-  'offline',
-  'unreachable',
-  'timeout',
-];
-
 /** Thrown by a route, and again by the app's client. Its message is fit to show. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -50,11 +40,6 @@ export class ApiError extends Error {
     readonly field?: string,
   ) {
     super(message);
-  }
-
-  /** The server read the request and said no, so sending it again is no use. */
-  get isRefusal(): boolean {
-    return !PASSING.includes(this.code);
   }
 }
 

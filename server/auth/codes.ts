@@ -10,7 +10,10 @@ import type {Claim} from './quotas';
 import {spendOn} from './quotas';
 import {keyedDigest} from './secrets';
 
-type Attempt = Omit<CodesTable, 'code_hash' | 'tries' | 'expires_at'>;
+type Attempt = Omit<
+  CodesTable,
+  'code_hash' | 'ip_hash' | 'tries' | 'expires_at'
+>;
 
 const {codeDigits, codeMinutes, codeTries} = API_LIMITS;
 
@@ -20,6 +23,9 @@ export const wrongCode = (): ApiError =>
     'That code is wrong or has expired. Check the latest e-mail, or ask for a new code.',
     'code',
   );
+
+export const hashIp = (secret: string, ip: string): string =>
+  keyedDigest(secret, 'ip', ip);
 
 /** Mails a new code, which replaces the address's earlier attempt at the same purpose. */
 export function sendCode(
@@ -33,6 +39,7 @@ export function sendCode(
   const row = {
     ...attempt,
     code_hash: keyedDigest(settings.TOKEN_SECRET, purpose, email, code),
+    ip_hash: hashIp(settings.TOKEN_SECRET, ip),
     tries: 0,
     expires_at: minutesFromNow(codeMinutes),
   };
@@ -57,7 +64,7 @@ export function sendCode(
 export async function redeemCode<T>(
   {db, settings}: Context,
   {email, purpose, code}: Pick<Attempt, 'email' | 'purpose'> & {code: string},
-  work: (trx: Db, attempt: Attempt) => Promise<T>,
+  work: (trx: Db, attempt: CodesTable) => Promise<T>,
 ): Promise<T> {
   const codeHash = keyedDigest(settings.TOKEN_SECRET, purpose, email, code);
   const tried = await db

@@ -39,8 +39,8 @@ export const authRoutes: Routes = async (app, context) => {
     return reply.code(202).send(MAIL_SENT);
   });
 
-  app.post('/auth/verify', async ({body}, reply) =>
-    deliver(reply, await verifySignUp(context, parse(verifySchema, body))),
+  app.post('/auth/verify', async ({body, ip}, reply) =>
+    deliver(reply, await verifySignUp(context, parse(verifySchema, body), ip)),
   );
 
   app.post('/auth/signin', async ({body, ip}, reply) =>

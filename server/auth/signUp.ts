@@ -1,7 +1,8 @@
 import type {SignUpBody, VerifyBody} from '../../domain/api';
+import {ApiError} from '../../domain/api';
 import type {Context} from '../context';
 import {alreadySignedUpMail, signUpCodeMail} from '../mail/messages';
-import {redeemCode, sendCode, wrongCode} from './codes';
+import {hashIp, redeemCode, sendCode, wrongCode} from './codes';
 import {hashPassword, matchesPassword} from './passwords';
 import type {Session} from './sessions';
 import {startSession} from './sessions';
@@ -30,18 +31,30 @@ export async function signUp(
   );
 }
 
+/**
+ * The code proves access to the mailbox, but anyone may have requested it. The caller must also
+ * match the sign-up: by `password`, or without one by `ip`.
+ */
 export const verifySignUp = (
   context: Context,
   {email, code, password}: VerifyBody,
+  ip: string,
 ): Promise<Session> =>
   redeemCode(
     context,
     {email, code, purpose: 'signUp'},
-    async (db, {display_name, password_hash}) => {
+    async (db, {display_name, password_hash, ip_hash}) => {
       const isOwnAttempt =
-        password === undefined ||
-        (await matchesPassword(password_hash, password));
-      if (!isOwnAttempt || !display_name || !password_hash) {
+        password === undefined
+          ? ip_hash === hashIp(context.settings.TOKEN_SECRET, ip)
+          : await matchesPassword(password_hash, password);
+      if (!isOwnAttempt) {
+        throw new ApiError(
+          'wrongCode',
+          'That code belongs to a sign-up with a different password. Check your password, or ask for a new code.',
+        );
+      }
+      if (!display_name || !password_hash) {
         throw wrongCode();
       }
       const user = await db

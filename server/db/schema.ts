@@ -23,6 +23,8 @@ export interface CodesTable {
   email: string;
   purpose: 'signUp' | 'reset';
   code_hash: string;
+  /** Of the client that requested the code. */
+  ip_hash: string;
   tries: number;
   /** The account that a sign-up will make. Null for a reset, like `password_hash`. */
   display_name: string | null;

@@ -1,4 +1,5 @@
 import type {Routes} from '../context';
+import {deleteExpiredUploads} from '../sync/deleteExpiredUploads';
 import type {Db} from './database';
 import {NOW} from './database';
 
@@ -10,6 +11,7 @@ async function sweep(db: Db): Promise<void> {
     await db.deleteFrom(table).where('expires_at', '<', NOW).execute();
   }
   await db.deleteFrom('shares').where('to_user_id', 'is', null).execute();
+  await deleteExpiredUploads(db);
 }
 
 /** Deletes rows that nobody can use any more. No query relies on it: each checks expiry itself. */

@@ -8,6 +8,7 @@ import {lockRevision, saveRevisions} from './counter';
 import {acceptance, changedRow, judge, withReceipt} from './judge';
 import type {Change} from './readChanges';
 import {findRows, saveRows} from './records';
+import {writeWithinStorageLimit} from './storageLimit';
 import type {BatchRow, RecordRow} from './tables';
 
 interface Applied {
@@ -73,16 +74,19 @@ export async function applyChanges(
       change.kind === 'workout' &&
       (!change.data || (change.batches && isNew(change))),
   );
-  await deleteBatches(
-    trx,
-    ownerId,
-    replacing.map(({id}) => id),
-  );
-  await saveBatches(
-    trx,
-    replacing.flatMap(change => batchRows(ownerId, change)),
-  );
-  await saveRows(trx, rows);
+  const changedIds = applying.map(({id}) => id);
+  await writeWithinStorageLimit(trx, ownerId, changedIds, async () => {
+    await deleteBatches(
+      trx,
+      ownerId,
+      replacing.map(({id}) => id),
+    );
+    await saveBatches(
+      trx,
+      replacing.flatMap(change => batchRows(ownerId, change)),
+    );
+    await saveRows(trx, rows);
+  });
   const revision = next > first ? next - 1 : revisionBefore;
   if (revision > revisionBefore) {
     await saveRevisions(trx, ownerId, {first, last: revision});

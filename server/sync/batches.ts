@@ -8,9 +8,13 @@ import {
   LOST_BATCH,
 } from '../../domain/packing';
 import type {Db} from '../db/database';
+import {minutesFromNow} from '../db/database';
 import {lockRevision} from './counter';
 import {anyOf, findRows} from './records';
+import {writeWithinStorageLimit} from './storageLimit';
 import type {BatchRow} from './tables';
+
+const UPLOAD_LIFETIME_MINUTES = 7 * 24 * 60;
 
 export async function saveBatches(trx: Db, rows: BatchRow[]): Promise<void> {
   if (rows.length > 0) {
@@ -85,12 +89,29 @@ export async function firstMissingBatch(
   if (misfit < 0) {
     return held.length;
   }
-  await trx
-    .deleteFrom('detection_batches')
-    .where(({and}) => and(ofWorkout))
-    .where('index', '>=', misfit)
-    .execute();
+  await writeWithinStorageLimit(trx, ownerId, [id], async () => {
+    await trx
+      .deleteFrom('detection_batches')
+      .where(({and}) => and(ofWorkout))
+      .where('index', '>=', misfit)
+      .execute();
+  });
   return misfit;
+}
+
+async function extendUploadExpiry(
+  trx: Db,
+  ownerId: string,
+  workoutId: string,
+): Promise<void> {
+  const expires_at = minutesFromNow(UPLOAD_LIFETIME_MINUTES);
+  await trx
+    .insertInto('uploads')
+    .values({owner_id: ownerId, workout_id: workoutId, expires_at})
+    .onConflict(conflict =>
+      conflict.columns(['owner_id', 'workout_id']).doUpdateSet({expires_at}),
+    )
+    .execute();
 }
 
 /** Keeps batches for a workout that is yet to be pushed. One that is here already never changes. */
@@ -111,7 +132,10 @@ export async function receiveAhead(
     await lockRevision(trx, ownerId);
     const stored = await findRows(trx, ownerId, [workoutId]);
     if (!stored.get(workoutId)?.data) {
-      await saveBatches(trx, rows);
+      await writeWithinStorageLimit(trx, ownerId, [workoutId], () =>
+        saveBatches(trx, rows),
+      );
+      await extendUploadExpiry(trx, ownerId, workoutId);
     }
   });
 }

@@ -1,3 +1,4 @@
+import type {Generated} from 'kysely';
 import type {Draft, RecordKind} from '../../domain/model';
 
 /** What became of a draft that was accepted. */
@@ -32,9 +33,16 @@ export interface BatchRow {
 }
 
 export interface SyncTables {
-  sync_counters: {owner_id: string; revision: number};
+  sync_counters: {
+    owner_id: string;
+    revision: number;
+    /** The total size of the owner's `records.data` and `detection_batches.packed`. */
+    stored_bytes: Generated<number>;
+  };
   /** The revisions that each push was given. */
   revision_spans: {owner_id: string; first: number; last: number};
   records: RecordRow;
   detection_batches: BatchRow;
+  /** One row for each workout whose batches were uploaded before its record. */
+  uploads: {owner_id: string; workout_id: string; expires_at: Date};
 }

@@ -119,6 +119,27 @@ test('the code of a stranger’s later sign-up does not finish the owner’s', a
   expect(reply.body.code).toBe('wrongCode');
 });
 
+describe('from another IP address than the sign-up’s', () => {
+  async function signUpAndVerify(extraFields: object) {
+    const email = backend.newEmail();
+    await signUp(email);
+    return backend.server.call(
+      'POST',
+      '/auth/verify',
+      {email, code: backend.codeFor(email), ...extraFields},
+      {'x-forwarded-for': '203.0.113.7'},
+    );
+  }
+
+  test('the code alone is rejected', async () => {
+    expect((await signUpAndVerify({})).body.code).toBe('wrongCode');
+  });
+
+  test('the code with the sign-up’s password is accepted', async () => {
+    expect((await signUpAndVerify({password: PASSWORD})).status).toBe(200);
+  });
+});
+
 test('a taken address gets the same answers, and its owner a mail without a code', async () => {
   const {email} = await backend.signUp();
   const answers = async (address: string) =>

@@ -9,22 +9,19 @@ const ours = (status: number, code: string) =>
   answer(status, {code, message: 'Why', field: 'name'});
 
 test.each([
-  ['a failed validation', ours(400, 'invalid'), 'invalid', true],
-  ['a request that is too large', ours(413, 'tooLarge'), 'tooLarge', true],
-  ['a 401', ours(401, 'unauthorized'), 'unauthorized', false],
-  ['a 429', ours(429, 'tooMany'), 'tooMany', false],
-  ['a 503', ours(503, 'unavailable'), 'unavailable', false],
-  ['a 408', answer(408, {message: 'Client Timeout'}), 'unreachable', false],
-  ['a proxy’s 401', answer(401, '<html>'), 'unreachable', false],
-  ['a Wi-Fi login page', answer(200, '<html>'), 'unreachable', false],
-])(
-  '%s is told apart as a refusal or a passing failure',
-  async (_name, serve, code, isRefusal) => {
-    await expect(
-      createApiClient(createTestNetwork(serve)).request('GET', '/me'),
-    ).rejects.toMatchObject({code, isRefusal});
-  },
-);
+  ['a failed validation', ours(400, 'invalid'), 'invalid'],
+  ['a request that is too large', ours(413, 'tooLarge'), 'tooLarge'],
+  ['a 401', ours(401, 'unauthorized'), 'unauthorized'],
+  ['a 429', ours(429, 'tooMany'), 'tooMany'],
+  ['a 503', ours(503, 'unavailable'), 'unavailable'],
+  ['a 408', answer(408, {message: 'Client Timeout'}), 'unreachable'],
+  ['a proxy’s 401', answer(401, '<html>'), 'unreachable'],
+  ['a Wi-Fi login page', answer(200, '<html>'), 'unreachable'],
+])('%s rejects with its error code', async (_name, serve, code) => {
+  await expect(
+    createApiClient(createTestNetwork(serve)).request('GET', '/me'),
+  ).rejects.toMatchObject({code});
+});
 
 test('being offline is said so', async () => {
   const network = createTestNetwork();
@@ -39,7 +36,7 @@ test('a server that never answers is given up on', async () => {
   const call = createApiClient(createTestNetwork(serve)).request('GET', '/me', {
     timeoutMs: 1,
   });
-  await expect(call).rejects.toMatchObject({code: 'timeout', isRefusal: false});
+  await expect(call).rejects.toMatchObject({code: 'timeout'});
   expect(serve.mock.calls[0][1].signal.aborted).toBe(true);
 });
 

@@ -1,3 +1,4 @@
+import {API_LIMITS} from '../../domain/api';
 import {unpackBatches} from '../../domain/packing';
 import {createInbox, createSharing} from '../../src/services/sharing';
 import {accountDevice} from '../support/accountDevice';
@@ -97,6 +98,25 @@ test('an unsynced workout is shared without chips or heart rate leaving the devi
   expect(
     JSON.parse(mara.device.files.sentTexts[0].text).workouts,
   ).toMatchObject([{detections: cleaned}]);
+});
+
+test('a share that exceeds the storage limit stays in the inbox', async () => {
+  const {inbox, user, shareExercise} = await signedIn();
+  await backend.db
+    .insertInto('sync_counters')
+    .values({
+      owner_id: user.id,
+      revision: 0,
+      stored_bytes: API_LIMITS.accountBytes,
+    })
+    .execute();
+  await shareExercise(user.email, anExercise());
+  await inbox.refresh();
+  await expect(
+    inbox.answer(inbox.state.get().shares![0].id, 'accepted'),
+  ).rejects.toThrow('Your account is full');
+  await inbox.refresh();
+  expect(inbox.state.get().shares).toHaveLength(1);
 });
 
 test('offline the inbox keeps its shares and says why, and the next account sees none', async () => {

@@ -26,6 +26,7 @@ export const accounts: Migration = {
         email text not null,
         purpose text not null,
         code_hash text not null,
+        ip_hash text not null,
         tries integer not null,
         display_name text,
         password_hash text,

@@ -6,15 +6,23 @@ export const sync: Migration = {
     await sql`
       create table sync_counters (
         owner_id uuid primary key references users on delete cascade,
-        revision integer not null
+        revision bigint not null,
+        stored_bytes bigint not null default 0
+      );
+
+      create table revision_spans (
+        owner_id uuid not null references users on delete cascade,
+        first bigint not null,
+        last bigint not null,
+        primary key (owner_id, first)
       );
 
       create table records (
         owner_id uuid not null references users on delete cascade,
         id uuid not null,
         kind text not null,
-        revision integer not null,
-        created_revision integer not null,
+        revision bigint not null,
+        created_revision bigint not null,
         updated_at timestamptz not null,
         data text,
         chip_id text,
@@ -35,6 +43,13 @@ export const sync: Migration = {
       );
       -- Packed text does not compress further, so PostgreSQL need not try.
       alter table detection_batches alter packed set storage external;
+
+      create table uploads (
+        owner_id uuid not null references users on delete cascade,
+        workout_id uuid not null,
+        expires_at timestamptz not null,
+        primary key (owner_id, workout_id)
+      );
     `.execute(db);
   },
 };

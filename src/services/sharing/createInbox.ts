@@ -1,5 +1,5 @@
 import type {AnsweredShare, InboxShare, ShareAnswer} from '../../../domain/api';
-import {ApiError} from '../../../domain/api';
+import {hasErrorCode} from '../../../domain/api';
 import type {Account} from '../account';
 import {signedInClient} from '../account';
 import {sharesApi} from '../api/shares.api';
@@ -97,7 +97,11 @@ export function createInbox(
         }
         return share;
       } catch (error) {
-        if (error instanceof ApiError && error.isRefusal) {
+        // After any other error, such as a full account, the share is still pending.
+        if (
+          hasErrorCode(error, 'notFound') ||
+          hasErrorCode(error, 'conflict')
+        ) {
           drop(id);
         }
         throw error;
