@@ -14,6 +14,7 @@ import {TIMING_MODES} from '../../domain/model';
 import {isClosed, stopsOf, transmitterCount} from '../../domain/timing';
 import {exerciseSchema} from '../../domain/validation';
 import {anExercise, course} from '../support/builders';
+import {getRunCount} from '../support/runCount';
 
 const draft = changes => draftOf(anExercise(changes));
 
@@ -108,6 +109,6 @@ test('no series of taps in the editor leads to an exercise that cannot be saved'
         expect(() => exerciseSchema.validateSync(edited)).not.toThrow();
       },
     ),
-    {seed: 1, numRuns: 300},
+    {seed: 1, numRuns: getRunCount(300)},
   );
 });

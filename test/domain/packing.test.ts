@@ -10,6 +10,7 @@ import {
 } from '../../domain/packing';
 import {passes} from '../support/builders';
 import {manyPasses} from '../support/manyPasses';
+import {getRunCount} from '../support/runCount';
 
 const upTo = (max: number) => fc.integer({min: 0, max});
 const detection = fc.record(
@@ -33,7 +34,7 @@ test('any detections come back as they were, in their order', () => {
     fc.property(fc.array(detection), detections => {
       expect(unpackBatches(packBatches(detections))).toStrictEqual(detections);
     }),
-    {seed: 1, numRuns: 300},
+    {seed: 1, numRuns: getRunCount(300)},
   );
 });
 
@@ -117,7 +118,7 @@ describe('damaged text', () => {
           expect(unpackBatches(packBatches(detections))).toEqual(detections);
         },
       ),
-      {seed: 2, numRuns: 3_000},
+      {seed: 2, numRuns: getRunCount(3_000)},
     );
   });
 });

@@ -11,6 +11,7 @@ import {
   passes,
   rosterOf,
 } from '../support/builders';
+import {getRunCount} from '../support/runCount';
 
 const PRIVATE = {withHeartRate: false};
 const roster = rosterOf([
@@ -98,7 +99,7 @@ test('whatever was corrected, a snapshot shows the same table and none of the se
         new RegExp(secrets.join('|')),
       );
     }),
-    {seed: 4, numRuns: 300},
+    {seed: 4, numRuns: getRunCount(300)},
   );
 });
 

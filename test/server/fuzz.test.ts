@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import {workoutSchema} from '../../domain/validation';
 import {backendForTests, PASSWORD} from '../support/backend';
 import {aWorkout, passes} from '../support/builders';
+import {createMutatedBodyArbitrary, listPaths} from '../support/mutatedBody';
+import {getRunCount} from '../support/runCount';
 import {
   acceptAll,
   dataOf,
@@ -11,59 +13,18 @@ import {
 
 const backend = backendForTests();
 
-const oddValue = fc.oneof(
-  fc.jsonValue({maxDepth: 2}),
-  fc.string({unit: 'binary'}),
-  fc.constantFrom<unknown>(
-    undefined,
-    null,
-    '',
-    'a\u0000b',
-    '\ud800',
-    1e308,
-    -1,
-    0.5,
-    2 ** 53,
-    [null],
-    [[]],
-    {toString: 1},
-    {constructor: 1},
-    {length: 1e9},
-  ),
-);
-
-const pathsIn = (value: unknown): string[][] => [
-  [],
-  ...Object.entries(typeof value === 'object' && value ? value : {}).flatMap(
-    ([key, item]) => pathsIn(item).map(path => [key, ...path]),
-  ),
-];
-
-function replaced(
-  value: unknown,
-  [key, ...rest]: string[],
-  odd: unknown,
-): unknown {
-  return key === undefined
-    ? odd
-    : Object.assign(Array.isArray(value) ? [] : {}, value, {
-        [key]: replaced(Object(value)[key], rest, odd),
-      });
-}
-
-/** Sends a good body many times, each with one of its values replaced. */
-const fuzz = (
-  good: object,
-  numRuns: number,
-  send: (body: unknown) => ReturnType<typeof backend.server.call>,
+/** Sends `runCount` mutations of `validBody`, and expects a success or a 4xx error body for each. */
+const fuzzRoute = (
+  validBody: object,
+  runCount: number,
+  sendBody: (body: unknown) => ReturnType<typeof backend.server.call>,
 ) =>
   fc.assert(
     fc.asyncProperty(
-      fc.constantFrom(...pathsIn(good)),
-      oddValue,
-      async (path, odd) => {
+      createMutatedBodyArbitrary(() => validBody),
+      async mutatedBody => {
         await backend.db.deleteFrom('attempts').execute();
-        const {status, body} = await send(replaced(good, path, odd));
+        const {status, body} = await sendBody(mutatedBody);
         expect(status).toBeLessThan(500);
         expect(status).not.toBe(429);
         if (status >= 400) {
@@ -74,7 +35,7 @@ const fuzz = (
         }
       },
     ),
-    {seed: 11, numRuns},
+    {seed: 11, numRuns: getRunCount(runCount)},
   );
 
 const [email, password, code] = [
@@ -100,9 +61,9 @@ test.each([
     '/shares/00000000-0000-4000-8000-000000000000',
     {state: 'accepted'},
   ],
-])('no body makes %s %s fail', async (method, path, good) => {
+])('no body makes %s %s fail', async (method, path, validBody) => {
   const {call} = await backend.signUp();
-  await fuzz(good, 40, body => call(method, path, body));
+  await fuzzRoute(validBody, 40, body => call(method, path, body));
 });
 
 test('a damaged share is refused, or becomes a valid record', async () => {
@@ -115,11 +76,11 @@ test('a damaged share is refused, or becomes a valid record', async () => {
     {kind: 'handOver', pass: detections[1], athleteId},
     {kind: 'assignChip', chipId: 'B2', athleteId},
   ];
-  for (const good of [
+  for (const validBody of [
     exerciseShare(user.email),
     workoutShare(user.email, detections, workout),
   ]) {
-    await fuzz(good, pathsIn(good).length * 4, body =>
+    await fuzzRoute(validBody, listPaths(validBody).length * 4, body =>
       user.call('POST', '/shares', body),
     );
   }

@@ -5,6 +5,8 @@ import {packBatches} from '../../domain/packing';
 import {backendForTests} from '../support/backend';
 import {anAthlete, anExercise, aTeam} from '../support/builders';
 import {aTimedWorkout} from '../support/manyPasses';
+import {createMutatedBodyArbitrary, listPaths} from '../support/mutatedBody';
+import {getRunCount} from '../support/runCount';
 import {change} from './change';
 
 const backend = backendForTests();
@@ -20,35 +22,6 @@ const {id, workout, detections} = aTimedWorkout(9, {
 const batches = packBatches(detections);
 
 describe('no input makes the server fail', () => {
-  const oddity = fc.oneof(
-    fc.constantFrom(
-      null,
-      undefined,
-      '',
-      '\u0000',
-      'a\ud800',
-      -1,
-      0.5,
-      1e300,
-      2 ** 31,
-      'Infinity',
-      [],
-      [null],
-      {},
-      {toString: 1},
-      JSON.parse('{"constructor":1}'),
-    ),
-    fc.jsonValue({maxDepth: 2}),
-  );
-  const pathsIn = value =>
-    Object.entries(typeof value === 'object' ? (value ?? {}) : {}).flatMap(
-      ([key, child]) => [[key], ...pathsIn(child).map(path => [key, ...path])],
-    );
-  const replaced = (value, [key, ...rest], odd) =>
-    Object.assign(Array.isArray(value) ? [] : {}, value, {
-      [key]: rest.length ? replaced(value[key], rest, odd) : odd,
-    });
-
   const fresh = data => ({...data, id: newId()});
   const pushOf = (kind, data, more?) => () => ({
     since: '0.0.0',
@@ -67,18 +40,14 @@ describe('no input makes the server fail', () => {
       () => compactPush(pushOf('workout', workout, {batches})()),
     ],
     ['batches', 'PUT', `/sync/batches/${id}`, () => ({from: 0, batches})],
-  ])('in any field of %s', async (_name, method, url, body) => {
-    const paths = pathsIn(body());
+  ])('in any field of %s', async (_name, method, url, createBody) => {
+    const pathCount = listPaths(createBody()).length;
     await fc.assert(
-      fc.asyncProperty(fc.constantFrom(...paths), oddity, async (path, odd) => {
-        const {status} = await coach.call(
-          method,
-          url,
-          replaced(body(), path, odd),
-        );
+      fc.asyncProperty(createMutatedBodyArbitrary(createBody), async body => {
+        const {status} = await coach.call(method, url, body);
         expect([200, 204, 400]).toContain(status);
       }),
-      {seed: 7, numRuns: paths.length * Number(process.env.FUZZ_RUNS ?? 4)},
+      {seed: 7, numRuns: getRunCount(pathCount * 4)},
     );
     expect((await coach.call('GET', '/sync/pull')).status).toBe(200);
   });

@@ -4,6 +4,7 @@ import {backendForTests} from '../support/backend';
 import {anAthlete, anExercise, aTeam} from '../support/builders';
 import {diesDuring} from '../support/launchStore';
 import {aTimedWorkout, manyPasses} from '../support/manyPasses';
+import {getRunCount} from '../support/runCount';
 import {
   devicesOfOneCoach,
   loseReply,
@@ -12,7 +13,6 @@ import {
 } from '../support/syncDevice';
 import {History, labelOf} from './history';
 
-const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 6);
 const STEPS = 150;
 const YEAR_MS = 365 * 86_400_000;
 const SIZES = [0, 3, 40, 500, 620, 10_001];
@@ -114,7 +114,7 @@ function actionsOf(history: History, pick) {
   ];
 }
 
-test.each(Array.from({length: SEEDS}, (_, index) => index + 1))(
+test.each(Array.from({length: getRunCount(6)}, (_, index) => index + 1))(
   'three troubled devices end equal, with every edit and no needless copy (seed %i)',
   async seed => {
     const dice = fc.sample(fc.noBias(fc.nat()), {seed, numRuns: STEPS * 20});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {Timing} from '../../../domain/timing';
+import {getRunCount} from '../../support/runCount';
 import {setupOf} from './session';
 
 const ATHLETES = ['A', 'B', 'C'];
@@ -78,6 +79,6 @@ test('any order and repetition gives the same results, step by step as all at on
       });
       expect(results(live)).toBe(results(new Timing(setup, detections)));
     }),
-    {seed: 20270107, numRuns: 150},
+    {seed: 20270107, numRuns: getRunCount(150)},
   );
 });

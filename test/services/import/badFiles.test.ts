@@ -10,6 +10,7 @@ import {
   readImport,
 } from '../../../src/services/import';
 import {IMPORT_LIMITS} from '../../../src/services/import/limits';
+import {getRunCount} from '../../support/runCount';
 import {picked, preview, sample} from './importing';
 
 test.each([
@@ -141,6 +142,6 @@ test.each<[string, fc.Arbitrary<string | Uint8Array>]>([
         workoutSchema.validateSync(workout, strict),
       );
     }),
-    {seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 150)},
+    {seed: 1, numRuns: getRunCount(150)},
   );
 });

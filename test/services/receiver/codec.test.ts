@@ -7,6 +7,7 @@ import {
   decodeStatus,
   encodeSendFrom,
 } from '../../../src/services/receiver/codec';
+import {getRunCount} from '../../support/runCount';
 
 const bytes = (hex: string) =>
   new Uint8Array(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
@@ -14,7 +15,7 @@ const withChip = (hex: string) =>
   decodeDetection(bytes(`2a000000 343000000000 01 00 ${hex}`));
 const uint = (bits: number) =>
   fc.bigInt(0n, 2n ** BigInt(bits) - 1n).map(Number);
-const SEEDED = {seed: 7, numRuns: 500};
+const SEEDED = {seed: 7, numRuns: getRunCount(500)};
 
 const anyPass = fc.record({
   seq: uint(32),

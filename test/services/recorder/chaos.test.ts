@@ -1,10 +1,9 @@
 import {between, pick, seededRandom} from '../../../dev/samples/random';
 import {Timing} from '../../../domain/timing';
 import {anAthlete} from '../../support/builders';
+import {getRunCount} from '../../support/runCount';
 import {createTrackside, settle} from '../../support/trackside';
 
-/** `CHAOS_RUNS=2000 npx jest recorder/chaos` goes on for longer. */
-const RUNS = Number(process.env.CHAOS_RUNS ?? 20);
 const STEPS = 150;
 const CHIPS = ['A1', 'B2', 'C3'];
 
@@ -51,7 +50,7 @@ test('killed at any one write of a session, the app loses nothing', async () => 
   expect(kills).toBeGreaterThanOrEqual(6);
 });
 
-test.each(Array.from({length: RUNS}, (_, seed) => seed))(
+test.each(Array.from({length: getRunCount(20)}, (_, seed) => seed))(
   'on bad day %i, nothing held or stored is lost, and no wrong time is shown',
   async seed => {
     const random = seededRandom(seed);
