@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {fonts} from '../../utils';
 import {Text, type TextProps} from './Text';
 
@@ -10,6 +10,11 @@ interface FigureProps extends Omit<TextProps, 'variant'> {
 
 /** The system's large text grows a figure to this size and no further. */
 const LARGEST_SCALED = 32;
+
+const LINE_HEIGHT_EM = 1.25;
+const FONT_HEIGHT_EM = 1.364;
+/** Where a line is shorter than its font, iOS trims only the top. Other platforms trim both edges. */
+const IOS_OFFSET_EM = (FONT_HEIGHT_EM - LINE_HEIGHT_EM) / 2;
 
 /** A number, in digits of equal width. */
 export const Figure: FC<FigureProps> = ({
@@ -23,7 +28,10 @@ export const Figure: FC<FigureProps> = ({
     {...props}
     style={[
       styles[weight],
-      {fontSize: size, lineHeight: Math.round(size * 1.25)},
+      {fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT_EM)},
+      Platform.OS === 'ios' && {
+        transform: [{translateY: size * IOS_OFFSET_EM}],
+      },
       style,
     ]}
   />

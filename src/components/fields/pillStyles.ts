@@ -26,6 +26,8 @@ export const usePillStyles = makeStyles(colors => ({
     padding: 0,
     fontFamily,
     fontSize,
+    // Android's font padding is asymmetric for Poppins, and would shift the text up.
+    includeFontPadding: false,
     color: colors.text,
   },
 }));
