@@ -28,6 +28,8 @@ export const Standings: FC<StandingsProps> = ({
     renderItem={renderRow}
     initialNumToRender={12}
     windowSize={3}
+    // On by default on Android, where it is reported to crash when rows move or unmount.
+    removeClippedSubviews={false}
     keyboardShouldPersistTaps="handled"
     ListHeaderComponent={
       <TutorialTarget tip="live" style={styles.header}>
