@@ -59,6 +59,8 @@ const ToastPill: FC<ToastPillProps> = ({message, visible, error, action}) => {
           {action && (
             <Link
               label={action.label}
+              // The toast's swipe gesture would otherwise cancel any press that moves 2 points.
+              cancelable={false}
               onPress={() => {
                 Toast.hide();
                 action.onPress();

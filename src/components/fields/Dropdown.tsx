@@ -1,16 +1,19 @@
 import {type ReactNode, useId, useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import {Dropdown as ElementDropdown} from 'react-native-element-dropdown';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   type IconName,
   makeStyles,
   radius,
   size,
   space,
+  useLayout,
   useTheme,
 } from '../../utils';
 import {moveWithArrows} from '../base/keys';
 import {Text} from '../base/Text';
+import {useKeyboardHeight} from '../base/useKeyboardHeight';
 import type {ChoiceProps, Option} from '../controls/option';
 import {DropdownOption} from './DropdownOption';
 import {Field, type FieldProps} from './Field';
@@ -27,6 +30,14 @@ interface DropdownProps<Value> extends ChoiceProps<Value>, FieldProps {
 /** Up to this many options, which is the list of sports, scrolling beats typing. */
 const LONGEST_WITHOUT_SEARCH = 12;
 
+/** Positions the list above the keyboard, which would otherwise cover the search results. */
+function useKeyboardAvoidingStyle(): ViewStyle | null {
+  const keyboardHeight = useKeyboardHeight();
+  const top = useSafeAreaInsets().top + space.sm;
+  const maxHeight = useLayout().height - keyboardHeight - top - space.sm;
+  return keyboardHeight > 0 ? {position: 'absolute', top, maxHeight} : null;
+}
+
 export const Dropdown = <Value extends string>({
   options,
   value,
@@ -41,6 +52,8 @@ export const Dropdown = <Value extends string>({
   const listId = useId();
   const noteId = useId();
   const [query, setQuery] = useState('');
+  const isSearchable = options.length > LONGEST_WITHOUT_SEARCH;
+  const keyboardAvoidingStyle = useKeyboardAvoidingStyle();
   // The library writes an index into each option that it is given.
   const data = useMemo(() => options.map(option => ({...option})), [options]);
 
@@ -54,9 +67,9 @@ export const Dropdown = <Value extends string>({
         valueField="value"
         inverted={false}
         autoScroll={false}
-        search={options.length > LONGEST_WITHOUT_SEARCH}
+        search={isSearchable}
         activeColor={colors.tint}
-        containerStyle={styles.list}
+        containerStyle={[styles.list, isSearchable && keyboardAvoidingStyle]}
         modalProps={{'aria-label': field.label, ...moveWithArrows}}
         flatListProps={{
           ...asListbox,

@@ -67,6 +67,8 @@ export const TextField: FC<TextFieldProps> = ({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
+          // On iOS, a numeric keypad has no return key unless `enterKeyHint` is set.
+          enterKeyHint={input.inputMode === 'numeric' ? 'done' : undefined}
           {...(password && {
             secureTextEntry: !revealed,
             autoCapitalize: 'none',

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, space, useLayout} from '../../utils';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
@@ -18,6 +19,7 @@ export const Dialog: FC<ModalProps> = ({
 }) => {
   const styles = useStyles();
   const {width, height} = useLayout();
+  const insets = useSafeAreaInsets();
   const phase = useModalPhase(visible, onHidden);
 
   return (
@@ -48,7 +50,7 @@ export const Dialog: FC<ModalProps> = ({
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
-          style={styles.centre}>
+          style={[styles.centre, {paddingTop: insets.top}]}>
           <View style={styles.dialog} onAccessibilityEscape={onClose}>
             <ModalContent closing={phase === 'closing'}>
               <ScrollView

@@ -1,11 +1,11 @@
 import {type ComponentRef, type FC, useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useLayout} from '../../utils';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
+import {useKeyboardHeight} from '../base/useKeyboardHeight';
 import {IconButton} from '../controls/IconButton';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
@@ -26,9 +26,7 @@ export const Sheet: FC<ModalProps> = ({
   const styles = useStyles();
   const layout = useLayout();
   const {top, bottom} = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
-    visible && isVisible ? height : 0,
-  );
+  const keyboardHeight = useKeyboardHeight();
   const phase = useModalPhase(visible, onHidden);
   const sheet = useRef<ComponentRef<typeof BottomSheet>>(null);
 

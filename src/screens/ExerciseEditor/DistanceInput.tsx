@@ -38,6 +38,7 @@ export const DistanceInput: FC<DistanceInputProps> = ({
         aria-invalid={Boolean(error)}
         accessibilityHint={error}
         inputMode="decimal"
+        enterKeyHint="done"
         placeholder="–"
         placeholderTextColor={colors.quiet}
         keyboardAppearance={dark ? 'dark' : 'light'}

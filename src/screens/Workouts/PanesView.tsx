@@ -43,6 +43,7 @@ export const PanesView: FC<PanesViewProps> = ({children, ...list}) => {
         <View style={styles.calendar}>
           {hasThree ? (
             <ScrollView
+              keyboardShouldPersistTaps="handled"
               style={{marginVertical: -gutter}}
               contentContainerStyle={[styles.cards, {paddingVertical: gutter}]}>
               <CalendarCard history={history} />
