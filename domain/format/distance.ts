@@ -11,7 +11,7 @@ export const METRES_IN: Record<DistanceUnit, number> = {
 const DECIMALS: Record<DistanceUnit, number> = {m: 2, km: 3, yd: 2, mi: 3};
 const SIGNIFICANT_DIGITS = 3;
 
-/** The figure alone, without trailing zeros. */
+/** The bare number, for an input or a CSV cell: no unit, trailing zeros or thousands separator. */
 export function formatDistance(
   distanceM: number | null,
   unit: DistanceUnit,

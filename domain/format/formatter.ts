@@ -1,4 +1,5 @@
 import type {Units} from '../model';
+import {groupThousands} from './count';
 import {formatDistance} from './distance';
 import {formatSpeed} from './speed';
 import {formatGap, formatTime} from './time';
@@ -22,6 +23,8 @@ export function createFormatter(
   {timeFormat, distanceUnit, speedUnit}: Units,
   resolutionMs: number,
 ): Formatter {
+  const distance: Formatter['distance'] = distanceM =>
+    groupThousands(formatDistance(distanceM, distanceUnit));
   return {
     timeFormat,
     distanceUnit,
@@ -31,9 +34,8 @@ export function createFormatter(
     speed: speedMps => formatSpeed(speedMps, speedUnit),
     speedWithUnit: speedMps =>
       withUnit(formatSpeed(speedMps, speedUnit), speedUnit),
-    distance: distanceM => formatDistance(distanceM, distanceUnit),
-    distanceWithUnit: distanceM =>
-      withUnit(formatDistance(distanceM, distanceUnit), distanceUnit),
+    distance,
+    distanceWithUnit: distanceM => withUnit(distance(distanceM), distanceUnit),
     hrShare: (hr, maxHr) =>
       hr && maxHr ? `${Math.round((hr * 100) / maxHr)}%` : '',
   };

@@ -70,6 +70,16 @@ test.each([
   expect(parseDistance(typed, unit)).toBe(distanceM);
 });
 
+test.each([
+  [999.5, '999.5 m'],
+  [1500, '1,500 m'],
+  [1234567.25, '1,234,567.25 m'],
+  [0.00125, '0.00125 m'],
+])('%d m is displayed as %s', (distanceM, expected) => {
+  const {distanceWithUnit} = createFormatter(DEFAULT_SETTINGS, 20);
+  expect(distanceWithUnit(distanceM)).toBe(expected);
+});
+
 test('a missing figure is blank', () => {
   const {time, gap, speedWithUnit, distanceWithUnit, hrShare} = createFormatter(
     DEFAULT_SETTINGS,

@@ -9,7 +9,7 @@ import {
   withoutTransmitter,
   withTransmitterAdded,
 } from '../../../domain/courseDraft';
-import {formatDistance} from '../../../domain/format';
+import {formatDistance, groupThousands} from '../../../domain/format';
 import {LIMITS} from '../../../domain/model';
 import {
   isClosed,
@@ -54,7 +54,7 @@ export const CourseEditor: FC<CourseEditorProps> = ({form}) => {
         </Text>
         <Text variant="caption" color="quiet" style={styles.total}>
           {totalM > 0 &&
-            `${formatDistance(totalM, unit)} ${unit} ${isLoop ? 'a lap' : 'in all'}`}
+            `${groupThousands(formatDistance(totalM, unit))} ${unit} ${isLoop ? 'a lap' : 'in all'}`}
         </Text>
         <Link
           icon="plus"

@@ -12,6 +12,9 @@ interface DistanceInputProps {
   onBlur: () => void;
 }
 
+/** A longer value needs the unit's width too. */
+const MAX_LENGTH_WITH_UNIT = 6;
+
 /** A field narrow enough for three to stand under the track of a small phone. */
 export const DistanceInput: FC<DistanceInputProps> = ({
   label,
@@ -50,9 +53,11 @@ export const DistanceInput: FC<DistanceInputProps> = ({
           onBlur();
         }}
       />
-      <Text aria-hidden color="quiet">
-        {unit}
-      </Text>
+      {input.value.length <= MAX_LENGTH_WITH_UNIT && (
+        <Text aria-hidden color="quiet">
+          {unit}
+        </Text>
+      )}
     </View>
   );
 };

@@ -1,5 +1,9 @@
 import type {Formatter} from '../../../domain/format';
-import {createFormatter} from '../../../domain/format';
+import {
+  createFormatter,
+  formatDistance,
+  missingPassesNote,
+} from '../../../domain/format';
 import type {Detection, Units, Workout} from '../../../domain/model';
 import type {CountedLap, Lap, Standing} from '../../../domain/timing';
 import {counts, speedMps, Timing} from '../../../domain/timing';
@@ -29,6 +33,8 @@ export interface ReportRow {
 export interface Report {
   workout: Workout;
   format: Formatter;
+  /** Null if every detection of the workout could be read. */
+  missingPassesWarning: string | null;
   /** Each with all their laps, also those that do not count. */
   standings: (Standing & {laps: readonly Lap[]})[];
   columns: Column[];
@@ -41,7 +47,7 @@ export const timeUnitOf = ({timeFormat}: Units): string =>
   timeFormat === 'ss.hh' ? 's' : 'min:s';
 
 function lapColumns(format: Formatter): Column[] {
-  const {time, distance, speed, distanceUnit, speedUnit} = format;
+  const {time, speed, distanceUnit, speedUnit} = format;
   const timeUnit = timeUnitOf(format);
   return [
     {heading: 'Lap', unit: '', figureOf: lap => String(lap.number)},
@@ -51,7 +57,7 @@ function lapColumns(format: Formatter): Column[] {
     {
       heading: 'Distance',
       unit: distanceUnit,
-      figureOf: lap => distance(lap.distanceM),
+      figureOf: lap => formatDistance(lap.distanceM, distanceUnit),
     },
     {heading: 'Speed', unit: speedUnit, figureOf: lap => speed(lap.speedMps)},
     {heading: 'HR', unit: 'bpm', figureOf: lap => String(lap.hr || '')},
@@ -94,6 +100,7 @@ export function createReport({
   return {
     workout,
     format,
+    missingPassesWarning: missingPassesNote(workout, detections),
     standings,
     columns: lapColumns(format),
     intermediateColumns:

@@ -115,3 +115,11 @@ test.each([
 ])('the title %s makes a valid file name', async (title, name) => {
   expect((await exported({title})).name).toBe(name);
 });
+
+test('a distance has no thousands separator, which a spreadsheet could read as a decimal mark', async () => {
+  const {lines} = await exported(
+    {exercise: aPlan({segments: course('1→1', 1500.5)})},
+    {decimalMark: ','},
+  );
+  expect(lines[1].split(';')[5]).toBe('1500,5');
+});

@@ -45,6 +45,16 @@ test('a workout without laps says so', async () => {
   expect(html).not.toMatch(/NaN|Infinity|undefined|<table/);
 });
 
+test('a workout with unreadable passes warns that laps are missing', async () => {
+  const html = await htmlOf({detectionCount: 5}, passes('1@0 1@12340'));
+  expect(html).toContain('Up to 3 passes could not be read');
+});
+
+test('a workout with all of its passes has no warning', async () => {
+  const html = await htmlOf({detectionCount: 2}, passes('1@0 1@12340'));
+  expect(html).not.toContain('could not be read');
+});
+
 test('a workout too long for a PDF is pointed to the CSV', async () => {
   const script = Array.from(
     {length: 20_002},

@@ -18,6 +18,7 @@ export const STYLES = markup`<style>
   h1 { margin: 0; font-size: 18px; line-height: 24px; text-align: right; }
   h2 { margin: 16px 0 4px; font-size: 14px; line-height: 20px; break-after: avoid; }
   .about { margin: 10px 0 12px; color: ${colors.quiet}; }
+  .warning { margin: 0 0 12px; font-weight: 600; color: ${colors.danger}; }
   .note { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; }
 
   .tiles { display: flex; gap: 6px; }

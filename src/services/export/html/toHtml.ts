@@ -12,6 +12,8 @@ import {tablesOf} from './tables';
 
 /** The height of the title, summary and chart, in table rows. */
 const OPENING_ROWS = 20;
+/** The height of the warning about unreadable passes, in table rows. */
+const WARNING_ROWS = 2;
 
 function aboutOf(workout: Workout): Markup {
   const {name, sport} = workout.exercise;
@@ -20,7 +22,9 @@ function aboutOf(workout: Workout): Markup {
 
 /** A whole page, to be printed on A4. It loads nothing and runs nothing. */
 export function toHtml(report: Report): string {
+  const {missingPassesWarning} = report;
   const {title, note} = report.workout;
+  const openingRows = OPENING_ROWS + (missingPassesWarning ? WARNING_ROWS : 0);
   return markup`<!doctype html>
     <html lang="en">
       <head>
@@ -32,9 +36,10 @@ export function toHtml(report: Report): string {
       <body>
         <header><i>Lap<span>beam</span></i><h1>${typed(title)}</h1></header>
         <p class="about">${aboutOf(report.workout)}</p>
+        ${missingPassesWarning ? markup`<p class="warning">${missingPassesWarning}</p>` : ''}
         ${summaryOf(report)}
         ${chartOf(report)}
-        ${pagedTables(tablesOf(report), OPENING_ROWS)}
+        ${pagedTables(tablesOf(report), openingRows)}
         ${note && markup`<h2>Note</h2><p class="note">${note}</p>`}
       </body>
     </html>`.source;
