@@ -4,6 +4,10 @@ import type {Settings} from '../../domain/model';
 import {type Guide, guideSlice} from '../screens/Onboarding/guide.slice';
 import {type Setup, setupSlice} from '../screens/NewSession/setup.slice';
 import {settingsSlice} from '../screens/Settings/settings.slice';
+import {
+  type StorageBanner,
+  storageBannerSlice,
+} from '../screens/Shell/storageBanner.slice';
 import {type ExportOptions, exportSlice} from '../screens/Workout/export.slice';
 import {type Browsing, workoutsSlice} from '../screens/Workouts/workouts.slice';
 import type {AccountState} from '../services/account';
@@ -29,6 +33,7 @@ export interface RootState {
   records: RecordsSnapshot;
   settings: Settings;
   setup: Setup;
+  storageBanner: StorageBanner;
   storageHealth: StorageHealth;
   sync: SyncStatus;
 }
@@ -57,6 +62,7 @@ export const createRootReducer = (
     records: mirror('records', services.store.records),
     settings: settingsSlice.reducer,
     setup: setupSlice.reducer,
+    storageBanner: storageBannerSlice.reducer,
     storageHealth: mirror('storageHealth', services.disk.health),
     sync: mirror('sync', services.sync.status),
   });

@@ -88,3 +88,13 @@ test('a workout with damaged passes keeps its card, and says what is missing', a
   await press('button', /Speed day/);
   expect(await screen.findByText(/5 passes.*not be read/)).toBeOnTheScreen();
 });
+
+test('hiding the warning of unreadable data hides it on every screen', async () => {
+  const {press, platform} = await launchWithWorkout();
+  platform.disk.corrupt(/batch/);
+  await press('button', /Speed day/);
+  await press('button', 'Hide');
+  await press('button', 'Back');
+  await screen.findByRole('button', {name: 'Filters'});
+  expect(screen.queryByText('Some saved data could not be read')).toBeNull();
+});

@@ -1,14 +1,26 @@
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {Banner} from '../../components';
-import {selectStorageHealth, useAppSelector, useServices} from '../../core';
+import {
+  selectStorageHealth,
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../core';
 import {useLayout} from '../../utils';
+import {
+  selectDismissedUnreadableCount,
+  unreadableWarningDismissed,
+} from './storageBanner.slice';
 import {storageWarning} from './storageWarning';
 
 export const StorageBannerContainer: FC = () => {
   const {disk} = useServices();
   const {gutter} = useLayout();
-  const warning = storageWarning(useAppSelector(selectStorageHealth));
-  const [dismissed, setDismissed] = useState(false);
+  const dispatch = useAppDispatch();
+  const health = useAppSelector(selectStorageHealth);
+  const dismissed =
+    health.unreadableCount <= useAppSelector(selectDismissedUnreadableCount);
+  const warning = storageWarning(health);
 
   if (!warning || (dismissed && warning.remedy === 'dismiss')) {
     return null;
@@ -16,7 +28,11 @@ export const StorageBannerContainer: FC = () => {
   const {title, message, remedy} = warning;
   const actions = {
     retry: {label: 'Retry', onPress: () => disk.flush()},
-    dismiss: {label: 'Hide', onPress: () => setDismissed(true)},
+    dismiss: {
+      label: 'Hide',
+      onPress: () =>
+        dispatch(unreadableWarningDismissed(health.unreadableCount)),
+    },
   };
   return (
     <Banner
