@@ -7,7 +7,7 @@ const WIDEST_BAR = 60;
 const WIDEST_SLOT = 120;
 const GROUP_GAP_SLOTS = 0.5;
 const CORNER = 5;
-const NAME_STRIDES = [1, 2, 5, 10, 20, 50, 100];
+const NAME_STRIDES = [2, 5, 10, 20, 50, 100];
 
 interface Group {
   firstIndex: number;
@@ -26,21 +26,28 @@ function barPath(
   return `M${px(centreX - width / 2)} ${bottom}V${px(top + corner)}${arc} ${-corner}h${px(width - 2 * corner)}${arc} ${corner}V${bottom}`;
 }
 
-/** Full names if they fit, else short ones, else every second, fifth or tenth of those. */
+/** The longest form that fits every group, or else the shortest form on every nth group. */
 function groupNames(
   groups: Group[],
   series: Series,
   frame: Frame,
 ): ChartLabel[] {
-  const named = (form: 0 | 1): ChartLabel[] =>
-    groups.map(({firstIndex, fromX, toX}) =>
-      underAxis(frame, series.namesAt(firstIndex)[form], (fromX + toX) / 2),
+  const labelsByForm = series
+    .namesAt(0)
+    .map((_, formIndex) =>
+      groups.map(({firstIndex, fromX, toX}) =>
+        underAxis(
+          frame,
+          series.namesAt(firstIndex)[formIndex] ?? '',
+          (fromX + toX) / 2,
+        ),
+      ),
     );
-  const short = named(1);
+  const shortestLabels = labelsByForm.at(-1) ?? [];
   const choices = [
-    named(0),
+    ...labelsByForm,
     ...NAME_STRIDES.map(stride =>
-      short.filter((_, index) => (index + 1) % stride === 0),
+      shortestLabels.filter((_, index) => (index + 1) % stride === 0),
     ),
   ];
   return choices.find(labels => keepClear(labels, frame.fontSize)) ?? [];

@@ -1,5 +1,5 @@
 import type {Formatter} from '../format';
-import {countOf, formatCount} from '../format';
+import {countOf, formatCount, initialsOf} from '../format';
 import type {Lap, Standing} from '../timing';
 import {counts} from '../timing';
 import {drawBand} from './band';
@@ -99,7 +99,7 @@ export function lapChart(
   return draw({laps, caption: 'per lap', groupOf, namesAt}, format, size);
 }
 
-/** Each athlete's best lap in the order of the standings, under their name or else their rank. */
+/** Each athlete's best lap in the order of the standings, under their name, initials or rank. */
 export function teamChart(
   standings: readonly Standing[],
   format: Formatter,
@@ -109,12 +109,12 @@ export function teamChart(
   return draw(
     {
       laps: timed.flatMap(({bestLap}) => bestLap ?? []),
-      caption: 'of each athlete’s best lap, by rank',
+      caption: 'of best lap, by rank',
       groupOf: (_, index) => index,
-      namesAt: index => [
-        timed[index]?.athlete.name ?? '',
-        String(timed[index]?.rank),
-      ],
+      namesAt: index => {
+        const name = timed[index]?.athlete.name ?? '';
+        return [name, initialsOf(name), String(timed[index]?.rank)];
+      },
     },
     format,
     size,

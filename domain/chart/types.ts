@@ -54,6 +54,6 @@ export interface Series {
   points: Point[];
   /** The value of a point, as the tables write it. */
   figureAt(index: number): string;
-  /** What to call a point's group: in full, and where that does not fit. */
-  namesAt(index: number): [full: string, short: string];
+  /** What to call a point's group: from the longest form to the shortest. */
+  namesAt(index: number): [full: string, short: string, ...shorter: string[]];
 }

@@ -1,6 +1,7 @@
 export * from './count';
 export {formatDistance, parseDistance} from './distance';
 export * from './formatter';
+export * from './initials';
 export * from './labels';
 export * from './speed';
 export {formatElapsed, formatTime} from './time';

@@ -12,7 +12,7 @@ export {Badge} from './cards/Badge';
 export {Card} from './cards/Card';
 export {CardHeading} from './cards/CardHeading';
 export {CountBadge} from './cards/CountBadge';
-export {IconDisc, initialsOf} from './cards/IconDisc';
+export {IconDisc} from './cards/IconDisc';
 export {Inset} from './cards/Inset';
 export {ListRow} from './cards/ListRow';
 export {MedallionCard} from './cards/MedallionCard';

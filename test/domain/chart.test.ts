@@ -122,7 +122,7 @@ test.each([1, 12, 56, 57, 500, 50_000])(
   },
 );
 
-test('a team’s best laps stand under their names, or their ranks where names do not fit', () => {
+test('a team’s best laps stand under their names, then initials, then ranks, as space runs out', () => {
   const chartOfTeam = (...names: string[]) => {
     const roster = rosterOf(
       names.map((name, place) => anAthlete({name, chipId: `C${place}`})),
@@ -134,10 +134,20 @@ test('a team’s best laps stand under their names, or their ranks where names d
     return teamChart(standings, createFormatter(DEFAULT_SETTINGS, 20), PHONE)!;
   };
   expect(axis(chartOfTeam('Ada', 'Ben'), 'middle')).toEqual(['Ben', 'Ada']);
-  expect(axis(chartOfTeam('Ada', 'Ben', 'Cleo'.repeat(15)), 'middle')).toEqual([
-    '1',
+  expect(
+    axis(chartOfTeam('Ada Roe', 'Ben', 'Cleo'.repeat(15)), 'middle'),
+  ).toEqual(['C', 'B', 'AR']);
+  expect(axis(chartOfTeam(...Array(20).fill('Ada Roe')), 'middle')).toEqual([
     '2',
-    '3',
+    '4',
+    '6',
+    '8',
+    '10',
+    '12',
+    '14',
+    '16',
+    '18',
+    '20',
   ]);
 });
 

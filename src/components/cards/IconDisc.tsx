@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
+import {initialsOf} from '../../../domain/format';
 import {type IconName, makeStyles, radius} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
@@ -11,15 +12,6 @@ interface IconDiscProps {
   name?: string;
   size?: number;
   count?: number;
-}
-
-/** The first letters of the first and the last word. */
-export function initialsOf(name: string): string {
-  const letters = name
-    .trim()
-    .split(/\s+/)
-    .map(word => Array.from(word)[0]);
-  return [letters.shift(), letters.pop()].join('').toUpperCase();
 }
 
 export const IconDisc: FC<IconDiscProps> = ({

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Icon, initialsOf, Row, Text, Touchable} from '../../components';
+import {initialsOf} from '../../../domain/format';
+import {Icon, Row, Text, Touchable} from '../../components';
 import {makeStyles, radius, size, space, useLayout} from '../../utils';
 import type {SyncSummary} from '../Sync/useSyncSummary';
 

@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
-import {formatCount} from '../../../domain/format';
+import {formatCount, initialsOf} from '../../../domain/format';
 import type {RecordKind} from '../../../domain/model';
-import {initialsOf, type MedallionCard} from '../../components';
+import type {MedallionCard} from '../../components';
 import {selectRecords, useAppSelector} from '../../core';
 import {selectAccount} from '../Account/account.slice';
 import {useSyncSummary} from '../Sync/useSyncSummary';
