@@ -1,7 +1,7 @@
 import {darkColors, lightColors} from './colors';
-import {useTheme} from './theme';
 
-const day = {
+/** The theme's colours, and those that only the illustrations use. */
+export const lightArtColors = {
   ...lightColors,
   sun: '#C8EDFB',
   cloud: '#FFFFFF',
@@ -12,14 +12,13 @@ const day = {
   farLimb: '#59616B',
 };
 
-const dusk: typeof day = {
-  ...day,
+export type ArtColors = typeof lightArtColors;
+
+export const darkArtColors: ArtColors = {
+  ...lightArtColors,
   ...darkColors,
   sun: '#1E4A60',
   cloud: '#35657D',
   hills: '#2B7396',
   farLimb: '#9AA7B4',
 };
-
-/** The theme's colours, and those that only the illustrations use. */
-export const useArtColors = (): typeof day => (useTheme().dark ? dusk : day);

@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
+import {type ArtColors, darkArtColors, lightArtColors} from './artColors';
 import {type Colors, darkColors, lightColors} from './colors';
 
 export interface Theme {
@@ -13,6 +14,9 @@ export const darkTheme: Theme = {dark: true, colors: darkColors};
 export const ThemeContext = createContext(lightTheme);
 
 export const useTheme = (): Theme => useContext(ThemeContext);
+
+export const useArtColors = (): ArtColors =>
+  useTheme().dark ? darkArtColors : lightArtColors;
 
 /** Builds a style sheet once for each theme, and gives the hook that picks between them. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

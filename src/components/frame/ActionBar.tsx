@@ -24,5 +24,7 @@ const useStyles = makeStyles(colors => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
+    // A hairline that separates the bar from a card scrolling under it.
+    boxShadow: `0 -1px 0 ${colors.line}`,
   },
 }));

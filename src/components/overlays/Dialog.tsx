@@ -84,6 +84,8 @@ const useStyles = makeStyles(colors => ({
     maxWidth: 440,
     maxHeight: '85%',
     borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
   },
   content: {gap: space.md, padding: space.xl},

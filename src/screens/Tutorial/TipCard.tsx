@@ -1,14 +1,7 @@
 import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, Link, Row, Text} from '../../components';
-import {
-  darkTheme,
-  lightTheme,
-  space,
-  ThemeContext,
-  useLayout,
-  useTheme,
-} from '../../utils';
+import {darkTheme, space, ThemeContext, useLayout} from '../../utils';
 import {announce} from './attention';
 import {BRIEF_TIP_MS, type Tip, TIPS} from './tips';
 
@@ -20,12 +13,11 @@ interface TipCardProps {
 
 const WIDEST = 400;
 
+/** Dark in both themes, like the bubble that `TipOverlay` draws around it. */
 export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
   const {title, text, button, brief} = tip;
   const card = useRef<View>(null);
   const width = Math.min(WIDEST, useLayout().width - 2 * space.lg);
-  // The bubble is dark on a light page and light on a dark one.
-  const opposite = useTheme().dark ? lightTheme : darkTheme;
 
   useEffect(() => announce(card.current, `${title}. ${text}`), [title, text]);
   useEffect(() => {
@@ -36,7 +28,7 @@ export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
   }, [brief, onNext]);
 
   return (
-    <ThemeContext value={opposite}>
+    <ThemeContext value={darkTheme}>
       <View
         ref={card}
         role="dialog"

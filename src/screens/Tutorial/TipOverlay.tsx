@@ -1,8 +1,13 @@
 import {type FC, type ReactElement, useEffect, useRef, useState} from 'react';
-import {type LayoutRectangle, useWindowDimensions, View} from 'react-native';
+import {
+  type LayoutRectangle,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Tooltip from 'react-native-walkthrough-tooltip';
-import {makeStyles, radius, space, useLayout} from '../../utils';
+import {darkColors, radius, space, useLayout} from '../../utils';
 import {scrollTo} from './attention';
 import {placeTip} from './placeTip';
 
@@ -16,7 +21,6 @@ const FOLLOW_MS = 100;
 
 /** A bubble that points at its target. Touches beside it reach the app. */
 export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
-  const styles = useStyles();
   const app = useLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -70,8 +74,12 @@ export const TipOverlay: FC<TipOverlayProps> = ({target, children}) => {
   );
 };
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   anchor: {position: 'absolute', height: 1, pointerEvents: 'none'},
-  bubble: {padding: 0, borderRadius: radius.tile, backgroundColor: colors.text},
-}));
+  bubble: {
+    padding: 0,
+    borderRadius: radius.tile,
+    backgroundColor: darkColors.line,
+  },
+});
