@@ -9,6 +9,7 @@ import {
   Screen,
   SPORT_OPTIONS,
   type Stat,
+  Text,
 } from '../../components';
 import {TutorialOfferContainer} from '../Tutorial/TutorialOfferContainer';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
@@ -16,6 +17,7 @@ import {CourseCard} from './CourseCard';
 import {LINK_WORDS} from './linkWords';
 import {ReceiverCard, type ReceiverCardProps} from './ReceiverCard';
 import {ReceiverPrompt, type ReceiverPromptProps} from './ReceiverPrompt';
+import {getStartHint} from './startHint';
 import type {SetupForm} from './useSetup';
 import {WhoFields} from './WhoFields';
 
@@ -41,12 +43,22 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
   const {sport, exercise, exercises} = form.choices;
   const {short, isBusy} = LINK_WORDS[receiver.link];
   const isConnected = receiver.link === 'connected';
+  const startHint = getStartHint(form, receiver.link);
 
   return (
     <Screen
       title="New session"
       actions={
         <>
+          {startHint && (
+            <Text
+              variant="small"
+              color="quiet"
+              align="center"
+              style={styles.startHint}>
+              {startHint}
+            </Text>
+          )}
           {receiver.link === 'idle' && (
             <Button
               grow
@@ -59,7 +71,7 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
             <Button
               icon="play"
               label="Start session"
-              disabled={!isConnected || form.present.length === 0}
+              disabled={startHint !== null}
               onPress={form.start}
             />
           </TutorialTarget>
@@ -115,4 +127,5 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
 
 const styles = StyleSheet.create({
   start: {flexGrow: 1},
+  startHint: {width: '100%', marginTop: -6},
 });
