@@ -7,7 +7,6 @@ const LAP_METRICS: Metric[] = [
   'lapTime',
   'split',
   'best',
-  'slowest',
   'gap',
   'speed',
   'ranking',

@@ -130,11 +130,15 @@ export class Timing {
             ? {
                 chipId,
                 passCount: first.passes.length,
-                hidden: this.attribution.hiddenChips.has(chipId),
+                hidden: this.isChipHidden(chipId),
               }
             : [],
       )
       .sort((a, b) => (a.chipId < b.chipId ? -1 : 1));
+  }
+
+  isChipHidden(chipId: string): boolean {
+    return this.attribution.hiddenChips.has(chipId);
   }
 
   /** The pass that a hand-over of this chip names. Null if the chip has not been heard. */

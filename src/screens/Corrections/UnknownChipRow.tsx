@@ -5,36 +5,45 @@ import type {UnknownChip} from '../../../domain/timing';
 import {Button, Icon, IconButton, ListRow} from '../../components';
 
 interface UnknownChipRowProps {
-  chip: UnknownChip;
+  /** One chip is shown by its id, several by their count. */
+  chips: readonly UnknownChip[];
   onAssign: () => void;
   onHide: () => void;
 }
 
 export const UnknownChipRow: FC<UnknownChipRowProps> = ({
-  chip: {chipId, passCount},
+  chips,
   onAssign,
   onHide,
-}) => (
-  <ListRow
-    tone="attention"
-    title="Unknown chip"
-    detail={`${chipId} · ${countOf(passCount, 'pass', 'passes')}`}
-    leading={<Icon name="help-circle-outline" />}
-    style={styles.row}>
-    <IconButton
-      icon="eye-off-outline"
-      label={`Hide chip ${chipId}`}
-      color="quiet"
-      onPress={onHide}
-    />
-    <Button
-      label="Assign"
-      aria-label={`Assign chip ${chipId}`}
-      style={styles.assign}
-      onPress={onAssign}
-    />
-  </ListRow>
-);
+}) => {
+  const chipId = chips.length === 1 ? chips[0]?.chipId : undefined;
+  const subject = chipId
+    ? `chip ${chipId}`
+    : countOf(chips.length, 'unknown chip');
+  const passCount = chips.reduce((sum, chip) => sum + chip.passCount, 0);
+  const passLabel = countOf(passCount, 'pass', 'passes');
+  return (
+    <ListRow
+      tone="attention"
+      title={chipId ? 'Unknown chip' : subject}
+      detail={chipId ? `${chipId} · ${passLabel}` : passLabel}
+      leading={<Icon name="help-circle-outline" />}
+      style={styles.row}>
+      <IconButton
+        icon="eye-off-outline"
+        label={`Hide ${subject}`}
+        color="quiet"
+        onPress={onHide}
+      />
+      <Button
+        label="Assign"
+        aria-label={`Assign ${subject}`}
+        style={styles.assign}
+        onPress={onAssign}
+      />
+    </ListRow>
+  );
+};
 
 const styles = StyleSheet.create({
   row: {gap: 6, paddingHorizontal: 6},

@@ -2,9 +2,8 @@ import {type FC, useState} from 'react';
 import {countOf} from '../../../domain/format';
 import type {Workout} from '../../../domain/model';
 import type {UnknownChip} from '../../../domain/timing';
-import {Link} from '../../components';
+import {PagedRows, Sheet, Text} from '../../components';
 import {AssignChipContainer} from './AssignChipContainer';
-import {RowList} from './RowList';
 import {UnknownChipRow} from './UnknownChipRow';
 import {useCorrections} from './useCorrections';
 
@@ -14,60 +13,66 @@ interface UnknownChipsContainerProps {
   chips: readonly UnknownChip[];
 }
 
-/** Another club's squad on the same track must not push the times off the screen. */
-const SHOWN_AT_FIRST = 3;
-
-/** A row for each unknown chip, to assign it or to hide it. */
+/** Renders one row for any number of chips, so that they never displace the results. */
 export const UnknownChipsContainer: FC<UnknownChipsContainerProps> = ({
   workout,
   chips,
 }) => {
-  const {make, takeBack} = useCorrections(workout);
-  const [assigning, setAssigning] = useState<string | null>(null);
-  const [showsAll, setShowsAll] = useState(false);
-  const hidden = chips.filter(chip => chip.hidden);
-  const open = chips.filter(chip => !chip.hidden);
-  const shown = showsAll ? open : open.slice(0, SHOWN_AT_FIRST);
+  const {make, makeAll} = useCorrections(workout);
+  const [selectedChipId, setSelectedChipId] = useState<string | null>(null);
+  const [isListOpen, setListOpen] = useState(false);
+  const visibleChips = chips.filter(chip => !chip.hidden);
 
-  const hide = (chipId: string): void =>
+  const assignChip = (chipId: string): void => {
+    setListOpen(false);
+    setSelectedChipId(chipId);
+  };
+  const hideChip = (chipId: string): void => {
+    setListOpen(false);
     make({kind: 'hideChip', chipId}, `Chip ${chipId} hidden`);
-  const showHidden = (): void =>
-    takeBack(
-      hidden.map(({chipId}) => ({kind: 'hideChip', chipId})),
-      `${countOf(hidden.length, 'chip')} shown again`,
+  };
+  const hideAllChips = (): void =>
+    makeAll(
+      visibleChips.map(({chipId}) => ({kind: 'hideChip', chipId})),
+      `${countOf(visibleChips.length, 'chip')} hidden`,
     );
+
+  const chipRows = (
+    <PagedRows items={visibleChips}>
+      {chip => (
+        <UnknownChipRow
+          key={chip.chipId}
+          chips={[chip]}
+          onAssign={() => assignChip(chip.chipId)}
+          onHide={() => hideChip(chip.chipId)}
+        />
+      )}
+    </PagedRows>
+  );
 
   return (
     <>
-      {open.length > 0 && (
-        <RowList>
-          {shown.map(chip => (
-            <UnknownChipRow
-              key={chip.chipId}
-              chip={chip}
-              onAssign={() => setAssigning(chip.chipId)}
-              onHide={() => hide(chip.chipId)}
-            />
-          ))}
-          {shown.length < open.length && (
-            <Link
-              label={`Show ${countOf(open.length - shown.length, 'more unknown chip')}`}
-              onPress={() => setShowsAll(true)}
-            />
-          )}
-        </RowList>
-      )}
-      {hidden.length > 0 && (
-        <Link
-          icon="eye-outline"
-          label={`Show ${countOf(hidden.length, 'hidden chip')}`}
-          onPress={showHidden}
+      {visibleChips.length === 1 && chipRows}
+      {visibleChips.length > 1 && (
+        <UnknownChipRow
+          chips={visibleChips}
+          onAssign={() => setListOpen(true)}
+          onHide={hideAllChips}
         />
       )}
+      <Sheet
+        visible={isListOpen}
+        title="Unknown chips"
+        onClose={() => setListOpen(false)}>
+        <Text color="quiet">
+          Assign those of your athletes, and hide another club’s.
+        </Text>
+        {chipRows}
+      </Sheet>
       <AssignChipContainer
         workout={workout}
-        chipId={assigning}
-        onClose={() => setAssigning(null)}
+        chipId={selectedChipId}
+        onClose={() => setSelectedChipId(null)}
       />
     </>
   );

@@ -13,6 +13,7 @@ export interface Corrector {
     athlete?: RosterEntry,
     onUndone?: () => void,
   ): void;
+  makeAll(corrections: readonly Correction[], done: string): void;
   takeBack(corrections: readonly Correction[], done: string): void;
 }
 
@@ -56,6 +57,12 @@ export function useCorrections({
         undoCorrection(correction),
         done,
         onUndone,
+      ),
+    makeAll: (corrections, done) =>
+      amendWithUndo(
+        inTurn(corrections.map(restore)),
+        inTurn(corrections.map(undoCorrection)),
+        done,
       ),
     takeBack: (corrections, done) =>
       amendWithUndo(

@@ -65,7 +65,7 @@ export const Tile: FC<TileProps> = ({
             label="Check this lap"
           />
         )}
-        {now.hasPersonalBest && (
+        {now.hasPersonalBest && now.isAtBest && (
           <Icon name="trophy" color="good" label="Personal best" />
         )}
         {isPinned && <Icon name="pin" color="quiet" label="Pinned" />}

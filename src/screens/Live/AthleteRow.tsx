@@ -39,7 +39,7 @@ const Cell: FC<CellProps> = ({value, width, size, color}) => (
 export const AthleteRow: FC<AthleteRowProps> = ({
   scene,
   now,
-  columns: {leadWidth, beside, besideWidth},
+  columns: {leadWidth, beside, besideWidth, isSingleLine},
   stopwatch,
   onPress,
 }) => {
@@ -47,11 +47,51 @@ export const AthleteRow: FC<AthleteRowProps> = ({
   const {standing, reading, gapMs} = now;
   const {athlete, rank, bestLap} = standing;
   const tone = rank === 1 ? 'best' : 'plain';
+
+  const name = (
+    <Text variant="strong" numberOfLines={2} style={styles.fill}>
+      {athlete.name}
+    </Text>
+  );
+  const cells = reading && (
+    <>
+      <Cell value={format.time(reading.timeMs)} width={leadWidth} size={26} />
+      {beside.includes('gap') && (
+        <Cell
+          value={gapMs === 0 ? '–' : format.gap(gapMs)}
+          width={besideWidth}
+          size={14}
+          color="quiet"
+        />
+      )}
+      {beside.includes('best') && (
+        <Cell
+          value={format.time(bestLap && bestLap.lapMs)}
+          width={besideWidth}
+          size={14}
+          color={now.isAtBest ? 'good' : 'text'}
+        />
+      )}
+    </>
+  );
+  // `stopwatch` shows the current rest; earlier rests are in the athlete's lap table.
+  const facts = (
+    <View style={[styles.facts, isSingleLine && styles.inlineFacts]}>
+      {stopwatch}
+      {factsOf(scene, now, [...beside, 'rest']).map(fact => (
+        <FactText key={fact.metric} fact={fact} />
+      ))}
+      {now.doubtfulLap && (
+        <DoubtMark lap={now.doubtfulLap} rules={scene.workout.exercise} />
+      )}
+    </View>
+  );
+
   return (
     <Inset
       tone={now.doubtfulLap ? 'attention' : tone}
       accessibilityHint="Opens their laps and their chip"
-      style={styles.row}
+      style={[styles.row, !isSingleLine && styles.twoLineRow]}
       onPress={onPress}>
       <Flash reading={reading} />
       <View style={styles.rank}>
@@ -62,45 +102,25 @@ export const AthleteRow: FC<AthleteRowProps> = ({
           </Figure>
         )}
       </View>
-      <View style={styles.fill}>
-        <Row gap={0} style={styles.figures}>
-          <Text variant="strong" numberOfLines={2} style={styles.fill}>
-            {athlete.name}
-          </Text>
-          {reading && (
-            <Cell
-              value={format.time(reading.timeMs)}
-              width={leadWidth}
-              size={26}
-            />
-          )}
-          {reading && beside.includes('gap') && (
-            <Cell
-              value={gapMs === 0 ? '–' : format.gap(gapMs)}
-              width={besideWidth}
-              size={14}
-              color="quiet"
-            />
-          )}
-          {reading && beside.includes('best') && (
-            <Cell
-              value={format.time(bestLap && bestLap.lapMs)}
-              width={besideWidth}
-              size={14}
-              color={now.isAtBest ? 'good' : 'text'}
-            />
-          )}
+      {isSingleLine ? (
+        <Row gap={0} style={styles.fill}>
+          {name}
+          {facts}
+          <Row
+            gap={0}
+            style={{minWidth: leadWidth + beside.length * besideWidth}}>
+            {cells}
+          </Row>
         </Row>
-        <View style={styles.facts}>
-          {stopwatch}
-          {factsOf(scene, now, beside).map(fact => (
-            <FactText key={fact.metric} fact={fact} />
-          ))}
-          {now.doubtfulLap && (
-            <DoubtMark lap={now.doubtfulLap} rules={scene.workout.exercise} />
-          )}
+      ) : (
+        <View style={styles.fill}>
+          <Row gap={0} style={styles.figures}>
+            {name}
+            {cells}
+          </Row>
+          {facts}
         </View>
-      </View>
+      )}
     </Inset>
   );
 };
@@ -112,11 +132,12 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginBottom: space.xs,
     paddingHorizontal: 6,
-    paddingBottom: 3,
     overflow: 'hidden',
   },
-  rank: {alignItems: 'center', paddingTop: 3},
+  twoLineRow: {paddingBottom: 3},
+  rank: {alignItems: 'center'},
   fill: {flex: 1, minWidth: 0},
   figures: {minHeight: 33, marginBottom: -3},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
+  inlineFacts: {flex: 1.3, paddingLeft: space.sm},
 });

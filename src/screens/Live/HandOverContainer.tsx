@@ -1,8 +1,9 @@
 import {type FC, Fragment} from 'react';
-import {Button, Row, Text} from '../../components';
+import {Button, Notice, Row, Text} from '../../components';
 import type {Workout} from '../../../domain/model';
 import {useAppSelector, useServices} from '../../core';
 import {useCorrections} from '../Corrections/useCorrections';
+import {selectIsCaughtUp} from '../NewSession/receiver.slice';
 import {type HandOver, handOversOf} from './handOvers';
 import {selectStanding} from './live.slice';
 
@@ -22,8 +23,15 @@ export const HandOverContainer: FC<HandOverContainerProps> = ({
   const {make} = useCorrections(workout);
   const standings = useAppSelector(({live}) => live?.standings);
   const standing = useAppSelector(state => selectStanding(state, athleteId));
+  const isCaughtUp = useAppSelector(selectIsCaughtUp);
   if (!standing || !standings) {
     return null;
+  }
+  // A hand-over applies after the last received pass, so it would move undelivered runs too.
+  if (!isCaughtUp) {
+    return (
+      <Notice message="Chips can change hands once the receiver is connected and has sent every time." />
+    );
   }
 
   const handOver = ({chipId, taker}: HandOver): void => {

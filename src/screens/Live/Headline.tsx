@@ -31,7 +31,7 @@ const LARGEST = 88;
 export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
   const [width, onLayout] = useCardWidth();
   const {format} = scene;
-  const {exercise} = scene.workout;
+  const {exercise, roster} = scene.workout;
   const {standing, reading} = now;
   const {athlete, rank, bestLap} = standing;
   const shows = (metric: Metric): boolean => exercise.metrics.includes(metric);
@@ -48,7 +48,9 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
     <>
       <View onLayout={onLayout}>
         <Row style={styles.centred}>
-          {shows('ranking') && rank !== null && <RankDisc rank={rank} />}
+          {shows('ranking') && roster.length > 1 && rank !== null && (
+            <RankDisc rank={rank} />
+          )}
           <Text variant="title" level={2} align="center" style={styles.name}>
             {athlete.name}
           </Text>
@@ -79,7 +81,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
           {now.doubtfulLap && (
             <DoubtMark lap={now.doubtfulLap} rules={exercise} />
           )}
-          {now.hasPersonalBest && <PersonalBestMark />}
+          {now.hasPersonalBest && now.isAtBest && <PersonalBestMark />}
         </View>
       </View>
       {bestLap && shows('best') && (
@@ -89,7 +91,11 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
               ? {label: 'Slowest', value: format.time(standing.slowestMs)}
               : {label: 'Average', value: format.time(standing.averageMs)}
           }
-          right={{label: 'Best', value: format.time(bestLap && bestLap.lapMs)}}
+          right={{
+            label:
+              now.hasPersonalBest && !now.isAtBest ? 'Personal best' : 'Best',
+            value: format.time(bestLap && bestLap.lapMs),
+          }}
         />
       )}
     </>

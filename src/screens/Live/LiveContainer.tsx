@@ -15,6 +15,7 @@ import {
 import {AthleteSheet} from './AthleteSheet';
 import {selectLive} from './live.slice';
 import {LiveView} from './LiveView';
+import {MoreContainer} from './MoreContainer';
 import {useScene} from './useScene';
 
 type Navigation = NativeStackNavigationProp<
@@ -27,6 +28,7 @@ const Live: FC<{workout: Workout}> = ({workout}) => {
   const scene = useScene(workout);
   const [openAthleteId, setOpenAthleteId] = useState<string | null>(null);
   const [chosenLap, setChosenLap] = useState<ChosenLap | null>(null);
+  const [isMenuOpen, setMenuOpen] = useState(false);
 
   const stop = (): void => {
     navigation.replace(Routes.SUMMARY, {id: workout.id});
@@ -39,8 +41,14 @@ const Live: FC<{workout: Workout}> = ({workout}) => {
         scene={scene}
         onOpenAthlete={setOpenAthleteId}
         onOpenLap={setChosenLap}
+        onMore={() => setMenuOpen(true)}
         onFullScreen={() => navigation.navigate(Routes.FULL_SCREEN)}
         onStop={stop}
+      />
+      <MoreContainer
+        scene={scene}
+        visible={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
       />
       <AthleteSheet
         scene={scene}

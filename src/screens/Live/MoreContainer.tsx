@@ -1,33 +1,41 @@
 import {type FC, useState} from 'react';
-import type {Workout} from '../../../domain/model';
-import {IconButton, ListRow, Sheet} from '../../components';
+import {ListRow, Sheet} from '../../components';
 import {RowList} from '../Corrections/RowList';
 import {NameAndNoteContainer} from '../Workout/NameAndNoteContainer';
+import {CorrectionsContainer} from './CorrectionsContainer';
 import {LatecomerContainer} from './LatecomerContainer';
+import type {Scene} from './useScene';
 
 interface MoreContainerProps {
-  workout: Workout;
+  scene: Scene;
+  visible: boolean;
+  onClose: () => void;
 }
 
-/** The button for what a plain session never needs. */
-export const MoreContainer: FC<MoreContainerProps> = ({workout}) => {
-  const [open, setOpen] = useState<'menu' | 'latecomer' | 'note' | null>(null);
-  const close = (): void => setOpen(null);
+type MenuItem = 'latecomer' | 'note' | 'corrections';
+
+/** The menu of secondary actions, and the modal of each. */
+export const MoreContainer: FC<MoreContainerProps> = ({
+  scene,
+  visible,
+  onClose,
+}) => {
+  const {workout} = scene;
+  const [activeItem, setActiveItem] = useState<MenuItem | null>(null);
+  const closeItem = (): void => setActiveItem(null);
+  const openItem = (item: MenuItem): void => {
+    onClose();
+    setActiveItem(item);
+  };
   return (
     <>
-      <IconButton
-        outlined
-        icon="dots-horizontal"
-        label="More"
-        onPress={() => setOpen('menu')}
-      />
-      <Sheet visible={open === 'menu'} title="This session" onClose={close}>
+      <Sheet visible={visible} title="This session" onClose={onClose}>
         <RowList>
           <ListRow
             icon="account-plus-outline"
             title="Add a latecomer"
             detail="From your library, or someone new"
-            onPress={() => setOpen('latecomer')}
+            onPress={() => openItem('latecomer')}
           />
           <ListRow
             icon="pencil-outline"
@@ -37,20 +45,34 @@ export const MoreContainer: FC<MoreContainerProps> = ({workout}) => {
                 ? 'Read or change your note'
                 : 'Weather, surface, how it felt'
             }
-            onPress={() => setOpen('note')}
+            onPress={() => openItem('note')}
           />
+          {workout.corrections.length > 0 && (
+            <ListRow
+              icon="undo"
+              title="Corrections"
+              detail="Undo one, or show a hidden chip"
+              onPress={() => openItem('corrections')}
+            />
+          )}
         </RowList>
       </Sheet>
       <LatecomerContainer
         workout={workout}
-        visible={open === 'latecomer'}
-        onClose={close}
+        visible={activeItem === 'latecomer'}
+        onClose={closeItem}
       />
       <NameAndNoteContainer
         workout={workout}
-        visible={open === 'note'}
-        onClose={close}
+        visible={activeItem === 'note'}
+        onClose={closeItem}
       />
+      <Sheet
+        visible={activeItem === 'corrections'}
+        title="Corrections"
+        onClose={closeItem}>
+        <CorrectionsContainer scene={scene} onDone={closeItem} />
+      </Sheet>
     </>
   );
 };

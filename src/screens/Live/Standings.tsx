@@ -1,63 +1,68 @@
-import type {FC, ReactNode} from 'react';
-import {FlatList, type ListRenderItem, StyleSheet} from 'react-native';
+import type {FC} from 'react';
+import {
+  FlatList,
+  type LayoutChangeEvent,
+  type ListRenderItem,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Row, Text} from '../../components';
 import {space} from '../../utils';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 import type {Columns} from './columns';
+import {MissingPassesContainer} from './MissingPassesContainer';
 
 interface StandingsProps {
   athleteIds: readonly string[];
   columns: Columns;
   renderRow: ListRenderItem<string>;
-  /** Above the rows, and scrolls with them. */
-  header: ReactNode;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
 const HEADINGS = {gap: 'Gap', best: 'Best'};
 const keyOf = (athleteId: string): string => athleteId;
 
+/** The column headings are outside the list, so they stay visible while it scrolls. */
 export const Standings: FC<StandingsProps> = ({
   athleteIds,
   columns: {leadHeading, leadWidth, beside, besideWidth},
   renderRow,
-  header,
+  onLayout,
 }) => (
-  <FlatList
-    data={athleteIds}
-    keyExtractor={keyOf}
-    renderItem={renderRow}
-    initialNumToRender={12}
-    windowSize={3}
-    // On by default on Android, where it is reported to crash when rows move or unmount.
-    removeClippedSubviews={false}
-    keyboardShouldPersistTaps="handled"
-    ListHeaderComponent={
-      <TutorialTarget tip="live" style={styles.header}>
-        {header}
-        <Row aria-hidden gap={0} style={styles.headings}>
-          <Text variant="small" color="quiet" style={styles.athlete}>
-            Athlete
-          </Text>
-          {[leadHeading, ...beside.map(metric => HEADINGS[metric])].map(
-            (heading, index) => (
-              <Text
-                key={heading}
-                variant="small"
-                color="quiet"
-                align="right"
-                style={{minWidth: index === 0 ? leadWidth : besideWidth}}>
-                {heading}
-              </Text>
-            ),
-          )}
-        </Row>
-      </TutorialTarget>
-    }
-  />
+  <View style={styles.fill} onLayout={onLayout}>
+    <TutorialTarget tip="live">
+      <Row aria-hidden gap={0} style={styles.headings}>
+        <Text variant="small" color="quiet" style={styles.fill}>
+          Athlete
+        </Text>
+        {[leadHeading, ...beside.map(metric => HEADINGS[metric])].map(
+          (heading, index) => (
+            <Text
+              key={heading}
+              variant="small"
+              color="quiet"
+              align="right"
+              style={{minWidth: index === 0 ? leadWidth : besideWidth}}>
+              {heading}
+            </Text>
+          ),
+        )}
+      </Row>
+    </TutorialTarget>
+    <FlatList
+      data={athleteIds}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      initialNumToRender={12}
+      windowSize={3}
+      // On by default on Android, where it is reported to crash when rows move or unmount.
+      removeClippedSubviews={false}
+      ListHeaderComponent={MissingPassesContainer}
+    />
+  </View>
 );
 
 const styles = StyleSheet.create({
-  header: {gap: space.sm},
+  fill: {flex: 1},
   headings: {paddingLeft: 40, paddingRight: space.sm, paddingBottom: 2},
-  athlete: {flex: 1},
 });

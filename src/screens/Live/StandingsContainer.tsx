@@ -1,27 +1,26 @@
 import {type FC, useCallback, useMemo} from 'react';
 import {type ListRenderItem, useWindowDimensions} from 'react-native';
 import {shallowEqual} from 'react-redux';
+import {useCardWidth} from '../../components';
 import {useAppSelector} from '../../core';
 import {AthleteRowContainer} from './AthleteRowContainer';
 import {columnsFor} from './columns';
 import {selectRankedIds} from './live.slice';
-import {LooseEndsContainer} from './LooseEndsContainer';
 import {Standings} from './Standings';
 import type {Scene} from './useScene';
 
 interface StandingsContainerProps {
   scene: Scene;
-  width: number;
   onOpenAthlete: (athleteId: string) => void;
 }
 
 /** Follows the order alone. Each row follows its own athlete. */
 export const StandingsContainer: FC<StandingsContainerProps> = ({
   scene,
-  width,
   onOpenAthlete,
 }) => {
   const athleteIds = useAppSelector(selectRankedIds, shallowEqual);
+  const [width, onLayout] = useCardWidth();
   const {fontScale} = useWindowDimensions();
   const columns = useMemo(
     () => columnsFor(scene, width, fontScale),
@@ -37,10 +36,5 @@ export const StandingsContainer: FC<StandingsContainerProps> = ({
     ),
     [scene, columns, onOpenAthlete],
   );
-  return (
-    <Standings
-      {...{athleteIds, columns, renderRow}}
-      header={<LooseEndsContainer workout={scene.workout} />}
-    />
-  );
+  return <Standings {...{athleteIds, columns, renderRow, onLayout}} />;
 };

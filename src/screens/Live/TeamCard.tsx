@@ -5,13 +5,13 @@ import {Card, Row, Text} from '../../components';
 import {space} from '../../utils';
 import {ElapsedContainer} from './ElapsedContainer';
 import {LatestPassContainer} from './LatestPassContainer';
+import {LiveChipsContainer} from './LiveChipsContainer';
 import {StandingsContainer} from './StandingsContainer';
 import type {Scene} from './useScene';
 
 interface TeamCardProps {
   scene: Scene;
-  width: number;
-  /** Leaves the heading out, where the rows need all the height. */
+  /** Omits the heading and the status line, which `SidePanel` replaces. */
   compact: boolean;
   onOpenAthlete: (athleteId: string) => void;
 }
@@ -23,7 +23,7 @@ export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
     <Card style={styles.card}>
       {!compact && (
         <Row style={styles.inset}>
-          <View style={styles.words}>
+          <View style={styles.titles}>
             <Text variant="heading" level={2} numberOfLines={1}>
               {teamName ?? 'Session'}
             </Text>
@@ -31,22 +31,16 @@ export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
               {exercise.name} · {countOf(roster.length, 'athlete')}
             </Text>
           </View>
-          <View accessible>
-            <ElapsedContainer workout={workout} />
-            <Text
-              variant="caption"
-              color="quiet"
-              align="right"
-              style={styles.elapsed}>
-              Elapsed
-            </Text>
-          </View>
+          <ElapsedContainer workout={workout} align="right" />
         </Row>
       )}
+      <LiveChipsContainer workout={workout} />
       <StandingsContainer {...standings} />
-      <View style={styles.inset}>
-        <LatestPassContainer />
-      </View>
+      {!compact && (
+        <View style={styles.inset}>
+          <LatestPassContainer />
+        </View>
+      )}
     </Card>
   );
 };
@@ -54,6 +48,5 @@ export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
 const styles = StyleSheet.create({
   card: {flex: 1, gap: space.sm, padding: space.md},
   inset: {paddingHorizontal: space.sm},
-  words: {flex: 1},
-  elapsed: {marginTop: -space.xs},
+  titles: {flex: 1},
 });

@@ -8,9 +8,12 @@ export interface Columns {
   /** Those that find no room go on the row's second line. */
   beside: Extract<Metric, 'gap' | 'best'>[];
   besideWidth: number;
+  /** True if the row is wide enough for the other metrics between the name and the columns. */
+  isSingleLine: boolean;
 }
 
-const NAME_ROOM = 170;
+const RANK_AND_NAME_MIN_WIDTH = 138;
+const SINGLE_LINE_MIN_WIDTH = 340;
 
 export function columnsFor(
   {workout: {exercise}, format}: Scene,
@@ -21,11 +24,11 @@ export function columnsFor(
   const isLong = format.timeFormat === 'mm:ss.hh';
   const leadWidth = isLong ? 112 : 76;
   const besideWidth = (isLong ? 76 : 46) * fontScale;
-  const wanted = (['gap', 'best'] as const).filter(metric =>
+  const beside = (['gap', 'best'] as const).filter(metric =>
     metrics.includes(metric),
   );
-  const fits =
-    NAME_ROOM * fontScale + leadWidth + wanted.length * besideWidth <= width;
+  const remainingWidth =
+    (width - leadWidth - beside.length * besideWidth) / fontScale;
   const headings = {
     lap: 'Last',
     split: 'Split',
@@ -34,7 +37,8 @@ export function columnsFor(
   return {
     leadHeading: headings[mode],
     leadWidth,
-    beside: fits ? wanted : [],
+    beside: remainingWidth >= RANK_AND_NAME_MIN_WIDTH ? beside : [],
     besideWidth,
+    isSingleLine: remainingWidth >= SINGLE_LINE_MIN_WIDTH,
   };
 }

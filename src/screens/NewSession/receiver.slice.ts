@@ -8,3 +8,7 @@ export const selectReceiver = (state: RootState): ReceiverState =>
 
 export const selectIsConnected = (state: RootState): boolean =>
   state.receiver.link === 'connected';
+
+/** True if the receiver is connected and has no pass left to deliver. */
+export const selectIsCaughtUp = (state: RootState): boolean =>
+  selectIsConnected(state) && state.receiver.awaitedPasses === 0;

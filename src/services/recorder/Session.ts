@@ -61,7 +61,9 @@ export class Session {
       }
       detections.push(detection);
       const athlete = this.athletes.get(outcome.athleteId) ?? null;
-      this.ignoredPass = reason && {detection, athlete, reason};
+      if (athlete || !this.timing.isChipHidden(detection.chipId)) {
+        this.ignoredPass = reason && {detection, athlete, reason};
+      }
       if (athlete && outcome.kind === 'finish') {
         const ageMs = (clockMs ?? Infinity) - detection.tMs;
         const fresh = detection.epoch === cursor.epoch && ageMs <= FRESH_MS;

@@ -1,3 +1,4 @@
+import {describeCorrections} from '../../../domain/history/corrections';
 import type {Detection, Workout} from '../../../domain/model';
 import {isRunning, newId} from '../../../domain/model';
 import {createEmitter, createObservable} from '../observable';
@@ -134,6 +135,10 @@ export function createRecorder(parts: RecorderParts): Recorder {
     amend: (...change) => amendWorkout(store, ...change),
     lapsOf: athleteId => session?.lapsOf(athleteId) ?? NO_LAPS,
     lapGapMs: lap => session?.timing.lapGapMs(lap) ?? null,
+    describeCorrections: format =>
+      session
+        ? describeCorrections(session.workout, session.timing, format)
+        : [],
     lastPassOf: chipId => session?.timing.lastPassOf(chipId) ?? null,
   };
 }

@@ -1,3 +1,5 @@
+import type {Formatter} from '../../../domain/format';
+import type {CorrectionInWords} from '../../../domain/history';
 import type {
   Athlete,
   Detection,
@@ -87,6 +89,7 @@ export interface Recorder {
   /** Of the running session. The list is replaced when, and only when, the athlete's figures are. */
   lapsOf(athleteId: string): readonly Lap[];
   lapGapMs(lap: Lap): number | null;
+  describeCorrections(format: Formatter): CorrectionInWords[];
   /** The pass that a hand-over of this chip names. Null if the session has not heard the chip. */
   lastPassOf(chipId: string): PassRef | null;
 }

@@ -1,0 +1,102 @@
+import {act, screen} from '@testing-library/react-native';
+import {anAthlete, aTeam} from '../support/builders';
+import {openNewSession, screenTitled} from '../support/sessionScreens';
+
+jest.useFakeTimers();
+
+const athletes = [
+  anAthlete({name: 'Ada', chipId: 'A'}),
+  anAthlete({name: 'Ben', chipId: null}),
+];
+const records = {athlete: athletes, team: [aTeam(athletes)]};
+
+const getRow = (name: string) =>
+  screen.getByRole('button', {name: new RegExp(name)});
+
+async function startSession() {
+  const app = await openNewSession(records);
+  await app.start();
+  return app;
+}
+
+describe('a disabled Start', () => {
+  test('asks for a team while there is none', async () => {
+    await openNewSession({});
+    expect(screen.getByText('Add a team to start.')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Start session'})).toBeDisabled();
+  });
+
+  test('says that it waits for the receiver', async () => {
+    const {platform} = await openNewSession(records);
+    act(() => platform.receiver.dropLink());
+    expect(screen.getByText('Waiting for the receiver…')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Start session'})).toBeDisabled();
+  });
+});
+
+test('one tap hides several unknown chips, and their later passes', async () => {
+  const {press, run} = await startSession();
+  await run('X', '1@0');
+  await run('Y', '1@1000');
+
+  await press('button', 'Hide 2 unknown chips');
+  await run('X', '2@12000');
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+
+  expect(screen.queryByText(/unknown chip|belongs to nobody/i)).toBeNull();
+});
+
+test('an assignment is undone from the list of corrections', async () => {
+  const {press, run, user} = await startSession();
+  await run('X', '1@0 2@12000');
+  await run('Y', '1@20000 2@33000');
+  await press('button', 'Assign 2 unknown chips');
+  await press('button', 'Assign chip Y');
+  const [firstCandidate] = await screen.findAllByText('In this workout');
+  await user.press(firstCandidate);
+  expect(await screen.findByText('X · 2 passes')).toBeVisible();
+
+  await press('button', 'More');
+  await press('button', /Corrections/);
+  await press('button', 'Undo: Chip Y assigned to Ada');
+
+  expect(await screen.findByText('2 unknown chips')).toBeVisible();
+});
+
+test('a hand-over waits for the runs that the receiver still holds', async () => {
+  const {platform, press, run} = await startSession();
+  act(() => platform.receiver.dropLink());
+  await run('A', '1@0 2@12500');
+
+  await press('button', /Ada/);
+  expect(screen.queryByRole('button', {name: /Hand chip/})).toBeNull();
+  act(() => platform.receiver.restoreLink());
+  await press('button', 'Hand chip A to Ben');
+
+  expect(getRow('Ada')).toHaveTextContent(/12.50.*No chip/);
+});
+
+test('a note from Live is saved on the workout', async () => {
+  const {press, user, records: getRecords} = await startSession();
+  await press('button', 'More');
+  await press('button', /Name and note/);
+  await user.paste(await screen.findByLabelText('Note'), 'Headwind');
+  await press('button', 'Save');
+
+  expect(getRecords().workout).toMatchObject([{note: 'Headwind'}]);
+});
+
+test('Discard deletes the workout only after confirmation', async () => {
+  const {press, run, stop, records: getRecords} = await startSession();
+  await run('A', '1@0 2@12500');
+  await stop();
+
+  await press('button', 'Discard');
+  await press('button', 'Keep it');
+  expect(getRecords().workout).toHaveLength(1);
+
+  await press('button', 'Discard');
+  await press('button', 'Discard workout');
+  await screenTitled('New session');
+  expect(getRecords().workout).toEqual([]);
+});
