@@ -4,7 +4,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
-import {RETURNING_USER} from '../support/returningUser';
+import {skipOnboarding} from './support/skipOnboarding';
 
 export {expect};
 export {expectAccessible} from './support/axe';
@@ -20,24 +20,13 @@ interface Fixtures {
   watchConsole: (context) => void;
 }
 
-/** Fills AsyncStorage's database as it is first made, so a reload keeps what the app wrote. */
-const skipWelcome = (context: BrowserContext) =>
-  context.addInitScript(({storage, key, text}) => {
-    if (location.protocol === 'http:') {
-      const request = indexedDB.open(storage, 1);
-      request.onupgradeneeded = () =>
-        request.result.createObjectStore('entries').put(text, key);
-      request.onsuccess = () => request.result.close();
-    }
-  }, RETURNING_USER);
-
 /** Fails on any error or warning in the browser's console. */
 export const test = base.extend<Fixtures>({
   firstLaunch: [false, {option: true}],
 
   context: async ({context, firstLaunch}, provide) => {
     if (!firstLaunch) {
-      await skipWelcome(context);
+      await skipOnboarding(context);
     }
     await provide(context);
   },
@@ -49,7 +38,7 @@ export const test = base.extend<Fixtures>({
       devices.push(device);
       watchConsole(device);
       if (!firstLaunch) {
-        await skipWelcome(device);
+        await skipOnboarding(device);
       }
       return device.newPage();
     });

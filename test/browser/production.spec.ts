@@ -1,16 +1,21 @@
 import {codeIn} from '../../dev/mail/caughtMail';
 import {expect, test} from './fixtures';
 import {newLogin} from './support/accounts';
-import {startProductionSite} from './support/productionSite';
+import {
+  buildRelease,
+  RELEASE_SERVER_PATH,
+  startBuiltServer,
+} from './support/productionSite';
 
 // One worker, and so one build, for the whole file.
 test.describe.configure({mode: 'default'});
 test.use({firstLaunch: true});
 
-let site: Awaited<ReturnType<typeof startProductionSite>>;
+let site: Awaited<ReturnType<typeof startBuiltServer>>;
 test.beforeAll(async () => {
   test.setTimeout(300_000);
-  site = await startProductionSite();
+  buildRelease();
+  site = await startBuiltServer(RELEASE_SERVER_PATH);
 });
 test.afterAll(() => site?.stop());
 

@@ -1,16 +1,9 @@
 import {createAccount} from '../../src/services/account';
 import {createDisk} from '../../src/services/disk';
-import type {Observable} from '../../src/services/observable';
 import {createDeviceStore} from '../../src/services/storage';
 import {createTestPlatform} from './createTestPlatform';
 import {createTestNetwork} from './standIns';
-
-export const until = <T>(source: Observable<T>, holds: (value: T) => unknown) =>
-  new Promise<void>(resolve => {
-    const check = () => holds(source.get()) && resolve();
-    source.subscribe(check);
-    check();
-  });
+import {waitUntil} from './waitUntil';
 
 /** A phone or a browser with only its store and its account, against the real server. */
 export function accountDevice(serverUrl: string, kind = 'phone') {
@@ -38,7 +31,7 @@ export function accountDevice(serverUrl: string, kind = 'phone') {
     const store = createDeviceStore(disk, ports.clock);
     const keystore = kind === 'phone' ? ports.keystore : undefined;
     const account = createAccount({...ports, keystore}, disk, store);
-    await until(account.state, ({status}) => status !== 'starting');
+    await waitUntil(account.state, ({status}) => status !== 'starting');
     return {
       disk,
       store,
@@ -49,8 +42,8 @@ export function accountDevice(serverUrl: string, kind = 'phone') {
       ) => account.signIn({email, password}, ask),
       whoAmI: () => account.client.get()!.request('GET', '/me'),
       athleteNames: () => store.records.get().athlete.map(({name}) => name),
-      reaches: (wanted: string) =>
-        until(account.state, ({status}) => status === wanted),
+      reaches: (expected: string) =>
+        waitUntil(account.state, ({status}) => status === expected),
     };
   }
   return {...ports, memory, jar, paths, launch};

@@ -7,6 +7,7 @@ export async function startRelay(target: string, defaultPort = 0) {
   const url = new URL(target);
   const [host, port] = [url.hostname, Number(url.port || defaultPort)];
   const sockets = new Set<Socket>();
+  let byteCount = 0;
   let down = false;
   let trigger: string | null = null;
 
@@ -24,11 +25,12 @@ export async function startRelay(target: string, defaultPort = 0) {
     for (const [from, to] of [
       [near, far],
       [far, near],
-    ]) {
+    ] as const) {
       sockets.add(from.setNoDelay());
       from.on('data', bytes =>
         trigger && bytes.includes(trigger) ? cut() : to.write(bytes),
       );
+      from.on('data', bytes => (byteCount += bytes.length));
       from.on('error', () => to.destroy());
       from.on('close', () => to.end());
     }
@@ -42,6 +44,12 @@ export async function startRelay(target: string, defaultPort = 0) {
     /** Cuts when these words next pass, before they arrive. */
     cutAt(words: string) {
       trigger = words;
+    },
+    /** Returns the bytes relayed in both directions since the previous call. */
+    takeByteCount() {
+      const relayedCount = byteCount;
+      byteCount = 0;
+      return relayedCount;
     },
     mend() {
       down = false;

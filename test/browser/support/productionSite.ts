@@ -5,15 +5,20 @@ import {createInterface} from 'node:readline';
 import {startMailCatcher} from '../../../dev/mail/catcher';
 import {createScratchDatabase} from '../../../dev/server/databases';
 
-/** Builds the release, and runs it as `npm run serve` does, on a free local port. */
-export async function startProductionSite() {
+export const RELEASE_SERVER_PATH = 'dist/server/main.js';
+
+export function buildRelease() {
   execSync('npm run build', {
     env: {...process.env, NODE_ENV: 'production'},
     stdio: 'pipe',
   });
+}
+
+/** Runs the server at `bundlePath` as `npm run serve` does, on a free port and a new database. */
+export async function startBuiltServer(bundlePath: string) {
   const database = await createScratchDatabase();
   const catcher = await startMailCatcher();
-  const server = spawn(process.execPath, ['dist/server/main.js'], {
+  const server = spawn(process.execPath, [bundlePath], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
@@ -44,5 +49,5 @@ export async function startProductionSite() {
     await stop();
     throw new Error('The built server did not start');
   }
-  return {url, mails: catcher.mails, stop};
+  return {url, databaseUrl: database.url, mails: catcher.mails, stop};
 }
