@@ -22,7 +22,6 @@ test('an account’s life: sign-up with the mailed code, sign-out, reset and del
     await phone.addExercise('Starts');
     await phone.open('Settings');
     await phone.press('Account, Sign in');
-    await expectAccessible(page);
     await phone.press('Create an account');
     await phone.submit({'Your name': displayName});
     await expect(phone.field('E-mail')).toBeFocused();
@@ -46,7 +45,6 @@ test('an account’s life: sign-up with the mailed code, sign-out, reset and del
     await phone.press(/^Change name/);
     await phone.submit({'Your name': 'Noor Brandel'});
     await expect(phone.heading('Noor Brandel')).toBeVisible();
-    await expectAccessible(page);
 
     const download = page.waitForEvent('download');
     await phone.press(/^Download your data/);

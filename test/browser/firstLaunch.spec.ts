@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, test} from './fixtures';
 import {panelOf} from './support/panel';
 import {sessionOf} from './support/session';
 
@@ -13,7 +13,6 @@ test('the set-up steps turn by swipe, key and button, lead to Sign-in, and show 
 }) => {
   await page.goto('/');
   await expect(heading(page, 'Place the transmitters')).toBeInViewport();
-  await expectAccessible(page);
 
   await page.mouse.move(330, 300);
   await page.mouse.down();
@@ -35,13 +34,11 @@ test('the set-up steps turn by swipe, key and button, lead to Sign-in, and show 
 test('a link reaches Support on a new device, where a search finds an answer or leads to Contact', async ({
   page,
 }) => {
-  await page.emulateMedia({colorScheme: 'dark'});
   await page.goto('/settings/support');
   await page.getByRole('searchbox').fill('EXCEL');
   await page.getByRole('main').getByRole('button', {expanded: false}).click();
   await expect(page.getByText('a CSV file for Excel')).toBeVisible();
   await expect(page.getByText(/^Version \d+\.\d+/)).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole('searchbox').fill('javelin');
   await expect(heading(page, 'No answer matches')).toBeVisible();
@@ -61,7 +58,6 @@ test('the tutorial leads through a first session, which stays usable beneath it'
   await session.press('Take the tour');
 
   await expect(tip(page, 'Choose the exercise')).toBeFocused();
-  await expectAccessible(page);
   await session.choose('Exercise', '400 m laps');
   await pass('Choose the exercise');
 

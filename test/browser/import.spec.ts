@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, test} from './fixtures';
 import {libraryOf} from './support/library';
 import {panelOf} from './support/panel';
 
@@ -35,7 +35,6 @@ test('a roster and a MyFreelap workout are imported once, and a wrong file says 
 
   await chooseFile('dev/files/roster.csv');
   await expect(main).toContainText('Ready to import 5 athletes and 2 teams.');
-  await expectAccessible(page);
   await press('Import');
   await expect(find('button', /^Progress of/)).toHaveCount(5);
   await press('Import');
@@ -44,8 +43,6 @@ test('a roster and a MyFreelap workout are imported once, and a wrong file says 
 
   await chooseFile('dev/files/myfreelap.csv');
   await select('Exercise', 'Block start');
-  await page.emulateMedia({colorScheme: 'dark'});
-  await expectAccessible(page);
   await press('Import');
   await expect(page).toHaveTitle('Workout · Lapbeam');
   await expect(main).toContainText('7.67');

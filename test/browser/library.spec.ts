@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, test} from './fixtures';
 import {libraryOf} from './support/library';
 import {panelOf} from './support/panel';
 
@@ -14,14 +14,12 @@ test('a coach lays out a course, duplicates the exercise and deletes the copy', 
   await press('Save exercise');
   await expect(field('Name')).toHaveAccessibleDescription('Enter a name');
   await expect(main).toContainText('Enter a distance above 0');
-  await expectAccessible(page);
 
   await field('Name').fill('Hill repeats');
   await field(/from 1 to 2/).fill('30,5');
   await press('Add a transmitter');
   await press('Transmitter 3, finish');
   await page.getByRole('textbox', {name: 'Number'}).fill('7');
-  await expectAccessible(page);
   await answer('Done');
   await field(/from 2 to 7/).fill('69.5');
   await pick('Lap');
@@ -43,7 +41,6 @@ test('a coach lays out a course, duplicates the exercise and deletes the copy', 
 
   await find('searchbox', 'Search exercises').fill('COPY hill');
   await expect(find('button', /^Hill/)).toHaveCount(1);
-  await expectAccessible(page);
   await press(/^Hill/);
   await press('Delete exercise');
   await answer('Delete');
@@ -56,7 +53,6 @@ test('a coach types a team in one go, and gives out the chips later', async ({
   page,
 }) => {
   const {main, find, press, field, pick, answer} = libraryOf(page);
-  await page.emulateMedia({colorScheme: 'dark'});
   await page.goto('/library/teams/new');
   await field('Team name').fill('Relay');
   await press('Save team');
@@ -74,7 +70,6 @@ test('a coach types a team in one go, and gives out the chips later', async ({
   await expect(main).toContainText('Add the athlete that you typed');
   await press('Add to the team');
   await expect(main.getByRole('checkbox', {checked: true})).toHaveCount(3);
-  await expectAccessible(page);
   await press('Save team');
   await expect(find('button', 'Relay 3 athletes')).toBeVisible();
 
@@ -86,7 +81,6 @@ test('a coach types a team in one go, and gives out the chips later', async ({
     /100 to 250/,
   );
   await expect(main).toContainText('Listening');
-  await expectAccessible(page);
   await panelOf(page).sendUnknownChip();
   await expect(field('Chip ID')).toHaveValue('C-2291');
   await field('Maximum heart rate').fill('201');

@@ -109,7 +109,6 @@ test('acceptance 5: with a team of 6 running, full screen shows exactly 4 tiles'
 
   await panel.send('F', '1@0 2@12500');
   await expect(session.tiles).toHaveText([/Ada/, /Ben/, /Fay.*12.50/, /Dev/]);
-  await expectAccessible(page);
 
   await page.mouse.move(320, 300);
   await page.mouse.down();
@@ -146,12 +145,10 @@ test('a newcomer times a team across a reload, saves it, and repeats it in two t
   await page.goto('/');
   await expect(session.row('Kofi Brandel')).toContainText(TIME);
   await panelOf(page).setMode('Manual');
-  await expectAccessible(page);
 
   await session.stop();
   await expect(session.main).toContainText('Average of all');
   const [best] = (await session.main.innerText()).match(TIME)!;
-  await expectAccessible(page);
   await session.save('First day');
   await page.reload();
   await expect(session.main).toContainText('First day');

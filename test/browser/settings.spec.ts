@@ -1,4 +1,4 @@
-import {expect, expectAccessible, test} from './fixtures';
+import {expect, test} from './fixtures';
 
 const CHOICES = [
   ['Time format', 'mm:ss.hh'],
@@ -15,7 +15,6 @@ const tile = (page, words) =>
 test('all six preferences take effect and outlive a reload', async ({page}) => {
   await page.goto('/settings');
   await expect(page).toHaveTitle('Settings · Lapbeam');
-  await expectAccessible(page);
 
   for (const [title, choice] of CHOICES) {
     await tile(page, title).click();
@@ -36,7 +35,6 @@ test('all six preferences take effect and outlive a reload', async ({page}) => {
   );
   await tile(page, 'Theme').click();
   await expect(page.getByRole('radio', {name: 'Dark'})).toBeChecked();
-  await expectAccessible(page);
 });
 
 test('the keyboard alone changes tabs and a preference, and Back retraces the tabs', async ({

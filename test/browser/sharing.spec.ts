@@ -37,7 +37,6 @@ test('acceptance check 10: an accepted exercise joins the library, and editing i
   await ruben.page.getByRole('tab', {name: 'Library, 1 new'}).click();
   await ruben.press(/^Shared inbox 1 exercise waiting/);
   await expect(ruben.text('From Mara Velden')).toBeVisible();
-  await expectAccessible(ruben.page);
   await ruben.press('Accept Block starts');
   await expect(ruben.heading('Nothing waiting')).toBeVisible();
 

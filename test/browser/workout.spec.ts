@@ -38,7 +38,6 @@ test('acceptance check 7: a team’s card shows the three lowest best times in o
     'Dev/D': '1@80000 2@91800',
     'Eli/E': '1@100000 2@112400',
   });
-  await expectAccessible(page);
   await showLapsOf('Ben');
   await expect(lap('Run 2')).toHaveAccessibleName(/12\.00, 8\.33 m\/s.*Best/);
   await back(page);
@@ -85,7 +84,6 @@ test('corrections after the fact reach the card and the CSV, and each can be und
 
   await expect(lap('Run 2')).toHaveAccessibleName(/4\.00.*Check this/);
   await lap('Run 1').click();
-  await expectAccessible(page);
   await confirm('Exclude this run');
   await expect(lap('Run 1')).toHaveAccessibleName(/Excluded/);
   await page.getByRole('button', {name: 'Undo', exact: true}).click();

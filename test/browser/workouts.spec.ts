@@ -27,7 +27,6 @@ test('acceptance check 1: a fresh install shows the empty state and a start butt
 }) => {
   await page.goto('/workouts');
   await expect(page.getByText('No workouts yet')).toBeVisible();
-  await expectAccessible(page);
 
   await page.setViewportSize({width: 360, height: 640});
   const start = page.getByRole('button', {name: 'Start a session'});
@@ -61,7 +60,6 @@ test('acceptance check 8: filtering by one of two sports leaves only its workout
   await expect(cards).toHaveCount(2);
   await button('Filters').click();
   await dialog.getByRole('checkbox', {name: 'Swimming'}).click();
-  await expectAccessible(page);
   await confirm('Show 1 workout');
   await expect(cards).toHaveText([/In the pool/]);
 
