@@ -83,10 +83,21 @@ test('a frozen tab is overruled, and on waking writes nothing over the newer tim
   await expect(second.getByRole('main').getByText('133.34')).toHaveCount(0);
 });
 
-test('the offer warns of a form that is not saved', async ({page}) => {
+test('a takeover discards an unsaved form only after confirmation', async ({
+  page,
+}) => {
+  const nameField = page.getByRole('textbox', {name: 'Name'});
   await page.goto('/library/athletes/new');
-  await page.getByRole('textbox', {name: 'Name'}).fill('Mara');
-  await shows(await secondTab(page, '/workouts'), 'changes that are not saved');
+  await nameField.waitFor();
+  const second = await secondTab(page, '/workouts');
+  await nameField.fill('Mara');
+
+  await takeOver(second);
+  await shows(second, 'changes that are not saved');
+  await expect(nameField).toHaveValue('Mara');
+
+  await second.getByRole('button', {name: 'Discard and carry on here'}).click();
+  await shows(page, 'Moved to another tab');
 });
 
 test('a tab that cannot save keeps the app until it can', async ({page}) => {

@@ -21,6 +21,8 @@ export const OtherTabContainer: FC<OtherTabContainerProps> = ({
   const [other, setOther] = useState(firstStatus);
   const [busy, setBusy] = useState(false);
 
+  const activity = other?.activity ?? 'idle';
+
   const settle = (claim: Claim): void =>
     'lock' in claim ? onLock(claim.lock) : setOther(claim.other);
 
@@ -36,17 +38,17 @@ export const OtherTabContainer: FC<OtherTabContainerProps> = ({
 
   const onTakeOver = async (): Promise<void> => {
     setBusy(true);
-    settle(await takeOver());
+    // Edits are discarded only if the button said so when it was pressed.
+    settle(
+      await takeOver(activity === 'editing' ? 'discardEditsAndLeave' : 'leave'),
+    );
     setBusy(false);
   };
 
   return (
     <Surface>
       <ChosenTheme choice={other?.theme ?? 'system'}>
-        <OtherTabView
-          activity={other?.activity ?? 'idle'}
-          {...{handedOver, busy, onTakeOver}}
-        />
+        <OtherTabView {...{handedOver, activity, busy, onTakeOver}} />
       </ChosenTheme>
     </Surface>
   );

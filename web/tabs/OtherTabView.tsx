@@ -21,6 +21,12 @@ const FAREWELL = {
     'Your times are saved, and this tab has let go of the receiver. You can close it.',
 };
 
+const TAKE_OVER_BUTTON = {label: 'Use Lapbeam here'};
+const DISCARD_BUTTON = {
+  label: 'Discard and carry on here',
+  variant: 'danger',
+} as const;
+
 const NOTICES = {
   idle: null,
   recording: {
@@ -31,7 +37,7 @@ const NOTICES = {
   editing: {
     error: true,
     message:
-      'A form there has changes that are not saved. Save them first, or they will be lost.',
+      'A form there has changes that are not saved. To keep them, go back to that tab and save.',
   },
   failingToSave: {
     error: true,
@@ -52,7 +58,11 @@ export const OtherTabView: FC<OtherTabViewProps> = ({
       <Card>
         <EmptyState icon="tab" {...(handedOver ? FAREWELL : OFFER)}>
           {notice && <Notice {...notice} />}
-          <Button label="Use Lapbeam here" busy={busy} onPress={onTakeOver} />
+          <Button
+            {...(activity === 'editing' ? DISCARD_BUTTON : TAKE_OVER_BUTTON)}
+            busy={busy}
+            onPress={onTakeOver}
+          />
         </EmptyState>
       </Card>
     </Screen>

@@ -1,4 +1,9 @@
-import {askOtherTab, type TabStatus} from './messages';
+import {
+  askOtherTab,
+  canLeave,
+  type LeaveRequest,
+  type TabStatus,
+} from './messages';
 import {requestWriteLock, type WriteLock} from './writeLock';
 
 /** The lock, or what the tab that keeps it has said: nothing, if it is frozen. */
@@ -23,11 +28,11 @@ export async function claimIfFree(): Promise<Claim> {
 }
 
 /** Has the other tab finish its writes and leave. Only a tab that is silent is overruled. */
-export async function takeOver(): Promise<Claim> {
+export async function takeOver(leaveRequest: LeaveRequest): Promise<Claim> {
   const waiting = startWaiting();
   const request = requestWriteLock({signal: waiting.signal});
-  const answer = askOtherTab('leave').then(status => {
-    if (!status || status.activity === 'failingToSave') {
+  const answer = askOtherTab(leaveRequest).then(status => {
+    if (!status || !canLeave(leaveRequest, status.activity)) {
       waiting.abort();
     }
     return status;

@@ -1,6 +1,6 @@
 import type {Root} from 'react-dom/client';
 import type {Core} from '../../src/core';
-import {answerOtherTabs, type TabStatus} from './messages';
+import {answerOtherTabs, canLeave, type TabStatus} from './messages';
 import type {WriteLock} from './writeLock';
 
 const LEFT_KEY = 'lapbeam.handedOver';
@@ -20,13 +20,13 @@ function activityOf({services}: Core): TabStatus['activity'] {
   if (services.disk.health.get().writes !== 'ok') {
     return 'failingToSave';
   }
-  if (services.recorder.live.get()) {
-    return 'recording';
+  if (isEditing()) {
+    return 'editing';
   }
-  return isEditing() ? 'editing' : 'idle';
+  return services.recorder.live.get() ? 'recording' : 'idle';
 }
 
-/** Gives way when another tab asks, unless changes that could not be written would be lost. */
+/** Gives way when another tab asks, unless unwritten changes or unconfirmed form edits would be lost. */
 export function handOverOnRequest(
   core: Core,
   lock: WriteLock,
@@ -43,7 +43,7 @@ export function handOverOnRequest(
 
   answerOtherTabs(request => {
     const activity = activityOf(core);
-    if (request === 'leave' && activity !== 'failingToSave') {
+    if (request !== 'status' && canLeave(request, activity)) {
       void core.persistor.flush().then(core.services.disk.flush).then(leave);
     }
     return {activity, theme: core.store.getState().settings.theme};

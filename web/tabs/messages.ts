@@ -6,7 +6,8 @@ export interface TabStatus {
   theme: ThemeChoice;
 }
 
-type Request = 'status' | 'leave';
+export type LeaveRequest = 'leave' | 'discardEditsAndLeave';
+type Request = 'status' | LeaveRequest;
 type Message = {request: Request} | {status: TabStatus};
 
 /** A tab that takes longer is frozen. A page that is reloaded lets go of its lock far sooner. */
@@ -18,6 +19,14 @@ const post = (message: Message): void => channel.postMessage(message);
 function listen(hear: (message: Message) => void, signal?: AbortSignal): void {
   channel.addEventListener('message', ({data}) => hear(data), {signal});
 }
+
+export const canLeave = (
+  request: LeaveRequest,
+  activity: TabStatus['activity'],
+): boolean =>
+  activity === 'editing'
+    ? request === 'discardEditsAndLeave'
+    : activity !== 'failingToSave';
 
 /** Null if no tab answers. */
 export function askOtherTab(request: Request): Promise<TabStatus | null> {
