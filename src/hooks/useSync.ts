@@ -61,14 +61,12 @@ export function useServerCalls({polls = false} = {}): ServerCalls {
  * starts a sync, so that nothing competes with the times coming in.
  */
 export function useAutoSync(): void {
-  const {platform, store, inbox} = useServices();
+  const {platform, store, sync, inbox} = useServices();
   const {online} = platform.network;
   const queryClient = useQueryClient();
-  const polls = useAppSelector(
-    state =>
-      selectAccount(state).status === 'signedIn' &&
-      selectSessionPhase(state) === 'none',
-  );
+  const {status} = useAppSelector(selectAccount);
+  const sessionPhase = useAppSelector(selectSessionPhase);
+  const polls = status === 'signedIn' && sessionPhase === 'none';
 
   useEffect(() => {
     focusManager.setEventListener(followFocus);
@@ -81,6 +79,12 @@ export function useAutoSync(): void {
   const {syncNow, refreshInbox} = useServerCalls({polls});
 
   useEffect(() => inbox.onAccepted(syncNow), [inbox, syncNow]);
+
+  useEffect(() => {
+    if (sessionPhase === 'running') {
+      sync.cancel();
+    }
+  }, [sessionPhase, sync]);
 
   useEffect(() => {
     if (!polls) {

@@ -22,6 +22,17 @@ async function launch() {
   return {...app, callsAfter, edit};
 }
 
+async function startSession({platform, services}) {
+  await act(() => platform.receiver.connect());
+  await act(async () => {
+    services.recorder.start({
+      exercise: anExercise(),
+      team: null,
+      athletes: [anAthlete()],
+    });
+  });
+}
+
 test('the app syncs after a change, every 20 s while in front, and on coming back', async () => {
   const setAppState = controlAppState();
   const {callsAfter, edit} = await launch();
@@ -70,16 +81,27 @@ test('a failing sync says why and backs off, and Sync now does not wait for that
   ).toBeVisible();
 });
 
+test('starting a session cancels the running sync and the queued one', async () => {
+  const app = await launch();
+  const {network} = app.server;
+  const {serve} = network;
+  network.serve = async (path, init) => {
+    const response = await serve(path, init);
+    await new Promise(resolve => setTimeout(resolve, 5_000));
+    return response;
+  };
+  await app.edit();
+  await app.edit();
+  expect(await app.callsAfter()).toEqual([PUSH]);
+
+  await startSession(app);
+  expect(await app.callsAfter(45_000)).toEqual([]);
+});
+
 test('sync and a change of account both wait for Stop', async () => {
-  const {callsAfter, platform, services, press} = await launch();
-  await act(() => platform.receiver.connect());
-  await act(async () => {
-    services.recorder.start({
-      exercise: anExercise(),
-      team: null,
-      athletes: [anAthlete()],
-    });
-  });
+  const app = await launch();
+  const {callsAfter, services, press} = app;
+  await startSession(app);
   expect(await callsAfter(45_000)).toEqual([]);
 
   await press('tab', 'Settings');

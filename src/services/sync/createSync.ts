@@ -34,18 +34,17 @@ export function createSync({account, store, clock}: SyncParts): Sync {
   const status = createObservable(IDLE);
   const update = (changes: Partial<SyncStatus>): void =>
     status.set({...status.get(), ...changes});
-  /** Ends with the account's client, and with it any sync under way. */
-  let tenure = new AbortController();
+  let abortController = new AbortController();
   let latest = Promise.resolve();
   let queued: Promise<void> | null = null;
 
-  async function synchronize(): Promise<void> {
+  async function synchronize(signal: AbortSignal): Promise<void> {
+    if (signal.aborted) {
+      return;
+    }
     queued = null;
-    const [client, {user}, {signal}] = [
-      account.client.get(),
-      account.state.get(),
-      tenure,
-    ];
+    const client = account.client.get();
+    const {user} = account.state.get();
     if (!client || !user) {
       return;
     }
@@ -81,18 +80,24 @@ export function createSync({account, store, clock}: SyncParts): Sync {
     }
   }
 
-  account.client.subscribe(() => {
-    tenure.abort();
-    tenure = new AbortController();
+  function cancel(): void {
+    abortController.abort();
+    abortController = new AbortController();
+    queued = null;
     update({running: false, progress: null, failure: null});
-  });
+  }
+
+  account.client.subscribe(cancel);
   account.state.subscribe(recallLastSync);
   void recallLastSync();
 
   return {
     status,
+    cancel,
     run() {
-      queued ??= latest.then(synchronize, synchronize);
+      const {signal} = abortController;
+      const startSync = (): Promise<void> => synchronize(signal);
+      queued ??= latest.then(startSync, startSync);
       latest = queued;
       return latest;
     },

@@ -33,6 +33,8 @@ export interface Sync {
    * that follows it. Rejects with an error like `status.failure`, and leaves retries to the caller.
    */
   run(): Promise<void>;
+  /** Aborts the running sync and skips the queued one. The next `run` resumes their work. */
+  cancel(): void;
   /** Clears a record's conflict. A refused record becomes pending again. */
   markSeen(kind: RecordKind, id: string): Promise<void>;
 }
