@@ -3,7 +3,7 @@ import {API_LIMITS} from '../../domain/api';
 import {composeMail} from './layout';
 import type {MailContent} from './mailer';
 
-const CODE_TERMS = `It works once, for ${API_LIMITS.codeMinutes} minutes. Keep it to yourself: we will never ask you for it.`;
+const CODE_TERMS = `It works once, for ${API_LIMITS.codeMinutes} minutes. Do not pass it on to anyone, not even to our support.`;
 
 export const signUpCodeMail = (code: string): MailContent =>
   composeMail(

@@ -80,6 +80,7 @@ test('an exercise changed on two devices keeps both versions, and says so until 
   await phone.press('Sync now, 1 conflict');
   await phone.press(/^Block starts/);
   await expect(phone.heading('Changed on two devices')).toBeVisible();
+  await expect(phone.text('then delete the copy')).toBeVisible();
   await expectAccessible(phone.page);
   await phone.press('Open the copy');
   await expect(phone.field('Name')).toHaveValue('Standing starts (copy)');

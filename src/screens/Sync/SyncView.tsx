@@ -50,7 +50,6 @@ export const SyncView: FC<SyncViewProps> = ({
           <Button
             icon="sync"
             label="Sync now"
-
             disabled={reach === 'offline'}
             onPress={onSync}
           />

@@ -6,6 +6,16 @@ interface ConflictWords {
   advice: string;
 }
 
+// Teams and workouts reference the original's id, so deleting it instead of the copy unlinks them.
+const BOTH_CHANGED_ADVICE: Record<RecordKind, string> = {
+  athlete:
+    'Keep this one, which has the teams and past times. Make your changes again here, then delete the copy.',
+  team: 'Keep this one, which past workouts belong to. Make your changes again here, then delete the copy.',
+  exercise:
+    'Keep this one, which past workouts belong to. Make your changes again here, then delete the copy.',
+  workout: 'Compare the two, and delete the one that you do not need.',
+};
+
 export function conflictWords(
   kind: RecordKind,
   conflict: Conflict,
@@ -15,13 +25,16 @@ export function conflictWords(
       return {
         title: 'Changed on two devices',
         why: `This is the ${kind} as your other device left it. What you changed here is kept in a copy.`,
-        advice: 'Compare the two, and delete the one that you do not need.',
+        advice: BOTH_CHANGED_ADVICE[kind],
       };
     case 'deletedElsewhere':
       return {
         title: 'Deleted on another device',
         why: `You had changed the ${kind} here, so your version is kept as this copy.`,
-        advice: 'Keep it, or delete it too.',
+        advice:
+          kind === 'athlete'
+            ? 'It has no chip and is in no team. Set those again, or delete it too.'
+            : 'Keep it, or delete it too.',
       };
     case 'editedElsewhere':
       return {
