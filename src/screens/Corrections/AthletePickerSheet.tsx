@@ -88,8 +88,10 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
         )}
         {matches.length === 0 && !offersNew && (
           <Text>
-            {typed ? 'Nobody has that name.' : 'There is nobody to choose.'} Add
-            the athlete in the Library first.
+            {typed ? 'Nobody has that name.' : 'There is nobody to choose.'}{' '}
+            {onAdd
+              ? `To add someone new, type a name of up to ${LIMITS.nameLength} characters.`
+              : 'Add the athlete in the Library first.'}
           </Text>
         )}
       </RowList>

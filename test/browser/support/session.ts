@@ -20,6 +20,18 @@ export function sessionOf(page: Page) {
   const closed = () =>
     page.locator('[aria-modal]').waitFor({state: 'detached'});
   const main = page.getByRole('main');
+  const openRun = async (name: string, runNumber: number) => {
+    await main.getByRole('button', {name}).click();
+    await press(new RegExp(`^Run ${runNumber},`));
+  };
+  /** Waits for the sheet by its title, because the previous sheet may still be closing. */
+  const pickAthlete = async (sheetTitle: string, name: string) => {
+    await page
+      .getByRole('dialog', {name: sheetTitle})
+      .getByRole('button', {name})
+      .click();
+    await closed();
+  };
 
   return {
     main,
@@ -79,19 +91,27 @@ export function sessionOf(page: Page) {
 
     async assign(chipId: string, name: string) {
       await press(`Assign chip ${chipId}`);
-      await page.getByRole('dialog').getByRole('button', {name}).click();
-      await closed();
+      await pickAthlete(`Who wears chip ${chipId}?`, name);
     },
     async addLatecomer(name: string) {
       await press('More');
       await press(/^Add a latecomer/);
-      await page.getByRole('dialog').getByRole('button', {name}).click();
-      await closed();
+      await pickAthlete('Add a latecomer', name);
     },
     async handOver(chipId: string, from: string, to: string) {
       await main.getByRole('button', {name: from}).click();
       await press(`Hand chip ${chipId} to ${to}`);
       await closed();
+    },
+    async excludeRun(name: string, runNumber: number) {
+      await openRun(name, runNumber);
+      await press(/^Exclude this run/);
+      await closed();
+    },
+    async giveRun(from: string, runNumber: number, to: string) {
+      await openRun(from, runNumber);
+      await press(/^Give this run to another athlete/);
+      await pickAthlete('Whose run was it?', to);
     },
     async stop() {
       await press('Stop');
