@@ -8,7 +8,7 @@ import {createTestPlatform} from '../support/createTestPlatform';
 import {settled} from '../support/settled';
 
 /** Ada, Ben and Cleo have started their laps. Each call lasts until the test ends it. */
-async function trackside() {
+async function trackside(exercise = anExercise({mode: 'lap'})) {
   const said: string[] = [];
   let call = {end() {}, fail() {}};
   const speech = {
@@ -32,7 +32,7 @@ async function trackside() {
   const athletes = ['Ada', 'Ben', 'Cleo'].map(name =>
     anAthlete({name, chipId: name[0]}),
   );
-  services.recorder.start({exercise: anExercise(), team: null, athletes});
+  services.recorder.start({exercise, team: null, athletes});
   const pass = (chipId: string, tMs: number) =>
     platform.receiver.play(passes(`1@${tMs}`, {chipId}));
   [...'ABC'].forEach(chipId => pass(chipId, 0));
@@ -51,6 +51,14 @@ test('each finish is called with name and time, one after another', async () => 
   expect(said).toEqual(['Ada, 12.34']);
   await finishCall();
   expect(said).toEqual(['Ada, 12.34', 'Ben, 12.56']);
+});
+
+test('in split mode the call is the split, as on the screen', async () => {
+  const {said, pass, finishCall} = await trackside(anExercise({mode: 'split'}));
+  pass('A', 12_340);
+  await finishCall();
+  pass('A', 24_900);
+  expect(said).toEqual(['Ada, 12.34', 'Ada, 24.90']);
 });
 
 test('a call that has waited too long is dropped', async () => {

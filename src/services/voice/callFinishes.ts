@@ -18,7 +18,7 @@ interface VoiceSettings {
   timeFormat: Observable<TimeFormat>;
 }
 
-/** Says the name and the time at each finish. It needs no screen, and no timer. */
+/** Says the name and the lap time (in split mode, the split) at each finish. It needs no screen, and no timer. */
 export function callFinishes(
   {platform: {clock, speech}, recorder}: VoiceParts,
   {isOn, timeFormat}: VoiceSettings,
@@ -48,7 +48,9 @@ export function callFinishes(
     if (!workout || !isOn.get() || !fresh || !counts(lap)) {
       return;
     }
-    const time = spokenTime(lap.lapMs, timeFormat.get(), workout.resolutionMs);
+    const isSplitMode = workout.exercise.mode === 'split';
+    const timeMs = (isSplitMode && lap.splitMs) || lap.lapMs;
+    const time = spokenTime(timeMs, timeFormat.get(), workout.resolutionMs);
     waiting.delete(athleteId);
     waiting.set(athleteId, {words: `${name}, ${time}`, since: clock.now()});
     if (!isSpeaking) {
