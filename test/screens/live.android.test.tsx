@@ -100,3 +100,26 @@ test('Discard deletes the workout only after confirmation', async () => {
   await screenTitled('New session');
   expect(getRecords().workout).toEqual([]);
 });
+
+test('Undo of a hand-over returns the later runs to the first wearer', async () => {
+  const {press, run} = await startSession();
+  await run('A', '1@0 2@12500');
+  await press('button', /Ada/);
+  await press('button', 'Hand chip A to Ben');
+  await run('A', '1@60000 2@72000');
+
+  await press('button', 'Undo');
+
+  expect(getRow('Ada')).toHaveTextContent(/^1Ada12.00/);
+});
+
+test('the voice is off until it is switched on from Live', async () => {
+  const {platform, press, run} = await startSession();
+  const say = jest.spyOn(platform.speech, 'say');
+  await run('A', '1@0 2@12500');
+
+  await press('switch', 'Voice');
+  await run('A', '1@60000 2@72000');
+
+  expect(say.mock.calls.flat()).toEqual(['Voice on', 'Ada, 12.00']);
+});

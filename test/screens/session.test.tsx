@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {anAthlete} from '../support/builders';
+import {anAthlete, anExercise, aTeam} from '../support/builders';
 import {createTestPlatform} from '../support/createTestPlatform';
 import {renderApp} from '../support/renderApp';
 import {openNewSession, screenTitled} from '../support/sessionScreens';
@@ -70,6 +70,34 @@ test('a launch in the middle of a session opens Live, with its times', async () 
   expect(
     await screen.findByRole('button', {name: /^Run 1, Time 12.50/}),
   ).toBeVisible();
+});
+
+test('repeating the last session takes two taps after a launch', async () => {
+  const athletes = [anAthlete(), anAthlete({name: 'Kofi', chipId: 'B2'})];
+  const teams = ['Juniors', 'Seniors'].map(name => aTeam(athletes, {name}));
+  const exercises = ['Hills', 'Tempo'].map(name => anExercise({name}));
+  const {
+    platform: {disk},
+    services: {recorder},
+  } = await openNewSession({
+    athlete: athletes,
+    team: teams,
+    exercise: exercises,
+  });
+  await act(async () => {
+    recorder.start({exercise: exercises[1], team: teams[1], athletes});
+    recorder.stop();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  disk.kill();
+  screen.unmount();
+
+  const {press} = await renderApp(createTestPlatform({disk}));
+  await press('tab', 'Session');
+  await press('button', 'Start session');
+
+  expect(await screenTitled('Seniors')).toBeVisible();
+  expect(screen.getByText('Tempo · 2 athletes')).toBeVisible();
 });
 
 test('without Bluetooth permission, Start is disabled and the prompt opens the settings', async () => {
