@@ -1,13 +1,27 @@
 import {RECEIVER_RESOLUTION_MS} from '../../domain/model';
-import {previewImport, readImport} from '../../src/services/import';
+import {
+  DEFAULT_CODE_PAGE,
+  listCodePageOptions,
+  parseImport,
+  previewImport,
+  readImportBytes,
+} from '../../src/services/import';
 import type {PickedFile} from '../../src/services/ports';
 import type {RecordedSession} from './session';
 
 /** What the app would import into an empty library. A roster is athletes without laps. */
 export async function readCsvSession(
   file: PickedFile,
+  codePage?: string,
 ): Promise<RecordedSession> {
-  const preview = previewImport(await readImport(file), {
+  const bytes = await readImportBytes(file);
+  const parsed = parseImport(bytes, file.name, codePage);
+  if (!codePage && listCodePageOptions(bytes).length > 0) {
+    console.warn(
+      `${file.name} is not Unicode and is decoded as ${DEFAULT_CODE_PAGE}. Set another code page with --encoding.`,
+    );
+  }
+  const preview = previewImport(parsed, {
     loaded: 'all',
     pendingCount: 0,
     athlete: [],

@@ -1,17 +1,27 @@
 import {useMutation} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {useAppSelector, useServices} from '../core';
-import type {ImportChoices, ImportPreview} from '../services/import';
+import type {
+  CodePageOption,
+  ImportChoices,
+  ImportPreview,
+} from '../services/import';
 import type {Files} from '../services/ports';
 import type {RecordsSnapshot} from '../services/storage';
 
-interface ChosenFile {
-  name: string;
+interface ParsedFile {
   refusal?: string;
   preview?: (
     records: RecordsSnapshot,
     choices: ImportChoices,
   ) => ImportPreview | null;
+}
+
+interface ChosenFile {
+  name: string;
+  /** Empty unless the file's encoding is ambiguous. */
+  codePageOptions: CodePageOption[];
+  parse: (codePage?: string) => ParsedFile;
 }
 
 export interface Import {
@@ -20,6 +30,10 @@ export interface Import {
   refusal: string | undefined;
   /** Null without a file that can be read, and until the records have loaded. */
   preview: ImportPreview | null;
+  /** If there are any, `preview` is null until `codePage` is one of them. */
+  codePageOptions: readonly CodePageOption[];
+  codePage: string | undefined;
+  setCodePage: (codePage: string | undefined) => void;
   saving: boolean;
   chooseFile: () => void;
   choose: (choice: ImportChoices) => void;
@@ -36,20 +50,33 @@ async function pickAndRead(files: Files): Promise<ChosenFile | null> {
     return null;
   }
   const {name} = picked;
-  const {ImportRefusal, previewImport, readImport} =
-    await import('../services/import');
+  const importer = await import('../services/import');
+  const toRefusal = (error: unknown): ParsedFile => ({
+    refusal:
+      error instanceof importer.ImportRefusal ? error.message : UNREADABLE,
+  });
+
+  let bytes: Uint8Array;
   try {
-    const file = await readImport(picked);
-    return {
-      name,
-      preview: (records, choices) => previewImport(file, records, choices),
-    };
+    bytes = await importer.readImportBytes(picked);
   } catch (error) {
-    return {
-      name,
-      refusal: error instanceof ImportRefusal ? error.message : UNREADABLE,
-    };
+    return {name, codePageOptions: [], parse: () => toRefusal(error)};
   }
+
+  const parse = (codePage?: string): ParsedFile => {
+    try {
+      const file = importer.parseImport(bytes, name, codePage);
+      return {
+        preview: (records, choices) =>
+          importer.previewImport(file, records, choices),
+      };
+    } catch (error) {
+      return toRefusal(error);
+    }
+  };
+  const options = importer.listCodePageOptions(bytes);
+  const isAmbiguous = options.length > 0 && !parse().refusal;
+  return {name, codePageOptions: isAmbiguous ? options : [], parse};
 }
 
 export function useImport(
@@ -59,9 +86,16 @@ export function useImport(
   const records = useAppSelector(state => state.records);
   const [file, setFile] = useState<ChosenFile>();
   const [choices, setChoices] = useState<ImportChoices>({});
+  const [codePage, setCodePage] = useState<string>();
+  const codePageOptions = file?.codePageOptions ?? [];
+  const needsCodePage = codePageOptions.length > 0 && !codePage;
+  const parsed = useMemo(
+    () => (needsCodePage ? undefined : file?.parse(codePage)),
+    [file, codePage, needsCodePage],
+  );
   const preview = useMemo(
-    () => file?.preview?.(records, choices) ?? null,
-    [file, records, choices],
+    () => parsed?.preview?.(records, choices) ?? null,
+    [parsed, records, choices],
   );
 
   const saving = useMutation({
@@ -76,6 +110,7 @@ export function useImport(
         saving.reset();
         setFile(chosen);
         setChoices({});
+        setCodePage(undefined);
       }
     },
   });
@@ -84,9 +119,12 @@ export function useImport(
     fileName: file?.name,
     refusal: picking.isError
       ? UNREADABLE
-      : (file?.refusal ?? saving.error?.message),
+      : (parsed?.refusal ?? saving.error?.message),
     // The records change before they are written, and would turn every "New" into "Already here".
     preview: (!saving.isError && saving.variables) || preview,
+    codePageOptions,
+    codePage,
+    setCodePage,
     choose: choice => setChoices({...choices, ...choice}),
     saving: saving.isPending || saving.isSuccess,
     chooseFile: () => picking.mutate(),

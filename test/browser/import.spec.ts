@@ -1,3 +1,4 @@
+import {encode} from 'iconv-lite';
 import {expect, test} from './fixtures';
 import {libraryOf} from './support/library';
 import {panelOf} from './support/panel';
@@ -57,4 +58,19 @@ test('a roster and a MyFreelap workout are imported once, and a wrong file says 
   await chooseFile('dev/files/myfreelap.csv');
   await expect(main).toContainText(NOTHING_NEW);
   await expect(find('button', 'Import')).toBeHidden();
+});
+
+test('a roster that is not Unicode is imported once its spelling is chosen', async ({
+  page,
+}) => {
+  const {main, find, press, chooseFile} = libraryOf(page);
+  await page.goto('/library/import');
+  await chooseFile(csv(encode('Name,Chip\nJiří Dvořák,A1\n', 'windows-1250')));
+  await expect(main).toContainText('Which spelling is right?');
+  await expect(find('button', 'Import')).toBeHidden();
+
+  await press(/^Jiří, Dvořák/);
+  await press('Import');
+
+  await expect(find('button', 'Progress of Jiří Dvořák')).toBeVisible();
 });

@@ -16,6 +16,7 @@ interface FileCardProps {
   fileName: string;
   refusal: string | undefined;
   preview: ImportPreview | null;
+  isLoading: boolean;
 }
 
 const Verdict: FC<{preview: ImportPreview}> = ({preview}) => {
@@ -52,11 +53,17 @@ const Verdict: FC<{preview: ImportPreview}> = ({preview}) => {
   );
 };
 
-export const FileCard: FC<FileCardProps> = ({fileName, refusal, preview}) => (
+export const FileCard: FC<FileCardProps> = ({
+  fileName,
+  refusal,
+  preview,
+  isLoading,
+}) => (
   <Card>
     <CardHeading icon="file-delimited-outline" title={fileName} />
     {refusal && <Notice error message={refusal} />}
-    {!refusal && (preview ? <Verdict preview={preview} /> : <Skeleton />)}
+    {!refusal && preview && <Verdict preview={preview} />}
+    {!refusal && isLoading && <Skeleton />}
     {preview?.notes.map(note => (
       <Notice key={note} message={note} />
     ))}

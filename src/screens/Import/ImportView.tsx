@@ -13,6 +13,7 @@ import type {Import} from '../../hooks/useImport';
 import {FileCard} from './FileCard';
 import {ImportedWorkoutCard} from './ImportedWorkoutCard';
 import {PlannedCard} from './PlannedCard';
+import {SpellingCard} from './SpellingCard';
 import {athleteDetail, teamDetail} from './wording';
 
 interface ImportViewProps extends Import {
@@ -23,6 +24,9 @@ export const ImportView: FC<ImportViewProps> = ({
   fileName,
   refusal,
   preview,
+  codePageOptions,
+  codePage,
+  setCodePage,
   saving,
   format,
   chooseFile,
@@ -64,7 +68,10 @@ export const ImportView: FC<ImportViewProps> = ({
         aria-label="Chosen file"
         aria-live="polite"
         tabIndex={0}>
-        <FileCard {...{fileName, refusal, preview}} />
+        <FileCard
+          {...{fileName, refusal, preview}}
+          isLoading={!preview && codePageOptions.length === 0}
+        />
       </View>
     ) : (
       <Card>
@@ -84,6 +91,13 @@ export const ImportView: FC<ImportViewProps> = ({
           detail="Export it from MyFreelap as CSV. It joins your workouts, with every run and intermediate."
         />
       </Card>
+    )}
+    {codePageOptions.length > 0 && (
+      <SpellingCard
+        options={codePageOptions}
+        codePage={codePage}
+        onChange={setCodePage}
+      />
     )}
     {preview && (
       <>

@@ -2,6 +2,7 @@ import type {Schema} from 'yup';
 import {ValidationError} from 'yup';
 import {LIMITS} from '../../../domain/model';
 import {nameKey} from '../../../domain/search';
+import {REPLACEMENT_CHARACTER} from './encoding';
 import {quoted, RowError} from './problems';
 
 /** Far above any value that is read. Normalising takes quadratic time on a long run of accents. */
@@ -30,6 +31,11 @@ export function checked<Value>(
   cell: string,
   rule: Schema<Value>,
 ): Value {
+  if (cell.includes(REPLACEMENT_CHARACTER)) {
+    throw new RowError(
+      `${label} ${quoted(cell)} has lost a letter. Type it again.`,
+    );
+  }
   try {
     return rule.validateSync(cell);
   } catch (error) {

@@ -1,6 +1,5 @@
-import {analyse} from 'chardet';
-import iconv from 'iconv-lite';
 import type {PickedFile} from '../ports';
+import {decodeText, DEFAULT_CODE_PAGE} from './encoding';
 import {BYTES_IN_MB, IMPORT_LIMITS} from './limits';
 import {isMyFreelapHeader} from './myFreelap/columns';
 import type {WorkoutFile} from './myFreelap/readMyFreelap';
@@ -52,8 +51,8 @@ function readText(text: string, fileName: string): ImportFile {
     : readRoster(table);
 }
 
-/** What a picked file holds. Rejects with an `ImportRefusal` where none of it can be used. */
-export async function readImport(picked: PickedFile): Promise<ImportFile> {
+/** Rejects with an `ImportRefusal` if the file is too large, or is a binary document. */
+export async function readImportBytes(picked: PickedFile): Promise<Uint8Array> {
   checkSize(picked.sizeBytes);
   const bytes = await picked.read();
   // Some document providers report no size.
@@ -65,18 +64,12 @@ export async function readImport(picked: PickedFile): Promise<ImportFile> {
       'This is a workbook or a document, not a CSV file. Save or export it as CSV, and choose that file.',
     );
   }
-  const encoding =
-    analyse(bytes)
-      .map(({name}) => name)
-      .find(iconv.encodingExists) ?? 'UTF-8';
-  const file = readText(iconv.decode(bytes, encoding), picked.name);
-  return /^(UTF|ASCII)/.test(encoding)
-    ? file
-    : {
-        ...file,
-        notes: [
-          ...file.notes,
-          'If the letters of a name look wrong, save the file as “CSV UTF-8” and choose it again.',
-        ],
-      };
+  return bytes;
 }
+
+/** Throws an `ImportRefusal` if none of the file can be used. `codePage` is ignored for Unicode. */
+export const parseImport = (
+  bytes: Uint8Array,
+  fileName: string,
+  codePage = DEFAULT_CODE_PAGE,
+): ImportFile => readText(decodeText(bytes, codePage), fileName);

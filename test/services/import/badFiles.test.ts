@@ -4,14 +4,10 @@ import {
   teamSchema,
   workoutSchema,
 } from '../../../domain/validation';
-import {
-  ImportRefusal,
-  previewImport,
-  readImport,
-} from '../../../src/services/import';
+import {ImportRefusal, previewImport} from '../../../src/services/import';
 import {IMPORT_LIMITS} from '../../../src/services/import/limits';
 import {getRunCount} from '../../support/runCount';
-import {picked, preview, sample} from './importing';
+import {picked, preview, readImport, sample} from './importing';
 
 test.each([
   ['', 'This file is empty'],

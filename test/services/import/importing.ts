@@ -1,7 +1,12 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {previewImport, readImport} from '../../../src/services/import';
+import {
+  parseImport,
+  previewImport,
+  readImportBytes,
+} from '../../../src/services/import';
 import type {ImportChoices} from '../../../src/services/import';
+import type {PickedFile} from '../../../src/services/ports';
 import type {Edits} from '../../../src/services/storage/types';
 
 export const sample = (name: string) =>
@@ -11,6 +16,9 @@ export function picked(content: string | Uint8Array, name = 'file.csv') {
   const bytes = new Uint8Array(Buffer.from(content));
   return {name, sizeBytes: bytes.length, read: async () => bytes};
 }
+
+export const readImport = async (file: PickedFile) =>
+  parseImport(await readImportBytes(file), file.name);
 
 const stored = <Value>(records: Value[] = []) =>
   records.map(record => ({

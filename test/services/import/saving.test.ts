@@ -1,10 +1,10 @@
 import {DEFAULT_SETTINGS} from '../../../domain/model';
 import {createDisk} from '../../../src/services/disk';
 import {exportCsv} from '../../../src/services/export';
-import {previewImport, readImport} from '../../../src/services/import';
+import {previewImport} from '../../../src/services/import';
 import {createDeviceStore} from '../../../src/services/storage';
 import {createTestPlatform} from '../../support/createTestPlatform';
-import {picked, sample} from './importing';
+import {picked, readImport, sample} from './importing';
 
 test('an imported workout is stored, exported and deleted like any other, and can then come again', async () => {
   const platform = createTestPlatform();
