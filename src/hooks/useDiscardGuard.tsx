@@ -1,7 +1,10 @@
 import {
   type NavigationAction,
+  StackActions,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {DiscardDialog} from '../components';
@@ -17,13 +20,30 @@ interface DiscardGuard {
 /** Asks before a screen with unsaved edits is left, whichever way the user goes back. */
 export function useDiscardGuard(dirty: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const route = useRoute();
+  const isFocused = useIsFocused();
   const allowed = useRef(false);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
+  // iOS cannot present a modal from a screen that is below another in the stack.
+  const popScreensAbove = (): void => {
+    const routes = navigation.getState()?.routes ?? [];
+    const countAbove =
+      routes.length - 1 - routes.findIndex(({key}) => key === route.key);
+    if (countAbove > 0) {
+      navigation.dispatch(StackActions.pop(countAbove));
+    }
+  };
+
   useUnloadWarning(dirty);
-  usePreventRemove(dirty, ({data: {action}}) =>
-    allowed.current ? navigation.dispatch(action) : setHeldAction(action),
-  );
+  usePreventRemove(dirty, ({data: {action}}) => {
+    if (allowed.current) {
+      navigation.dispatch(action);
+    } else {
+      popScreensAbove();
+      setHeldAction(action);
+    }
+  });
 
   const discard = (): void => {
     setHeldAction(null);
@@ -38,7 +58,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
     },
     discardDialog: (
       <DiscardDialog
-        visible={heldAction !== null}
+        visible={heldAction !== null && isFocused}
         onDiscard={discard}
         onKeep={() => setHeldAction(null)}
       />
