@@ -1,5 +1,5 @@
 // The steps of the native builds that need neither Xcode nor the Android SDK.
-import {readdirSync, statSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {dependencies} from '../package.json';
 import {
@@ -97,10 +97,9 @@ function checkApp(app: NativeApp, folder: string): void {
   expectNoStandIns(app.entry, sources);
   expectLinked(app, sources);
 
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
-  console.log(
-    `Hermes: ${Math.round(statSync(bytecode).size / 1000)} kB of bytecode`,
-  );
+  // -O0 skips the optimizer, which takes most of the time and is not needed to find syntax errors.
+  run(HERMESC, ['-O0', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  console.log('Hermes: compiled to bytecode');
 }
 
 withScratchFolder(folder => {
