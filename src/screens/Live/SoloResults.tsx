@@ -44,7 +44,11 @@ export const SoloResults: FC<SoloResultsProps> = ({
     </View>
   );
   // In the other layouts, `Screen` provides the scroll view.
-  return layout === 'landscape' ? <ScrollView>{cards}</ScrollView> : cards;
+  return layout === 'landscape' ? (
+    <ScrollView keyboardShouldPersistTaps="handled">{cards}</ScrollView>
+  ) : (
+    cards
+  );
 };
 
 const styles = StyleSheet.create({
