@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import type {Athlete} from '../../../domain/model';
 import {useAthleteForm} from '../../hooks/useAthleteForm';
+import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 import {FormSheet, type NewRecordSheetProps} from '../Library/FormSheet';
 import {AthleteFields} from './AthleteFields';
 
@@ -18,6 +19,7 @@ export const NewAthleteSheetContainer: FC<NewAthleteSheetProps> = ({
     onSaved(athlete);
     sheet.onClose();
   });
+  useUnloadWarning(sheet.visible && form.dirty);
   return (
     <FormSheet {...sheet} kind="athlete" form={form}>
       <AthleteFields form={form} />

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import type {Team} from '../../../domain/model';
 import {useTeamForm} from '../../hooks/useTeamForm';
+import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 import {useLayout} from '../../utils';
 import {FormSheet, type NewRecordSheetProps} from '../Library/FormSheet';
 import {TeamFields} from './TeamFields';
@@ -17,6 +18,7 @@ export const NewTeamSheetContainer: FC<NewRecordSheetProps<Team>> = ({
     onSaved(team);
     sheet.onClose();
   });
+  useUnloadWarning(sheet.visible && form.dirty);
   const minHeight = useLayout().height * SHARE_OF_HEIGHT;
   return (
     <FormSheet {...sheet} kind="team" form={form}>

@@ -4,6 +4,7 @@ import {workoutSchema} from '../../../domain/validation';
 import {DiscardDialog, FormDialog, FormTextField} from '../../components';
 import {useServices} from '../../core';
 import {useRequestForm} from '../../hooks/useRequestForm';
+import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 
 interface NameAndNoteContainerProps {
   /** Running or finished. */
@@ -33,6 +34,7 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
       onClose();
     },
   });
+  useUnloadWarning(visible && form.dirty);
 
   // Only on opening: a sync must not replace what is being typed.
   const fill = useEffectEvent(() => form.resetForm({values: {title, note}}));
