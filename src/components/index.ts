@@ -44,6 +44,7 @@ export * from './fields/accountFields';
 export {DateField} from './fields/DateField';
 export {Dropdown} from './fields/Dropdown';
 export {Field, FieldLabel} from './fields/Field';
+export {FieldRow} from './fields/FieldRow';
 export {FormProblem} from './fields/FormProblem';
 export {FormTextField} from './fields/FormTextField';
 export {usePillStyles} from './fields/pillStyles';

@@ -66,6 +66,8 @@ const useStyles = makeStyles(colors => ({
   disc: {
     width: 48,
     height: 48,
+    // The rail of a phone in landscape is shorter than four full discs.
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 24,

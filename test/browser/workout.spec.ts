@@ -65,6 +65,35 @@ test('acceptance check 9: the CSV has a header and one row for each lap', async 
   expect(await exportCsv()).toEqual(withCommas);
 });
 
+test('the PDF button prints the report alone, under the workout’s file name', async ({
+  page,
+}) => {
+  const {button} = await record(page, {'Mara/A': '1@0 2@12500'});
+  await page.evaluate(() =>
+    document.addEventListener(
+      'load',
+      ({target: frame}) =>
+        frame.contentWindow?.addEventListener('beforeprint', () => {
+          window.printJob = {
+            fileName: document.title,
+            text: frame.contentDocument.body.textContent,
+          };
+        }),
+      {capture: true},
+    ),
+  );
+
+  await button('Export PDF').click();
+
+  await expect
+    .poll(() => page.evaluate(() => window.printJob))
+    .toEqual({
+      fileName: expect.stringMatching(/^\d{4}-\d\d-\d\d \d{4} Speed day$/),
+      text: expect.stringContaining('12.50 Best'),
+    });
+  await expect(page).toHaveTitle('Workout · Lapbeam');
+});
+
 test('corrections after the fact reach the card and the CSV, and each can be undone', async ({
   page,
 }) => {

@@ -6,6 +6,7 @@ import {
   formatSpeed,
   formatTime,
   parseDistance,
+  preservePartOrder,
 } from '../../domain/format';
 import {DEFAULT_SETTINGS} from '../../domain/model';
 
@@ -116,3 +117,14 @@ test('clocks and counts read as people write them', () => {
     '1,200 passes',
   ]);
 });
+
+test.each([
+  ['ليلى · 100 m laps', '\u200eليلى\u200e · 100 m laps'],
+  ['ليلى الحسن', 'ليلى الحسن'],
+  ['Mara · 100 m laps', 'Mara · 100 m laps'],
+])(
+  'only a line of several parts with a right-to-left name gets direction marks: %s',
+  (text, expected) => {
+    expect(preservePartOrder(text)).toBe(expected);
+  },
+);

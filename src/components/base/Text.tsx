@@ -4,8 +4,10 @@ import {
   type TextProps as NativeTextProps,
   StyleSheet,
 } from 'react-native';
+import {preservePartOrder} from '../../../domain/format';
 import {
   type ColorName,
+  MAX_FONT_SCALE,
   type TextVariant,
   typography,
   useTheme,
@@ -25,16 +27,22 @@ export const Text: FC<TextProps> = ({
   align,
   level,
   style,
+  children,
   ...props
 }) => {
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(level && {role: 'heading', 'aria-level': level})}
       {...props}
-      style={[styles[variant], {color: colors[color], textAlign: align}, style]}
-    />
+      style={[
+        styles[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}>
+      {typeof children === 'string' ? preservePartOrder(children) : children}
+    </NativeText>
   );
 };
 

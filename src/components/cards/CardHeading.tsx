@@ -1,6 +1,6 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {IconName} from '../../utils';
+import {type IconName, useIsLargeText} from '../../utils';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 import {IconDisc} from './IconDisc';
@@ -9,6 +9,7 @@ interface CardHeadingProps extends PropsWithChildren {
   title: string;
   /** Words, or a view such as a `Status`. */
   detail?: ReactNode;
+  /** Decorative, so large text takes its room. */
   icon?: IconName;
   /** Takes the place of the icon's disc. */
   leading?: ReactNode;
@@ -23,7 +24,7 @@ export const CardHeading: FC<CardHeadingProps> = ({
   children,
 }) => (
   <Row gap={10}>
-    {icon ? <IconDisc icon={icon} /> : leading}
+    {!useIsLargeText() && icon ? <IconDisc icon={icon} /> : leading}
     <View style={styles.words}>
       <Text variant="heading" level={2}>
         {title}

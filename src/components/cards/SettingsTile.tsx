@@ -1,6 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {type IconName, radius, space} from '../../utils';
+import {StyleSheet, View} from 'react-native';
+import {type IconName, radius, space, useIsLargeText} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {Inset} from './Inset';
@@ -22,8 +22,7 @@ export const SettingsTile: FC<SettingsTileProps> = ({
   onPress,
 }) => {
   // Three across, or two once the system's large text would break words.
-  const across =
-    useWindowDimensions().fontScale > 1.15 ? styles.half : styles.third;
+  const across = useIsLargeText() ? styles.half : styles.third;
   return (
     <View style={[styles.cell, across]}>
       <Inset

@@ -43,7 +43,7 @@ export const Intermediates: FC<IntermediatesProps> = ({
             {line.name}
             {speedOverflows &&
               line.speedMps !== null &&
-              ` · ${format.speedWithUnit(line.speedMps)}`}
+              ` · ${format.speed(line.speedMps)}\u00a0${format.speedUnit}`}
           </Text>
           {columns.map(({heading, width, leads, ofSegment}) => (
             <Figure

@@ -17,6 +17,9 @@ interface StandingRowProps {
   onPress?: () => void;
 }
 
+/** Any larger, and a time of over an hour leaves no room for the name. */
+const MAX_TIME_SCALE = 1.4;
+
 export const StandingRow: FC<StandingRowProps> = ({
   rank,
   name,
@@ -31,7 +34,11 @@ export const StandingRow: FC<StandingRowProps> = ({
     leading={rank !== undefined && <RankDisc rank={rank} />}
     style={styles.row}>
     <View style={styles.figures}>
-      <Figure size={fittedSize(time, 20, 8)}>{time}</Figure>
+      <Figure
+        size={fittedSize(time, 20, 8)}
+        maxFontSizeMultiplier={MAX_TIME_SCALE}>
+        {time}
+      </Figure>
       {aside ? (
         <Figure size={12} weight="regular" color="quiet">
           {aside}

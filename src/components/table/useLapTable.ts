@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {type LayoutChangeEvent, useWindowDimensions} from 'react-native';
+import type {LayoutChangeEvent} from 'react-native';
 import {isEachLapARun} from '../../../domain/timing';
-import {size, space} from '../../utils';
+import {size, space, useFontScale} from '../../utils';
 import {useCardWidth} from '../cards/useCardWidth';
 import {
   digitsIn,
@@ -96,7 +96,7 @@ export function useLapTable({
   gapOf,
 }: LapTableSubject): LapTable {
   const [width, onLayout] = useCardWidth();
-  const scale = Math.min(2, useWindowDimensions().fontScale);
+  const scale = useFontScale();
   return useMemo(
     () => ({
       ...layOut({exercise, format, laps, figures, gapOf}, width, scale),

@@ -1,5 +1,5 @@
 import {type FC, useState} from 'react';
-import {PixelRatio, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   closed,
   drawnCourse,
@@ -19,7 +19,7 @@ import {
 } from '../../../domain/timing';
 import {Link, Row, Text, Toggle, useCardWidth} from '../../components';
 import type {ExerciseForm} from '../../hooks/useExerciseForm';
-import {space} from '../../utils';
+import {space, useFontScale} from '../../utils';
 import {CourseStretch} from './CourseStretch';
 import {TransmitterDialog} from './TransmitterDialog';
 
@@ -38,9 +38,10 @@ export const CourseEditor: FC<CourseEditorProps> = ({form}) => {
   const [edited, setEdited] = useState<number | null>(null);
 
   const [width, onLayout] = useCardWidth();
+  const fontScale = useFontScale();
   const mostInRow = Math.max(
     1,
-    Math.floor(width / ROOM_FOR_A_SEGMENT / PixelRatio.getFontScale()),
+    Math.floor(width / ROOM_FOR_A_SEGMENT / fontScale),
   );
   const rowCount = Math.ceil(course.length / mostInRow);
   const firstOf = (row: number): number =>
@@ -100,5 +101,5 @@ export const CourseEditor: FC<CourseEditorProps> = ({form}) => {
 
 const styles = StyleSheet.create({
   editor: {marginTop: space.xs},
-  total: {flex: 1},
+  total: {flexGrow: 1},
 });

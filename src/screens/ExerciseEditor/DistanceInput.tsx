@@ -1,7 +1,7 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {fittedSize, Text, usePillStyles} from '../../components';
-import {fonts, useTheme} from '../../utils';
+import {fonts, useFontScale, useTheme} from '../../utils';
 
 interface DistanceInputProps {
   label: string;
@@ -12,6 +12,7 @@ interface DistanceInputProps {
   onBlur: () => void;
 }
 
+const MAX_WIDTH = 120;
 /** A longer value needs the unit's width too. */
 const MAX_LENGTH_WITH_UNIT = 6;
 
@@ -26,12 +27,14 @@ export const DistanceInput: FC<DistanceInputProps> = ({
   const pill = usePillStyles();
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
+  const maxWidth = MAX_WIDTH * useFontScale();
   const fontSize = Math.max(12, fittedSize(input.value, 18, 4));
   return (
     <View
       style={[
         pill.pill,
         styles.pill,
+        {maxWidth},
         focused && pill.focused,
         Boolean(error) && pill.invalid,
       ]}>
@@ -65,7 +68,6 @@ export const DistanceInput: FC<DistanceInputProps> = ({
 const styles = StyleSheet.create({
   pill: {
     width: '100%',
-    maxWidth: 120,
     gap: 0,
     paddingLeft: 6,
     paddingRight: 10,

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, EmptyState, Row, SearchField, Skeleton} from '../../components';
+import {useFontScale} from '../../utils';
 import {ShelfList} from './ShelfList';
 import type {ShelfRecord, ShelfRowProps} from './ShelfRow';
 import {type LibraryKind, SHELVES} from './shelves';
@@ -19,6 +20,8 @@ interface ShelfViewProps
   onNew: () => void;
 }
 
+const MIN_LIST_HEIGHT = 180;
+
 /** Fills a card. Its children stand beside the New button. */
 export const ShelfView: FC<ShelfViewProps> = ({
   kind,
@@ -28,6 +31,7 @@ export const ShelfView: FC<ShelfViewProps> = ({
   ...row
 }) => {
   const {shelf, icon, whenEmpty} = SHELVES[kind];
+  const minHeight = MIN_LIST_HEIGHT * useFontScale();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
 
@@ -53,7 +57,9 @@ export const ShelfView: FC<ShelfViewProps> = ({
           onChangeText={setTyped}
         />
       )}
-      <View style={[styles.list, isEmpty && styles.centred]}>{list()}</View>
+      <View style={[styles.list, {minHeight}, isEmpty && styles.centred]}>
+        {list()}
+      </View>
       <Row wrap>
         {children}
         <Button
@@ -71,6 +77,6 @@ export const ShelfView: FC<ShelfViewProps> = ({
 };
 
 const styles = StyleSheet.create({
-  list: {flexGrow: 1, minHeight: 180},
+  list: {flexGrow: 1},
   centred: {justifyContent: 'center'},
 });

@@ -1,6 +1,6 @@
 import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
-import {Button, Row, TextField} from '../../components';
+import {Button, FieldRow, TextField} from '../../components';
 import type {AthleteEntry} from '../../hooks/useAthleteEntry';
 import {space} from '../../utils';
 import {CHIP_INPUT, NAME_INPUT} from '../AthleteEditor/inputs';
@@ -34,7 +34,7 @@ export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
 
   return (
     <>
-      <Row style={styles.row}>
+      <FieldRow>
         <TextField
           {...NAME_INPUT}
           {...addsOnEnter}
@@ -56,7 +56,7 @@ export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
           style={styles.chip}
           onChangeText={chipId => entry.change({chipId})}
         />
-      </Row>
+      </FieldRow>
       {!entry.isBlank && (
         <Button
           variant="outline"
@@ -71,7 +71,6 @@ export const AthleteEntryRow: FC<AthleteEntryRowProps> = ({entry}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
   name: {flex: 3},
   chip: {flex: 2},
   add: {marginBottom: space.sm},

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {type DaySpan, type Filters, spanOf} from '../../../../domain/history';
-import {DateField, type Option, Row, Segmented} from '../../../components';
+import {DateField, FieldRow, type Option, Segmented} from '../../../components';
 import {space} from '../../../utils';
 import {RECENT_DAYS} from '../activeFilters';
 import type {History} from '../useHistory';
@@ -46,7 +46,7 @@ export const DateRange: FC<DateRangeProps> = ({
         }
       />
       {dates !== null && (
-        <Row style={styles.ends}>
+        <FieldRow>
           <DateField
             label="From"
             value={from}
@@ -60,7 +60,7 @@ export const DateRange: FC<DateRangeProps> = ({
             style={styles.end}
             onChange={day => move({to: day})}
           />
-        </Row>
+        </FieldRow>
       )}
     </View>
   );
@@ -68,6 +68,5 @@ export const DateRange: FC<DateRangeProps> = ({
 
 const styles = StyleSheet.create({
   range: {gap: space.md},
-  ends: {alignItems: 'flex-start'},
   end: {flex: 1},
 });

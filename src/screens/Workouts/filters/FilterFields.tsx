@@ -1,6 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {Row} from '../../../components';
+import {FieldRow} from '../../../components';
 import type {History} from '../useHistory';
 import {DateRange} from './DateRange';
 import {FacetContainer} from './FacetContainer';
@@ -12,14 +12,14 @@ interface FilterFieldsProps extends PropsWithChildren {
 /** Every filter but the sport. Its children stand beside the first. */
 export const FilterFields: FC<FilterFieldsProps> = ({history, children}) => (
   <View>
-    <Row>
+    <FieldRow>
       {children}
       <FacetContainer facet="exercise" history={history} />
-    </Row>
-    <Row>
+    </FieldRow>
+    <FieldRow>
       <FacetContainer facet="team" history={history} />
       <FacetContainer facet="athlete" history={history} />
-    </Row>
+    </FieldRow>
     <DateRange history={history} />
   </View>
 );

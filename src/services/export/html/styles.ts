@@ -5,6 +5,8 @@ export const STYLES = markup`<style>
   @page {
     size: A4;
     margin: 12mm;
+    /* A margin box replaces the date and title that Chromium would print there. */
+    @top-center { content: ''; }
     @bottom-right { content: counter(page) ' / ' counter(pages); font: 9px sans-serif; color: ${colors.quiet}; }
   }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
