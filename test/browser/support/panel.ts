@@ -15,7 +15,7 @@ export function panelOf(page: Page) {
     async send(chipId: string, script: string) {
       await root.getByLabel('Chip').fill(chipId);
       for (const pass of script.split(' ')) {
-        const [transmitter, tMs] = pass.split('@');
+        const [transmitter = '', tMs = ''] = pass.split('@');
         await root.getByLabel('Transmitter').fill(transmitter);
         await root.getByLabel('tMs').fill(tMs);
         await press('Send pass');

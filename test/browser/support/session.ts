@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 /** `'Mara Velden/A1'`: a name and, unless they have none, a chip. */
 const nameAndChip = (athlete: string) => {
-  const [name, chipId = ''] = athlete.split('/');
+  const [name = '', chipId = ''] = athlete.split('/');
   return {name, chipId};
 };
 
