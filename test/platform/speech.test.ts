@@ -57,6 +57,16 @@ test('a phone without a speech engine says so', async () => {
   await expect(phoneSpeech.say('Noor')).rejects.toThrow('engine');
 });
 
+test('say rejects in a browser without a speech engine', async () => {
+  const result = webSpeech.say('Noor');
+
+  browser.utterances[0].dispatchEvent(
+    Object.assign(new Event('error'), {error: 'synthesis-failed'}),
+  );
+
+  await expect(result).rejects.toThrow('synthesis-failed');
+});
+
 test('a browser uses no voice that would send names to a server', async () => {
   browser.voices = [{lang: 'en-GB', localService: false}];
   await expect(webSpeech.say('Noor')).rejects.toThrow('offline');

@@ -1,5 +1,11 @@
 import type {Speech} from '../../services/ports';
 
+/** The error codes that `speechSynthesis.cancel()` causes. */
+const CANCELLATION_ERRORS: SpeechSynthesisErrorCode[] = [
+  'canceled',
+  'interrupted',
+];
+
 /** Null leaves the choice to a browser that lists no voices, which then uses the system's. */
 function chooseVoice(): SpeechSynthesisVoice | null {
   const voices = speechSynthesis.getVoices();
@@ -25,12 +31,18 @@ export function createSpeech(): Speech | undefined {
 
   return {
     say: words =>
-      new Promise(resolve => {
+      new Promise((resolve, reject) => {
         const utterance = new SpeechSynthesisUtterance(words);
         utterance.voice = chooseVoice();
         utterance.lang = utterance.voice?.lang ?? 'en-GB';
         utterance.addEventListener('end', () => resolve());
-        utterance.addEventListener('error', () => resolve());
+        utterance.addEventListener('error', ({error}) => {
+          if (CANCELLATION_ERRORS.includes(error)) {
+            resolve();
+          } else {
+            reject(new Error(`Speech synthesis failed: ${error}`));
+          }
+        });
         speechSynthesis.speak(utterance);
       }),
     stop: () => speechSynthesis.cancel(),

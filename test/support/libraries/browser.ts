@@ -117,7 +117,9 @@ const page = {
     // Words that are cut off end with an error, and no `end`.
     cancel: () =>
       browser.utterances.forEach(each =>
-        each.dispatchEvent(new Event('error')),
+        each.dispatchEvent(
+          Object.assign(new Event('error'), {error: 'interrupted'}),
+        ),
       ),
   },
 };
