@@ -49,6 +49,17 @@ test('acceptance check 10: an accepted exercise joins the library, and editing i
   await expect(mara.exercise('Club starts')).toBeHidden();
 });
 
+test('without an account, Share is disabled with the reason', async ({
+  page,
+}) => {
+  const guest = accountOf(page);
+  await page.goto('/library');
+  await guest.addExercise('Block starts');
+  await guest.exercise('Block starts').click();
+  await expect(guest.button('Share')).toBeDisabled();
+  await expect(guest.text('To share, sign in under Settings.')).toBeVisible();
+});
+
 test('a shared workout opens with its laps, and a dismissed one leaves nothing', async ({
   mara,
   ruben,

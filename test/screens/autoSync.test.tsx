@@ -48,6 +48,14 @@ test('the app syncs after a change, every 20 s while in front, and on coming bac
   expect(await callsAfter()).toEqual([INBOX, PULL]);
 });
 
+test('a changed setting is not sent to the server', async () => {
+  const {callsAfter, press} = await launch();
+  await press('tab', 'Settings');
+  await press('button', /^Distance/);
+  await press('radio', 'Yards');
+  expect(await callsAfter(20_000)).toEqual([INBOX, PULL]);
+});
+
 test('changes made offline go as soon as the network returns', async () => {
   const {callsAfter, edit, server} = await launch();
 
