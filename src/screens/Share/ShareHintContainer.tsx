@@ -15,7 +15,12 @@ export const ShareHintContainer: FC = () => {
   const reach = useAppSelector(selectReach);
   return (
     reach !== 'open' && (
-      <Text variant="caption" color="quiet" align="center" style={styles.line}>
+      <Text
+        variant="caption"
+        color="quiet"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.line}>
         {REASONS[reach]}
       </Text>
     )
