@@ -7,19 +7,22 @@ interface ActionBarProps extends PropsWithChildren {
   bottomInset: number;
 }
 
-const PADDING = 15;
+export const ACTION_BAR_PADDING = 15;
 
 export const ActionBar: FC<ActionBarProps> = ({bottomInset, children}) => (
   <Row
     wrap
-    style={[useStyles().bar, {paddingBottom: Math.max(PADDING, bottomInset)}]}>
+    style={[
+      useStyles().bar,
+      {paddingBottom: Math.max(ACTION_BAR_PADDING, bottomInset)},
+    ]}>
     {children}
   </Row>
 );
 
 const useStyles = makeStyles(colors => ({
   bar: {
-    paddingTop: PADDING,
+    paddingTop: ACTION_BAR_PADDING,
     paddingHorizontal: space.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -5,11 +5,13 @@ import {
   type Ref,
   useContext,
   useEffect,
+  useState,
 } from 'react';
 import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -21,7 +23,7 @@ import {
   washStops,
 } from '../../utils';
 import {Gradient} from '../base/Gradient';
-import {ActionBar} from './ActionBar';
+import {ACTION_BAR_PADDING, ActionBar} from './ActionBar';
 import {ChromeContext} from './chrome';
 import {Header} from './Header';
 
@@ -41,6 +43,9 @@ interface ScreenProps extends PropsWithChildren {
 /** Keeps a field's error line, and the start of what follows, above the keyboard. */
 const ABOVE_KEYBOARD = 72;
 
+/** In a shorter window, the header, action bar and keyboard would leave no space for the input. */
+const STICKY_ACTIONS_MIN_WINDOW_HEIGHT = 600;
+
 export const Screen: FC<ScreenProps> = ({
   title,
   scroll = true,
@@ -52,7 +57,7 @@ export const Screen: FC<ScreenProps> = ({
 }) => {
   const styles = useStyles();
   const {dark} = useTheme();
-  const {gutter, wide} = useLayout();
+  const {gutter, height, wide} = useLayout();
   const insets = useSafeAreaInsets();
   const {
     tabs,
@@ -62,11 +67,21 @@ export const Screen: FC<ScreenProps> = ({
     onBack: goBack,
   } = useContext(ChromeContext);
 
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+
   useEffect(() => {
     onTitle?.(title);
   }, [onTitle, title]);
 
   const bottomInset = tabs === 'bar' ? 0 : insets.bottom;
+  // KeyboardStickyView assumes that it is at the bottom of the window, not above a tab bar.
+  const hasStickyActions =
+    Boolean(actions) &&
+    tabs !== 'bar' &&
+    height >= STICKY_ACTIONS_MIN_WINDOW_HEIGHT;
+  // The keyboard covers the padding that the action bar adds for the safe area.
+  const keyboardOverlap = Math.max(0, bottomInset - ACTION_BAR_PADDING);
+  const stickyHeight = hasStickyActions ? actionBarHeight - keyboardOverlap : 0;
   const sides = {
     paddingLeft: insets.left + (tabs === 'rail' ? size.rail : 0),
     paddingRight: insets.right,
@@ -98,7 +113,7 @@ export const Screen: FC<ScreenProps> = ({
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={ABOVE_KEYBOARD}
+            bottomOffset={ABOVE_KEYBOARD + stickyHeight}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={content}>
@@ -108,9 +123,16 @@ export const Screen: FC<ScreenProps> = ({
           <View style={[content, styles.fill]}>{children}</View>
         )}
         {actions && (
-          <View style={[column, wide && gutters]}>
+          <KeyboardStickyView
+            testID="actionBar"
+            enabled={hasStickyActions}
+            offset={{opened: keyboardOverlap}}
+            style={[column, wide && gutters]}
+            onLayout={event =>
+              setActionBarHeight(event.nativeEvent.layout.height)
+            }>
             <ActionBar bottomInset={bottomInset}>{actions}</ActionBar>
-          </View>
+          </KeyboardStickyView>
         )}
       </View>
     </View>

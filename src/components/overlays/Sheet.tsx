@@ -9,6 +9,7 @@ import {useKeyboardHeight} from '../base/useKeyboardHeight';
 import {IconButton} from '../controls/IconButton';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 const HANDLE = {width: 40, height: 4, margin: 10};
 const HANDLE_ROOM = HANDLE.height + 2 * HANDLE.margin;
@@ -26,6 +27,7 @@ export const Sheet: FC<ModalProps> = ({
   const styles = useStyles();
   const layout = useLayout();
   const {top, bottom} = useSafeAreaInsets();
+  const focusedInputScrollProps = useFocusedInputScroll();
   const keyboardHeight = useKeyboardHeight();
   const phase = useModalPhase(visible, onHidden);
   const sheet = useRef<ComponentRef<typeof BottomSheet>>(null);
@@ -95,6 +97,7 @@ export const Sheet: FC<ModalProps> = ({
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           <ScrollView
+            {...focusedInputScrollProps}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.body}
