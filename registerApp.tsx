@@ -3,6 +3,7 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
 import {coreOf} from './src/core';
+import {registerBackgroundNotificationHandler} from './src/platform/native/notifier';
 import type {Platform} from './src/services/ports';
 
 /** From MainActivity or AppDelegate, which know the settings of the build. */
@@ -22,5 +23,6 @@ export function registerApp(
     coreOf(platform);
     return <App platform={platform} />;
   };
+  registerBackgroundNotificationHandler();
   AppRegistry.registerComponent(name, () => Root);
 }

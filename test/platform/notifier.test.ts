@@ -1,6 +1,9 @@
 import {notifications} from '../support/libraries';
 import {browser} from '../support/libraries/browser';
-import {createNotifier as createPhoneNotifier} from '../../src/platform/native/notifier';
+import {
+  createNotifier as createPhoneNotifier,
+  registerBackgroundNotificationHandler,
+} from '../../src/platform/native/notifier';
 import {createNotifier as createWebNotifier} from '../../src/platform/web/notifier';
 import {settled} from '../support/settled';
 
@@ -50,6 +53,7 @@ describe.each([
 test.each(['background', 'closed'] as const)(
   'a phone hears, once, a message opened while the app is: %s',
   async app => {
+    registerBackgroundNotificationHandler();
     const notifier = createPhoneNotifier();
     const onOpened = jest.fn();
     await notifier.register();

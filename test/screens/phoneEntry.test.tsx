@@ -131,3 +131,9 @@ test('a session keeps recording while the root view is unmounted', async () => {
     await screen.findByRole('button', {name: /^Run 1, Time 12.34/}),
   ).toBeVisible();
 });
+
+test('registerApp registers the background notification handler before any render', () => {
+  registerApp(createNativePlatform);
+
+  expect(notifications.observers.background).toEqual(expect.any(Function));
+});

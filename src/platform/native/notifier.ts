@@ -18,16 +18,21 @@ function deliver(
   }
 }
 
-export function createNotifier(): Notifier {
-  const opened = createEmitter<NotifierMessage>();
+const pressedMessages = createEmitter<NotifierMessage>();
 
-  async function onEvent({type, detail}: Event): Promise<void> {
-    if (type === EventType.PRESS) {
-      deliver(detail.notification, opened.emit);
-    }
+async function handleEvent({type, detail}: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    deliver(detail.notification, pressedMessages.emit);
   }
-  notifee.onForegroundEvent(onEvent);
-  notifee.onBackgroundEvent(onEvent);
+}
+
+/** Call from the entry point: Android runs the handler in a headless task, which renders nothing. */
+export function registerBackgroundNotificationHandler(): void {
+  notifee.onBackgroundEvent(handleEvent);
+}
+
+export function createNotifier(): Notifier {
+  notifee.onForegroundEvent(handleEvent);
 
   return {
     async register() {
@@ -49,7 +54,7 @@ export function createNotifier(): Notifier {
       void notifee
         .getInitialNotification()
         .then(initial => deliver(initial?.notification, handler));
-      return opened.subscribe(handler);
+      return pressedMessages.subscribe(handler);
     },
   };
 }
