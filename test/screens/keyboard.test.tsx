@@ -8,6 +8,7 @@ import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {
   Button,
   ChromeContext,
+  Dialog,
   ModalQueue,
   Screen,
   Sheet,
@@ -61,7 +62,10 @@ describe('the action bar of a Screen', () => {
   });
 });
 
-describe('a Sheet whose viewport shrinks', () => {
+describe.each([
+  ['Sheet', Sheet],
+  ['Dialog', Dialog],
+])('a %s whose viewport shrinks', (_componentName, Overlay) => {
   const SCROLL_VIEW_TAG = 7;
   const {scrollTo} = ScrollView.prototype;
 
@@ -80,7 +84,7 @@ describe('a Sheet whose viewport shrinks', () => {
   }
 
   async function resizeViewport(height) {
-    render(<Sheet visible title="New athlete" onClose={jest.fn()} />, {
+    render(<Overlay visible title="New athlete" onClose={jest.fn()} />, {
       wrapper: ModalQueue,
     });
     await screen.findByText('New athlete');

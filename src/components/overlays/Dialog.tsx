@@ -8,6 +8,7 @@ import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 
 export const Dialog: FC<ModalProps> = ({
   visible,
@@ -20,6 +21,7 @@ export const Dialog: FC<ModalProps> = ({
   const styles = useStyles();
   const {width, height} = useLayout();
   const insets = useSafeAreaInsets();
+  const focusedInputScrollProps = useFocusedInputScroll();
   const phase = useModalPhase(visible, onHidden);
 
   return (
@@ -54,6 +56,7 @@ export const Dialog: FC<ModalProps> = ({
           <View style={styles.dialog} onAccessibilityEscape={onClose}>
             <ModalContent closing={phase === 'closing'}>
               <ScrollView
+                {...focusedInputScrollProps}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}>
