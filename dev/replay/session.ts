@@ -6,6 +6,7 @@ import {
   RECEIVER_RESOLUTION_MS,
 } from '../../domain/model';
 import type {TimingSetup} from '../../domain/timing';
+import {allDiffer} from '../../domain/validation/fields';
 
 /** A session to replay. `chipIds` has each athlete's chip as the file spells it. */
 export interface RecordedSession extends TimingSetup {
@@ -25,7 +26,17 @@ const fileSchema = object({
         toTx: whole.required(),
         distanceM: number().positive().nullable().default(null),
       }),
-    ).default([]),
+    )
+      .default([])
+      .test(
+        'chained',
+        'each fromTx in exercise.segments must equal the previous toTx',
+        segments =>
+          segments.every(
+            (segment, index) =>
+              index === 0 || segment?.fromTx === segments[index - 1]?.toTx,
+          ),
+      ),
     rankBy: string().oneOf(RANKINGS).nullable(),
     lapsPerRun: whole.min(1).nullable().default(null),
     restAfterS: number().positive().nullable().default(null),
@@ -35,7 +46,15 @@ const fileSchema = object({
       name: string().required(),
       chipId: string().nullable().default(null),
     }),
-  ).required(),
+  )
+    .required()
+    .test('unique-chips', 'each chipId in athletes must be unique', athletes =>
+      allDiffer(
+        athletes.flatMap(athlete =>
+          athlete?.chipId ? normalizeChipId(athlete.chipId) : [],
+        ),
+      ),
+    ),
   detections: array().required(),
   resolutionMs: whole.min(1).nullable(),
 });
@@ -48,10 +67,11 @@ function toDetection(item: unknown, index: number): Detection {
     typeof chipId !== 'string' ||
     typeof transmitterId !== 'number' ||
     typeof tMs !== 'number' ||
-    typeof seq !== 'number'
+    typeof seq !== 'number' ||
+    typeof (epoch ?? 0) !== 'number'
   ) {
     throw new Error(
-      `detections[${index}] needs a chipId, and numbers for transmitterId, tMs and seq`,
+      `detections[${index}] needs a chipId, and numbers for transmitterId, tMs, seq and, if present, epoch`,
     );
   }
   return {
