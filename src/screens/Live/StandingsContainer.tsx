@@ -6,10 +6,13 @@ import {useAppSelector} from '../../core';
 import {AthleteRowContainer} from './AthleteRowContainer';
 import {columnsFor} from './columns';
 import {selectRankedIds} from './live.slice';
-import {Standings} from './Standings';
+import {Standings, type StandingsProps} from './Standings';
 import type {Scene} from './useScene';
 
-interface StandingsContainerProps {
+interface StandingsContainerProps extends Pick<
+  StandingsProps,
+  'header' | 'footer'
+> {
   scene: Scene;
   onOpenAthlete: (athleteId: string) => void;
 }
@@ -17,6 +20,8 @@ interface StandingsContainerProps {
 /** Follows the order alone. Each row follows its own athlete. */
 export const StandingsContainer: FC<StandingsContainerProps> = ({
   scene,
+  header,
+  footer,
   onOpenAthlete,
 }) => {
   const athleteIds = useAppSelector(selectRankedIds, shallowEqual);
@@ -36,5 +41,9 @@ export const StandingsContainer: FC<StandingsContainerProps> = ({
     ),
     [scene, columns, onOpenAthlete],
   );
-  return <Standings {...{athleteIds, columns, renderRow, onLayout}} />;
+  return (
+    <Standings
+      {...{athleteIds, columns, renderRow, header, footer, onLayout}}
+    />
+  );
 };

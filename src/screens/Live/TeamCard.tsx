@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {countOf} from '../../../domain/format';
 import {Card, Row, Text} from '../../components';
 import {space} from '../../utils';
+import {TutorialTarget} from '../Tutorial/TutorialTarget';
 import {ElapsedContainer} from './ElapsedContainer';
 import {LatestPassContainer} from './LatestPassContainer';
 import {LiveChipsContainer} from './LiveChipsContainer';
@@ -19,8 +20,8 @@ interface TeamCardProps {
 export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
   const {workout} = standings.scene;
   const {teamName, exercise, roster} = workout;
-  return (
-    <Card style={styles.card}>
+  const header = (
+    <>
       {!compact && (
         <Row style={styles.inset}>
           <View style={styles.titles}>
@@ -35,18 +36,23 @@ export const TeamCard: FC<TeamCardProps> = ({compact, ...standings}) => {
         </Row>
       )}
       <LiveChipsContainer workout={workout} />
-      <StandingsContainer {...standings} />
-      {!compact && (
-        <View style={styles.inset}>
-          <LatestPassContainer />
-        </View>
-      )}
+    </>
+  );
+  const footer = compact ? null : (
+    <TutorialTarget tip="live" style={[styles.inset, styles.footer]}>
+      <LatestPassContainer />
+    </TutorialTarget>
+  );
+  return (
+    <Card style={styles.card}>
+      <StandingsContainer {...standings} header={header} footer={footer} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flex: 1, gap: space.sm, padding: space.md},
+  card: {flex: 1, padding: space.md},
   inset: {paddingHorizontal: space.sm},
+  footer: {marginTop: space.sm},
   titles: {flex: 1},
 });
