@@ -1,16 +1,13 @@
 import type {FC, PropsWithChildren} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {LayoutProvider} from '../../components';
 
 /** What any screen needs above it: gestures, the safe area, the keyboard and the app's size. */
 export const Surface: FC<PropsWithChildren> = ({children}) => (
   <GestureHandlerRootView>
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider>
       <KeyboardProvider>
         <LayoutProvider>{children}</LayoutProvider>
       </KeyboardProvider>
