@@ -60,4 +60,5 @@ export {Dialog} from './overlays/Dialog';
 export {FormDialog} from './overlays/FormDialog';
 export {DiscardDialog} from './overlays/DiscardDialog';
 export {ModalQueue, useIsModalOpen} from './overlays/ModalQueue';
+export {ScreenFocusContext} from './overlays/screenFocus';
 export {Sheet} from './overlays/Sheet';

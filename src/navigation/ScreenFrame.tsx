@@ -1,11 +1,17 @@
-import type {
-  ParamListBase,
-  RouteProp,
-  StackActionHelpers,
+import {
+  type ParamListBase,
+  type RouteProp,
+  type StackActionHelpers,
+  useIsFocused,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {type FC, type ReactElement, useMemo} from 'react';
-import {type Chrome, ChromeContext, ErrorBoundary} from '../components';
+import {
+  type Chrome,
+  ChromeContext,
+  ErrorBoundary,
+  ScreenFocusContext,
+} from '../components';
 import {AccountAreaContainer} from '../screens/Account/AccountAreaContainer';
 import {StorageBannerContainer} from '../screens/Shell/StorageBannerContainer';
 import {useLayout} from '../utils';
@@ -23,6 +29,7 @@ interface ScreenFrameProps {
 
 const ScreenFrame: FC<ScreenFrameProps> = ({route, navigation, children}) => {
   const {wide} = useLayout();
+  const isFocused = useIsFocused();
   const pushed = navigation.getState().routes[0]?.key !== route.key;
   const phoneTabs = WITHOUT_TAB_BAR.has(route.name) ? 'none' : 'bar';
   const shownTabs = wide ? 'rail' : phoneTabs;
@@ -45,7 +52,9 @@ const ScreenFrame: FC<ScreenFrameProps> = ({route, navigation, children}) => {
 
   return (
     <ChromeContext value={chrome}>
-      <ErrorBoundary onLeave={leave}>{children}</ErrorBoundary>
+      <ScreenFocusContext value={isFocused}>
+        <ErrorBoundary onLeave={leave}>{children}</ErrorBoundary>
+      </ScreenFocusContext>
     </ChromeContext>
   );
 };

@@ -3,8 +3,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import {type FC, type ReactElement, useCallback} from 'react';
+import {type FC, type ReactElement, useCallback, useState} from 'react';
 import {Platform} from 'react-native';
+import {useIsModalOpen} from '../components';
 import {usePaneCount} from '../screens/Workouts/panes';
 import {lazyScreen} from './lazyScreen';
 import {Routes, type WorkoutsStackParams} from './routes';
@@ -70,8 +71,19 @@ const inPanes = {
   screenOptions: {...stackProps.screenOptions, animation: 'none'},
 } as const;
 
+/** A change remounts the stack and drops typed text, so it waits until no modal is open. */
+function useHasPanes(): boolean {
+  const fitsPanes = usePaneCount() > 1;
+  const isModalOpen = useIsModalOpen();
+  const [hasPanes, setHasPanes] = useState(fitsPanes);
+  if (hasPanes !== fitsPanes && !isModalOpen) {
+    setHasPanes(fitsPanes);
+  }
+  return hasPanes;
+}
+
 export const WorkoutsStack: FC = () => (
-  <Stack.Navigator {...stackProps} {...(usePaneCount() > 1 && inPanes)}>
+  <Stack.Navigator {...stackProps} {...(useHasPanes() && inPanes)}>
     <Stack.Screen name={Routes.WORKOUTS} component={Workouts} />
     <Stack.Screen
       name={Routes.WORKOUT}

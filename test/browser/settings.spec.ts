@@ -58,3 +58,16 @@ test('the keyboard alone changes tabs and a preference, and Back retraces the ta
   await page.goBack();
   await expect(page).toHaveTitle('Library · Lapbeam');
 });
+
+test('the browser’s Back closes a sheet of the screen that it leaves', async ({
+  page,
+}) => {
+  await page.goto('/library');
+  await page.getByRole('tab', {name: 'Settings'}).click();
+  await tile(page, 'Theme').click();
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

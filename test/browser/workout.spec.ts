@@ -94,6 +94,24 @@ test('the PDF button prints the report alone, under the workout’s file name', 
   await expect(page).toHaveTitle('Workout · Lapbeam');
 });
 
+test('a typed note outlives a change to the side-by-side layout', async ({
+  page,
+}) => {
+  const {main, button, dialog, confirm} = await record(page, {
+    'Mara/A': '1@0 2@12500',
+  });
+  await button('Edit name and note').click();
+  await dialog.getByRole('textbox', {name: 'Note'}).fill('Head wind');
+
+  await page.setViewportSize({width: 1400, height: 844});
+  await page.getByText('Sign in to sync').last().waitFor({state: 'attached'});
+  await confirm('Save');
+
+  await expect(main.getByRole('region', {name: 'Open workout'})).toContainText(
+    'Head wind',
+  );
+});
+
 test('corrections after the fact reach the card and the CSV, and each can be undone', async ({
   page,
 }) => {

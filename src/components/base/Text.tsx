@@ -21,6 +21,9 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+/** Any larger, and a small phone breaks a long word of a `display` heading. */
+const MAX_DISPLAY_SCALE = 1.5;
+
 export const Text: FC<TextProps> = ({
   variant = 'body',
   color = 'text',
@@ -33,7 +36,9 @@ export const Text: FC<TextProps> = ({
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_DISPLAY_SCALE : MAX_FONT_SCALE
+      }
       {...(level && {role: 'heading', 'aria-level': level})}
       {...props}
       style={[

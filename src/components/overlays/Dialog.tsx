@@ -9,6 +9,7 @@ import {Text} from '../base/Text';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
 import {useFocusedInputScroll} from './useFocusedInputScroll';
+import {useCloseOnBlur} from './screenFocus';
 
 export const Dialog: FC<ModalProps> = ({
   visible,
@@ -23,6 +24,7 @@ export const Dialog: FC<ModalProps> = ({
   const insets = useSafeAreaInsets();
   const focusedInputScrollProps = useFocusedInputScroll();
   const phase = useModalPhase(visible, onHidden);
+  useCloseOnBlur(visible, onClose);
 
   return (
     phase !== 'hidden' && (

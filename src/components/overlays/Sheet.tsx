@@ -10,6 +10,7 @@ import {IconButton} from '../controls/IconButton';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
 import {useFocusedInputScroll} from './useFocusedInputScroll';
+import {useCloseOnBlur} from './screenFocus';
 
 const HANDLE = {width: 40, height: 4, margin: 10};
 const HANDLE_ROOM = HANDLE.height + 2 * HANDLE.margin;
@@ -30,6 +31,7 @@ export const Sheet: FC<ModalProps> = ({
   const focusedInputScrollProps = useFocusedInputScroll();
   const keyboardHeight = useKeyboardHeight();
   const phase = useModalPhase(visible, onHidden);
+  useCloseOnBlur(visible, onClose);
   const sheet = useRef<ComponentRef<typeof BottomSheet>>(null);
 
   // The library needs a height, and glides to a new one each time that it is opened.

@@ -1,5 +1,6 @@
-import type {FC} from 'react';
+import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {Button, Card, Link, Notice, Row, Screen, Text} from '../../components';
 import type {BluetoothPermission} from '../../hooks/useBluetoothAccess';
 import {space} from '../../utils';
@@ -33,6 +34,11 @@ export const StepsView: FC<StepsViewProps> = ({
   onTurn,
   onBack,
 }) => {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0});
+  }, [index]);
+
   const next = (): void => onTurn(index + 1);
   const allow = async (): Promise<void> => {
     if (await request()) {
@@ -64,7 +70,7 @@ export const StepsView: FC<StepsViewProps> = ({
   }));
 
   return (
-    <Screen title="Set-up" onBack={onBack}>
+    <Screen title="Set-up" scrollRef={scrollRef} onBack={onBack}>
       <Card style={styles.card}>
         <Carousel {...{pages, index, onTurn}} />
         <View style={[styles.column, styles.buttons]}>

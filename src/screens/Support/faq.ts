@@ -132,7 +132,7 @@ export const FAQ: readonly FaqTopic[] = [
       {
         question: 'Why is there a “(copy)” of something?',
         answer:
-          'It was changed on two devices before they could sync. Lapbeam keeps both sides of such a conflict: the version in your account, and the other as a copy. Delete the one that you do not need.',
+          'It was changed on two devices before they could sync. Lapbeam keeps both sides of such a conflict: the version in your account, and the other as a copy. Keep the original, which has the chip, teams and history. Make your changes again there, then delete the copy.',
       },
       {
         question: 'How does sharing work?',

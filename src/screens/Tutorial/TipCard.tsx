@@ -12,6 +12,8 @@ interface TipCardProps {
 }
 
 const WIDEST = 400;
+/** A tip does not scroll, and its buttons must stay on the screen. */
+const MAX_TEXT_SCALE = 1.5;
 
 /** Dark in both themes, like the bubble that `TipOverlay` draws around it. */
 export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
@@ -36,10 +38,13 @@ export const TipCard: FC<TipCardProps> = ({tip, onNext, onSkip}) => {
         tabIndex={-1}
         style={[styles.card, {width}]}
         onAccessibilityEscape={onSkip}>
-        <Text variant="heading" level={2}>
+        <Text
+          variant="heading"
+          level={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {title}
         </Text>
-        <Text>{text}</Text>
+        <Text maxFontSizeMultiplier={MAX_TEXT_SCALE}>{text}</Text>
         <Row wrap gap={space.md} style={styles.foot}>
           <Text variant="small" color="quiet" style={styles.count}>
             {TIPS.indexOf(tip) + 1} of {TIPS.length}

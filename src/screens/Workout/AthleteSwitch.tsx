@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Standing} from '../../../domain/timing';
-import {Dropdown, Link, Row} from '../../components';
+import {Dropdown, FieldRow, Link} from '../../components';
 
 interface AthleteSwitchProps {
   standings: readonly Standing[];
@@ -16,7 +16,7 @@ export const AthleteSwitch: FC<AthleteSwitchProps> = ({
   onAthlete,
   onStandings,
 }) => (
-  <Row>
+  <FieldRow>
     <Dropdown
       bare
       label="Laps of"
@@ -29,7 +29,7 @@ export const AthleteSwitch: FC<AthleteSwitchProps> = ({
       onChange={onAthlete}
     />
     <Link label="Standings" onPress={onStandings} />
-  </Row>
+  </FieldRow>
 );
 
 const styles = StyleSheet.create({
