@@ -104,7 +104,11 @@ test('the list keeps its place under an open workout, and draws no more for it',
 }) => {
   const {cards, button} = await openSeason(page);
   const older = await scrollToOlder(page, cards);
-  await older.click();
+  // In one task, so that the scroll's last event arrives once the list is covered.
+  await older.evaluate(card => {
+    card.scrollIntoView({block: 'end'});
+    card.click();
+  });
   await button('Export CSV').waitFor();
   await page.goBack();
   await expect(older).toBeInViewport();
