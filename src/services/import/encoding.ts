@@ -1,5 +1,6 @@
 import {analyse} from 'chardet';
 import iconv from 'iconv-lite';
+import {IMPORT_LIMITS} from './limits';
 
 /** The legacy encodings that spreadsheets write, the most common first, with labels for the user. */
 const CODE_PAGES = {
@@ -26,6 +27,8 @@ export const DEFAULT_CODE_PAGE = 'windows-1252';
 
 /** chardet's lowest confidence for well-formed Unicode. */
 const MIN_UNICODE_CONFIDENCE = 80;
+/** Enough for a first and a last name on every row. */
+const MAX_COMPARED_WORD_COUNT = 2 * IMPORT_LIMITS.rows;
 const SAMPLE_WORD_COUNT = 4;
 const SAMPLE_MAX_LENGTH = 60;
 
@@ -52,7 +55,10 @@ export const decodeText = (bytes: Uint8Array, codePage: string): string =>
 
 const getNonAsciiWords = (text: string): Set<string> =>
   new Set(
-    text.split(/[ \t\r\n,;|"]+/).filter(word => /[\u0080-\uffff]/.test(word)),
+    text
+      .split(/[ \t\r\n,;|"]+/)
+      .filter(word => /[\u0080-\uffff]/.test(word))
+      .slice(0, MAX_COMPARED_WORD_COUNT),
   );
 
 /** Returns one option for each distinct decoding of `bytes`, or none if it is Unicode. */
