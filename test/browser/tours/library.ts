@@ -23,6 +23,12 @@ export const libraryTour: Tour = {
     await tour.inspectScreen('Choose a file');
     await library.chooseFile('dev/files/myfreelap.csv');
     await tour.inspectScreen('myfreelap.csv');
+    await library.chooseFile({
+      name: 'squad.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from('Name\nSøren\n', 'latin1'),
+    });
+    await tour.inspectScreen('Which spelling is right?');
     await library.chooseFile('dev/files/roster.csv');
     await tour.inspectScreen('Ready to import 5 athletes');
     await library.press('Import');

@@ -21,6 +21,8 @@ export const sessionTour: Tour = {
     await panel.sendUnknownChip();
     await tour.inspectScreen('C-2291');
     await tour.visitOverlay('Assign chip C-2291', 'Who wears chip');
+    await panel.send('X9', '1@20000');
+    await tour.visitOverlay('Assign 2 unknown chips', 'Unknown chips');
 
     await session.row('Mara Velden').click();
     await tour.inspectOverlay('Mara Velden');
@@ -31,6 +33,10 @@ export const sessionTour: Tour = {
     await tour.press('More');
     await tour.inspectOverlay('This session');
     await tour.visitOverlay(/^Add a latecomer/, 'Add a latecomer');
+
+    await tour.press('Hide 2 unknown chips');
+    await tour.press('More');
+    await tour.visitOverlay(/^Corrections/, 'Corrections');
   },
 
   async [Routes.FULL_SCREEN](tour) {
