@@ -1,11 +1,13 @@
-import type {FC} from 'react';
+import {type FC, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {sameContent} from '../../../domain/model';
 import {counts, type Lap} from '../../../domain/timing';
 import {space} from '../../utils';
 import {Figure} from '../base/Figure';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
 import {intermediatesOf, showsIntermediates} from './lapColumns';
+import type {LapCell} from './LapLine';
 import type {LapTable} from './useLapTable';
 
 interface IntermediatesProps {
@@ -16,6 +18,29 @@ interface IntermediatesProps {
 /** A 100 m with a transmitter every ten metres still shows whole. */
 const MOST_LINES = 10;
 const LINES_WHEN_CUT = 3;
+
+/** Props are compared by value, as in `LapLine`. */
+const SegmentLine = memo<{name: string; cells: LapCell[]}>(
+  ({name, cells}) => (
+    <Row gap={0}>
+      <Text variant="caption" color="quiet" style={styles.name}>
+        {name}
+      </Text>
+      {cells.map(({heading, width, leads, text}) => (
+        <Figure
+          key={heading}
+          size={14}
+          weight={leads ? 'bold' : 'regular'}
+          color={leads ? 'text' : 'quiet'}
+          align="right"
+          style={{width}}>
+          {text}
+        </Figure>
+      ))}
+    </Row>
+  ),
+  sameContent,
+);
 
 /** A lap's segments, in the columns of its table. */
 export const Intermediates: FC<IntermediatesProps> = ({
@@ -38,25 +63,20 @@ export const Intermediates: FC<IntermediatesProps> = ({
   return (
     <View style={styles.lines}>
       {lines.map(line => (
-        <Row key={line.name} gap={0}>
-          <Text variant="caption" color="quiet" style={styles.name}>
-            {line.name}
-            {speedOverflows &&
-              line.speedMps !== null &&
-              ` · ${format.speed(line.speedMps)}\u00a0${format.speedUnit}`}
-          </Text>
-          {columns.map(({heading, width, leads, ofSegment}) => (
-            <Figure
-              key={heading}
-              size={14}
-              weight={leads && leading ? 'bold' : 'regular'}
-              color={leads && leading ? 'text' : 'quiet'}
-              align="right"
-              style={{width}}>
-              {ofSegment?.(line)}
-            </Figure>
-          ))}
-        </Row>
+        <SegmentLine
+          key={line.name}
+          name={
+            speedOverflows && line.speedMps !== null
+              ? `${line.name} · ${format.speed(line.speedMps)}\u00a0${format.speedUnit}`
+              : line.name
+          }
+          cells={columns.map(({heading, width, leads, ofSegment}) => ({
+            heading,
+            width,
+            leads: leads && leading,
+            text: ofSegment?.(line),
+          }))}
+        />
       ))}
       {isCut && (
         <Text variant="label" color="link">

@@ -3,19 +3,12 @@ import {View} from 'react-native';
 import type {Lap} from '../../../domain/timing';
 import {makeStyles, radius, space} from '../../utils';
 import {Figure} from '../base/Figure';
-import {Icon} from '../base/Icon';
-import {Row} from '../base/Row';
-import {Text} from '../base/Text';
 import {Inset} from '../cards/Inset';
 import {Intermediates} from './Intermediates';
 import type {LapColumn} from './lapColumns';
+import {LapLine} from './LapLine';
 import {lapStatus} from './lapStatus';
-import {
-  FIGURE_SIZE,
-  type LapTable,
-  MARK_SIZE,
-  ROW_PADDING,
-} from './useLapTable';
+import {FIGURE_SIZE, type LapTable, ROW_PADDING} from './useLapTable';
 
 interface LapRowProps {
   table: LapTable;
@@ -34,16 +27,16 @@ const inWords = (columns: readonly LapColumn[], lap: Lap): string[] =>
 export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
   const styles = useStyles();
   const {exercise, format, naming, columns, overflow} = table;
-  const {tone, ink, note, mark} = lapStatus(lap, table.figures);
+  const status = lapStatus(lap, table.figures);
 
   const inRun = joined && naming === 'both';
   const opens = !inRun || lap.numberInRun === 1;
   const closes = !inRun || table.laps[lap.number]?.run !== lap.run;
   const name = naming === 'lap' ? `Lap ${lap.number}` : `Run ${lap.run}`;
   const rest =
-    exercise.metrics.includes('rest') &&
-    lap.restMs !== null &&
-    `Rest ${format.time(lap.restMs)}`;
+    exercise.metrics.includes('rest') && lap.restMs !== null
+      ? `Rest ${format.time(lap.restMs)}`
+      : null;
   const more = inWords(
     overflow.filter(({once}) => !once),
     lap,
@@ -54,7 +47,7 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
     ...inWords(columns, lap),
     ...more,
     rest,
-    note?.words ?? mark?.words,
+    status.note?.words ?? status.mark?.words,
   ];
 
   return (
@@ -67,53 +60,27 @@ export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
         closes && joined && styles.gap,
       ]}>
       <Inset
-        tone={tone}
+        tone={status.tone}
         aria-label={spoken.filter(Boolean).join(', ')}
         style={styles.lap}
         onPress={() => onPress(lap)}>
-        <Row gap={0} style={styles.line}>
-          <View style={styles.name}>
-            {opens && (
-              <Text variant="strong" color={ink}>
-                {name}
-              </Text>
-            )}
-            {rest && !lap.excluded && (
-              <Figure size={FIGURE_SIZE.small} weight="regular" color="quiet">
-                {rest}
-              </Figure>
-            )}
-            {note && (
-              <Text variant="label" color={note.color}>
-                {note.words}
-              </Text>
-            )}
-          </View>
-          {naming === 'both' && (
-            <Figure
-              size={FIGURE_SIZE.plain}
-              weight="regular"
-              color="quiet"
-              align="right"
-              style={{width: table.lapNumberWidth}}>
-              {lap.number}
-            </Figure>
-          )}
-          {columns.map(({heading, width, leads, ofLap}) => (
-            <Row key={heading} gap={2} style={[styles.cell, {width}]}>
-              {leads && mark && (
-                <Icon name={mark.icon} color={mark.color} size={MARK_SIZE} />
-              )}
-              <Figure
-                size={FIGURE_SIZE[leads ? 'leading' : 'plain']}
-                weight={leads && !lap.excluded ? 'bold' : 'regular'}
-                color={ink}
-                style={leads && lap.excluded && styles.struck}>
-                {ofLap(lap)}
-              </Figure>
-            </Row>
-          ))}
-        </Row>
+        <LapLine
+          name={opens ? name : null}
+          rest={rest}
+          lapNumber={
+            naming === 'both'
+              ? {value: lap.number, width: table.lapNumberWidth}
+              : null
+          }
+          cells={columns.map(({heading, width, leads, ofLap}) => ({
+            heading,
+            width,
+            leads,
+            text: ofLap(lap),
+          }))}
+          status={status}
+          isExcluded={lap.excluded !== null}
+        />
         {more.length > 0 && (
           <Figure
             size={FIGURE_SIZE.small}
@@ -143,8 +110,4 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 2,
   },
   hollow: {paddingVertical: 1, backgroundColor: colors.card},
-  line: {minHeight: 26},
-  name: {flex: 1},
-  cell: {justifyContent: 'flex-end'},
-  struck: {textDecorationLine: 'line-through'},
 }));

@@ -4,7 +4,7 @@ import type {ColorName, IconName} from '../../utils';
 import type {InsetProps} from '../cards/Inset';
 
 /** How a row stands out. Colour is never its only signal. */
-interface LapStatus {
+export interface LapStatus {
   tone: InsetProps['tone'];
   ink: ColorName;
   note?: {words: string; color: ColorName};
