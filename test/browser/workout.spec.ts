@@ -112,6 +112,17 @@ test('a typed note outlives a change to the side-by-side layout', async ({
   );
 });
 
+test('the PDF report has a layout in print media only', async ({page}) => {
+  const {button} = await record(page, {'Mara/A': '1@0 2@12500'});
+  const reportBody = page.frameLocator('#printed-report').locator('body');
+
+  await button('Export PDF').click();
+
+  await expect(reportBody).toHaveCSS('display', 'none');
+  await page.emulateMedia({media: 'print'});
+  await expect(reportBody).toHaveCSS('display', 'block');
+});
+
 test('corrections after the fact reach the card and the CSV, and each can be undone', async ({
   page,
 }) => {
