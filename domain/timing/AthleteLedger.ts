@@ -160,7 +160,9 @@ export class AthleteLedger {
   private sortTimes(): number[] {
     const [onlyMs, second] = this.unsortedMs;
     if (second !== undefined) {
-      this.sortedMs = this.sortedMs.concat(this.unsortedMs).sort(ascending);
+      // A typed array sorts numerically without calling a comparator.
+      const allMs = new Float64Array(this.sortedMs.concat(this.unsortedMs));
+      this.sortedMs = Array.from(allMs.sort());
     } else if (onlyMs !== undefined) {
       insertSorted(this.sortedMs, onlyMs, ascending);
     }

@@ -35,6 +35,8 @@ interface Chip {
   /** Of every athlete who may have one of its runs. */
   books: AthleteBook[];
   lastHeard: PassRef | null;
+  /** Identifies duplicate detections. */
+  seqsByEpoch: Map<number, Set<number>>;
 }
 
 /**
@@ -45,7 +47,6 @@ export class Timing {
   private readonly attribution: Attribution;
   private readonly books = new Map<string | null, AthleteBook>();
   private readonly chips = new Map<string, Chip>();
-  private readonly heard = new Set<string>();
   private readonly fastestByLapNumber = new Map<number, number>();
 
   constructor(
@@ -159,15 +160,24 @@ export class Timing {
       .sort((a, b) => a.bestMs - b.bestMs);
   }
 
-  private isNew(detection: Detection): boolean {
-    const before = this.heard.size;
-    return this.heard.add(passKey(detection)).size > before;
+  private isNew({chipId, epoch, seq}: Detection): boolean {
+    const {seqsByEpoch} = this.getChip(chipId);
+    const seqs = seqsByEpoch.get(epoch) ?? new Set();
+    if (seqs.has(seq)) {
+      return false;
+    }
+    seqsByEpoch.set(epoch, seqs.add(seq));
+    return true;
+  }
+
+  private getChip(chipId: string): Chip {
+    return this.chips.get(chipId) ?? this.addChip(chipId);
   }
 
   private record(
     pass: Detection,
   ): Pick<Logged, 'step'> & {athleteId: string | null} {
-    const chip = this.chips.get(pass.chipId) ?? this.addChip(pass.chipId);
+    const chip = this.getChip(pass.chipId);
     if (byReceiverOrder(chip.lastHeard, pass) < 0) {
       chip.lastHeard = pass;
     }
@@ -198,7 +208,7 @@ export class Timing {
     ]);
     const books = [...athleteIds].flatMap(id => this.books.get(id) ?? []);
     books.forEach(book => book.follow(chipId, logs));
-    const chip = {stints: logs, books, lastHeard: null};
+    const chip = {stints: logs, books, lastHeard: null, seqsByEpoch: new Map()};
     this.chips.set(chipId, chip);
     return chip;
   }

@@ -19,26 +19,31 @@ export function toCsv(report: Report, decimalMark: DecimalMark): string {
     unit === 'min/km'
       ? withHours(figureOf(lap))
       : figureOf(lap).replace('.', decimalMark);
-  const table = Papa.unparse(
-    [
-      [
-        'Athlete',
-        ...columns.map(({heading, unit}) =>
-          unit ? `${heading} (${unit})` : heading,
-        ),
-      ],
-      ...report.rows.map(({name, lap}) => [
-        name,
-        ...columns.map(column => cellOf(column, lap)),
-      ]),
-    ],
-    {
-      delimiter: decimalMark === ',' ? ';' : ',',
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  const escapeCells = (cells: string[]): string =>
+    Papa.unparse([cells], {
+      delimiter,
       escapeFormulae: FORMULA_START,
       // Else a spreadsheet that expects the other separator would find a formula in `A;=1+1`.
       quotes: (cell: string, column: number) =>
         column === 0 && ANY_SEPARATOR.test(cell),
-    },
+    });
+
+  const header = escapeCells([
+    'Athlete',
+    ...columns.map(({heading, unit}) =>
+      unit ? `${heading} (${unit})` : heading,
+    ),
+  ]);
+  const escapedNames = new Map(
+    report.standings.map(({athlete: {name}}) => [name, escapeCells([name])]),
   );
-  return `${BYTE_ORDER_MARK}${table}\r\n`;
+  // A numeric cell contains only digits, colons and `decimalMark`, so it needs no escaping.
+  const lines = report.rows.map(({name, lap}) =>
+    [
+      escapedNames.get(name),
+      ...columns.map(column => cellOf(column, lap)),
+    ].join(delimiter),
+  );
+  return `${BYTE_ORDER_MARK}${[header, ...lines].join('\r\n')}\r\n`;
 }
