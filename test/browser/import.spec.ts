@@ -60,16 +60,16 @@ test('a roster and a MyFreelap workout are imported once, and a wrong file says 
   await expect(find('button', 'Import')).toBeHidden();
 });
 
-test('a roster that is not Unicode is imported once its spelling is chosen', async ({
+test('a roster that is not Unicode is imported once its code page is selected', async ({
   page,
 }) => {
   const {main, find, press, chooseFile} = libraryOf(page);
   await page.goto('/library/import');
   await chooseFile(csv(encode('Name,Chip\nJiří Dvořák,A1\n', 'windows-1250')));
-  await expect(main).toContainText('Which spelling is right?');
+  await expect(main).toContainText('Which alphabet are the names in?');
   await expect(find('button', 'Import')).toBeHidden();
 
-  await press(/^Jiří, Dvořák/);
+  await press('Central European');
   await press('Import');
 
   await expect(find('button', 'Progress of Jiří Dvořák')).toBeVisible();

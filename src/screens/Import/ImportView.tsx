@@ -10,10 +10,10 @@ import {
   Screen,
 } from '../../components';
 import type {Import} from '../../hooks/useImport';
+import {CodePageCard} from './CodePageCard';
 import {FileCard} from './FileCard';
 import {ImportedWorkoutCard} from './ImportedWorkoutCard';
 import {PlannedCard} from './PlannedCard';
-import {SpellingCard} from './SpellingCard';
 import {athleteDetail, teamDetail} from './wording';
 
 interface ImportViewProps extends Import {
@@ -93,7 +93,7 @@ export const ImportView: FC<ImportViewProps> = ({
       </Card>
     )}
     {codePageOptions.length > 0 && (
-      <SpellingCard
+      <CodePageCard
         options={codePageOptions}
         codePage={codePage}
         onChange={setCodePage}

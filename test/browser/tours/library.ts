@@ -28,7 +28,7 @@ export const libraryTour: Tour = {
       mimeType: 'text/csv',
       buffer: Buffer.from('Name\nSøren\n', 'latin1'),
     });
-    await tour.inspectScreen('Which spelling is right?');
+    await tour.inspectScreen('Which alphabet are the names in?');
     await library.chooseFile('dev/files/roster.csv');
     await tour.inspectScreen('Ready to import 5 athletes');
     await library.press('Import');

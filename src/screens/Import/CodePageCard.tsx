@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {Card, CardHeading, Link, ListRow, PagedRows} from '../../components';
 import type {CodePageOption} from '../../services/import';
 
-interface SpellingCardProps {
+interface CodePageCardProps {
   options: readonly CodePageOption[];
   codePage: string | undefined;
   onChange: (codePage: string | undefined) => void;
@@ -10,8 +10,8 @@ interface SpellingCardProps {
 
 const INITIAL_OPTION_COUNT = 4;
 
-/** Asks for the code page of a file that is not Unicode, by showing its names in each. */
-export const SpellingCard: FC<SpellingCardProps> = ({
+/** Asks for the code page of a file that is not Unicode. */
+export const CodePageCard: FC<CodePageCardProps> = ({
   options,
   codePage,
   onChange,
@@ -19,10 +19,10 @@ export const SpellingCard: FC<SpellingCardProps> = ({
   const selected = options.find(option => option.codePage === codePage);
   return selected ? (
     <Card>
-      <CardHeading title="Spelling" detail={selected.label}>
+      <CardHeading title="Alphabet" detail={selected.label}>
         <Link
           label="Change"
-          aria-label="Change spelling"
+          aria-label="Change alphabet"
           onPress={() => onChange(undefined)}
         />
       </CardHeading>
@@ -30,15 +30,14 @@ export const SpellingCard: FC<SpellingCardProps> = ({
   ) : (
     <Card>
       <CardHeading
-        title="Which spelling is right?"
-        detail="This file does not say which alphabet it uses. If none is right, save it as “CSV UTF-8” and choose it again."
+        title="Which alphabet are the names in?"
+        detail="This file does not say. Choose one, then check the names before you import them."
       />
       <PagedRows items={options} first={INITIAL_OPTION_COUNT}>
         {option => (
           <ListRow
             key={option.codePage}
-            title={option.sample}
-            detail={option.label}
+            title={option.label}
             onPress={() => onChange(option.codePage)}
           />
         )}
