@@ -15,7 +15,7 @@ test('the simulator keeps clear of the app, and keeps its switches across a relo
   await panel.dropLink();
   await panel.setOnline(false);
   await panel.loadSampleSeason();
-  await expectAccessible(page, '#app');
+  await expectAccessible(page, {rootSelector: '#panel'});
 
   await page.reload();
   await expect(page.getByRole('radio', {name: 'Manual'})).toBeChecked();

@@ -61,7 +61,7 @@ export function createTourContext(
     },
     async visitDropdown(label: string) {
       await page.getByRole('combobox', {name: label, exact: true}).click();
-      await page.getByRole('option').first().waitFor();
+      await page.getByRole('dialog').getByRole('option').first().waitFor();
       await inspect(`${label} options`);
       await page.getByRole('option', {selected: true}).click();
     },
