@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {normalizeIP} from '@fastify/rate-limit';
 import {sql} from 'kysely';
 import {API_LIMITS, ApiError} from '../../domain/api';
 import type {Context} from '../context';
@@ -45,7 +46,7 @@ export function sendCode(
   };
   const claims: Claim[] = [
     ['codesForAddress', purpose, email],
-    ['codesFromNetwork', ip],
+    ['codesFromNetwork', normalizeIP(ip)],
   ];
   return spendOn(db, claims, async () => {
     // Mail first: a failure is not counted, so it must not bring fresh tries either.

@@ -33,9 +33,12 @@ export type Claim = [quota: keyof typeof QUOTAS, ...subject: string[]];
 
 const keyOf = (claim: Claim): string => digest(JSON.stringify(claim));
 
-/** Counts before the work is done, so that simultaneous attempts cannot slip past. */
+/**
+ * Increments each claim's counter before the work is done, so concurrent requests cannot exceed
+ * `max`. If one claim is rejected, the earlier `claims` are refunded.
+ */
 export async function spend(db: Db, ...claims: Claim[]): Promise<void> {
-  for (const claim of claims) {
+  for (const [index, claim] of claims.entries()) {
     const {max, per, of} = QUOTAS[claim[0]];
     const lapsed = sql`attempts.expires_at <= now()`;
     const {count} = await db
@@ -54,6 +57,7 @@ export async function spend(db: Db, ...claims: Claim[]): Promise<void> {
       .returning('count')
       .executeTakeFirstOrThrow();
     if (count > max) {
+      await refund(db, ...claims.slice(0, index));
       throw new ApiError(
         'tooMany',
         `The limit is ${max} ${of} ${per.span}. Try again ${per.retry}.`,

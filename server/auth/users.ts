@@ -1,3 +1,4 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import type {Selectable} from 'kysely';
 import type {SignInBody, User} from '../../domain/api';
 import {sessionEnded} from '../../domain/api';
@@ -42,7 +43,7 @@ export async function tryPassword(
   ip: string,
 ): Promise<UserRow | undefined> {
   const claims: Claim[] = [
-    ['passwordsFromNetwork', email, ip],
+    ['passwordsFromNetwork', email, normalizeIP(ip)],
     ['passwordsForAddress', email],
   ];
   await spend(db, ...claims);

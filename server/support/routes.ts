@@ -1,3 +1,4 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import {contactSchema} from '../../domain/api';
 import {spendOn} from '../auth/quotas';
 import type {Routes} from '../context';
@@ -8,7 +9,7 @@ export const supportRoutes: Routes = async (app, {db, mailer, settings}) => {
   // No copy goes to the sender, or the form would mail anyone's words to any address.
   app.post('/support/messages', async ({body, ip}, reply) => {
     const contact = parse(contactSchema, body);
-    await spendOn(db, [['messagesFromNetwork', ip]], () =>
+    await spendOn(db, [['messagesFromNetwork', normalizeIP(ip)]], () =>
       mailer.send(settings.SUPPORT_EMAIL, contactMail(contact), contact.email),
     );
     return reply.code(204).send();
