@@ -55,12 +55,20 @@ test('a workout with all of its passes has no warning', async () => {
   expect(html).not.toContain('could not be read');
 });
 
+const createLapDetections = (lapCount: number) =>
+  passes(
+    Array.from({length: lapCount + 1}, (_, lap) => `1@${lap * 10_000}`).join(
+      ' ',
+    ),
+  );
+
+test('a PDF includes the last of 20,000 laps', async () => {
+  const html = await htmlOf({}, createLapDetections(20_000));
+  expect(/>20,?000<\/td>/.test(html)).toBe(true);
+});
+
 test('a workout too long for a PDF is pointed to the CSV', async () => {
-  const script = Array.from(
-    {length: 20_002},
-    (_, lap) => `1@${lap * 10_000}`,
-  ).join(' ');
-  await expect(htmlOf({}, passes(script))).rejects.toThrow(
+  await expect(htmlOf({}, createLapDetections(20_001))).rejects.toThrow(
     'A PDF holds at most 20,000 laps, and this workout has 20,001. Export it as CSV.',
   );
 });

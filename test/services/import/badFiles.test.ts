@@ -69,6 +69,14 @@ describe('limits', () => {
     );
   });
 
+  test('the header may be on line 50, but not on line 51', async () => {
+    const previewHeaderOnLine = (line: number) =>
+      preview('Title\n'.repeat(line - 1) + roster(1));
+
+    expect((await previewHeaderOnLine(50)).edits?.athlete).toHaveLength(1);
+    await expect(previewHeaderOnLine(51)).rejects.toThrow('neither a roster');
+  });
+
   test('a huge file is refused without being read', async () => {
     const read = jest.fn();
     await expect(

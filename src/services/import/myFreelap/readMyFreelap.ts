@@ -1,6 +1,6 @@
 import {ImportRefusal, noteOn, readRows} from '../problems';
-import type {Table} from '../table';
-import {cellAt, checkWidth} from '../table';
+import type {Row, Table} from '../table';
+import {checkWidth} from '../table';
 import type {Findings} from '../types';
 import {findColumns} from './columns';
 import {findCourse} from './course';
@@ -21,14 +21,15 @@ export interface WorkoutFile extends Details, Findings {
   runs: TimedRun[];
 }
 
+/** Ignores trailing empty cells. */
+const joinCells = ({cells}: Row): string => cells.join('\n').trimEnd();
+
 export function readMyFreelap(table: Table, fileName: string): WorkoutFile {
   const columns = findColumns(table);
+  const headerText = joinCells(table.header);
   const {values, problems} = readRows(table.rows, row => {
     checkWidth(row, table);
-    const repeatsHeader = table.header.cells.every(
-      (heading, column) => heading === cellAt(row, column),
-    );
-    return repeatsHeader ? null : readRun(row, columns);
+    return joinCells(row) === headerText ? null : readRun(row, columns);
   });
   const timed = values.flatMap(({timeMs, ...run}) =>
     timeMs === null ? [] : {...run, timeMs},

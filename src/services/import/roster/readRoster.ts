@@ -59,6 +59,7 @@ export function readRoster(table: Table): RosterFile {
     maxHr: columnOf(table, ROSTER_HEADINGS.maxHr),
   };
   const used = Object.values(columns);
+  const headerKeys = new Set(table.keys);
 
   const readRow = (row: Row): RosterRow | null => {
     const cell = (kind: keyof typeof columns): string => {
@@ -80,7 +81,7 @@ export function readRoster(table: Table): RosterFile {
       return null;
     }
     if (
-      keys.filter(key => key && table.keys.includes(key)).length > 1 &&
+      keys.filter(key => key && headerKeys.has(key)).length > 1 &&
       rosterScore(keys)
     ) {
       throw new RowError(
