@@ -1,5 +1,10 @@
 import type {Detection} from '../../../domain/model';
-import {BATCH_SIZE, packBatches, unpackBatch} from '../../../domain/packing';
+import {
+  BATCH_SIZE,
+  batchCountOf,
+  packBatches,
+  unpackBatch,
+} from '../../../domain/packing';
 import type {Change, SafeStorage} from '../disk';
 import type {ReceiverCursor} from '../ports';
 import {batchChanges, readBatchesSoFar} from './batches';
@@ -7,6 +12,8 @@ import {batchKey, receiverCursorKey} from './keys';
 
 interface StoredCursor {
   cursor: ReceiverCursor;
+  /** The workout's count when `cursor` was written. It reveals a missing batch or a stale cursor. */
+  detectionCount: number;
   /** Where the open batch begins, if in the cursor's epoch: from there it can be fetched again. */
   open?: {index: number; seq: number};
 }
@@ -30,20 +37,25 @@ export class Recording {
   }
 
   async resume(storage: SafeStorage): Promise<this> {
-    const {length} = await readBatchesSoFar(storage, this.workoutId);
-    const index = Math.max(length - 1, 0);
+    const stored = await storage.readOne<StoredCursor>(
+      receiverCursorKey(this.workoutId),
+      text => JSON.parse(text),
+    );
+    const {cursor = null, detectionCount = 0, open} = stored ?? {};
+    const batchCount = Math.max(
+      batchCountOf(detectionCount),
+      (await readBatchesSoFar(storage, this.workoutId)).length,
+    );
+    const index = Math.max(batchCount - 1, 0);
     const key = batchKey(this.workoutId, index);
-    const tail = length > 0 ? await storage.readOne(key, unpackBatch) : [];
-    const {cursor = null, open} =
-      (await storage.readOne<StoredCursor>(
-        receiverCursorKey(this.workoutId),
-        text => JSON.parse(text),
-      )) ?? {};
+    const tail = batchCount > 0 ? await storage.readOne(key, unpackBatch) : [];
 
     this.closedBatches = index;
     if (tail) {
-      this.cursor = cursor;
       this.tail = tail;
+      // A launch that cannot read the cursor's key appends detections without updating it.
+      const isCursorStale = detectionCount < this.detectionCount;
+      this.cursor = isCursorStale ? null : cursor;
     } else if (cursor && open?.index === index && !storage.isLocked(key)) {
       this.cursor = {...cursor, nextSeq: open.seq};
       this.awaited = {epoch: cursor.epoch, count: cursor.nextSeq - open.seq};
@@ -82,6 +94,7 @@ export class Recording {
     const {epoch, seq} = this.tail[0] ?? {...cursor, seq: cursor.nextSeq};
     const stored: StoredCursor = {
       cursor,
+      detectionCount: this.detectionCount,
       open:
         epoch === cursor.epoch ? {index: this.closedBatches, seq} : undefined,
     };
