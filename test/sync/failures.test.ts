@@ -110,6 +110,17 @@ test('a full device stops the sync with a message, and loses nothing', async () 
   expect((await phone.launch()).records.athlete).toHaveLength(1);
 });
 
+test('an edit is not pushed until the device has stored it', async () => {
+  phone.disk.writes = 'full';
+  const saved = phone.store.save({athlete: [anAthlete()]});
+
+  await expect(phone.sync.run()).rejects.toMatchObject({code: 'storage'});
+  phone.disk.writes = 'ok';
+  await saved;
+
+  expect(phone.requests).toEqual([]);
+});
+
 test('syncs run one at a time, and calls during one share the next', async () => {
   let later;
   phone.once(/pull/, async send => {

@@ -116,6 +116,17 @@ test('no lap or rest spans a restart of the receiver', async () => {
   });
 });
 
+test('passes that a restarted receiver has already discarded count as lost', async () => {
+  track.device.capacity = 2;
+  await track.relaunch(() => {
+    track.device.restart();
+    track.hear('1@0 1@10000 1@21000 1@33000 1@46000');
+  });
+  await track.wait(2);
+
+  expect(track.live()).toMatchObject({lostPasses: 3, detectionCount: 2});
+});
+
 test('passes that came in behind a gap survive a restart of the receiver', async () => {
   spoil(1, Infinity, () => null);
   track.hear('1@0 1@12000 1@25000 1@39000');

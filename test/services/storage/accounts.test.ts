@@ -1,3 +1,5 @@
+import {createDisk} from '../../../src/services/disk';
+import {createDeviceStore} from '../../../src/services/storage';
 import {anAthlete} from '../../support/builders';
 import {diesDuring, launchStore} from '../../support/launchStore';
 import {aTimedWorkout} from '../../support/manyPasses';
@@ -10,6 +12,7 @@ beforeEach(async () => {
   memory = new MemoryDisk();
   store = await launchStore(memory);
 });
+afterEach(() => jest.useRealTimers());
 
 async function namesIn(accountId) {
   await store.open(accountId);
@@ -52,6 +55,25 @@ test("the guest's data is in exactly one place, wherever its move is cut short",
     homes.push(home);
   }
   expect([...new Set(homes)]).toEqual([null, 'ana']);
+});
+
+test("the guest keeps its data until the account's write succeeds", async () => {
+  await store.save({athlete: [anAthlete({name: 'Ana'})]});
+  jest.useFakeTimers();
+  const openStorage = name => ({
+    ...memory.mount()(name),
+    ...(name === 'account-ana' && {
+      setMany: () => Promise.reject(new Error('database or disk is full')),
+    }),
+  });
+  await createDeviceStore(createDisk({openStorage}), Date).open('ana', {
+    takeGuestData: true,
+  });
+  await settled();
+
+  store = await launchStore(memory, 'ana');
+
+  expect(await namesIn('ana')).toEqual(['Ana: pending']);
 });
 
 test('a file imported both as a guest and in the account gives one record, or a copy if edited', async () => {
