@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {workoutSchema} from '../../domain/validation';
 import {backendForTests, PASSWORD} from '../support/backend';
 import {aWorkout, passes} from '../support/builders';
+import {disableRateLimits} from '../support/disableRateLimits';
 import {createMutatedBodyArbitrary, listPaths} from '../support/mutatedBody';
 import {getRunCount} from '../support/runCount';
 import {
@@ -11,6 +12,7 @@ import {
   workoutShare,
 } from '../support/shares';
 
+disableRateLimits();
 const backend = backendForTests();
 
 /** Sends `runCount` mutations of `validBody`, and expects a success or a 4xx error body for each. */

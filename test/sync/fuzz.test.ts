@@ -4,11 +4,13 @@ import {newId} from '../../domain/model';
 import {packBatches} from '../../domain/packing';
 import {backendForTests} from '../support/backend';
 import {anAthlete, anExercise, aTeam} from '../support/builders';
+import {disableRateLimits} from '../support/disableRateLimits';
 import {aTimedWorkout} from '../support/manyPasses';
 import {createMutatedBodyArbitrary, listPaths} from '../support/mutatedBody';
 import {getRunCount} from '../support/runCount';
 import {change} from './change';
 
+disableRateLimits();
 const backend = backendForTests();
 let coach;
 

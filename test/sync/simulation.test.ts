@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {contentOf, derivedId, nameOf, RECORD_KINDS} from '../../domain/model';
 import {backendForTests} from '../support/backend';
 import {anAthlete, anExercise, aTeam} from '../support/builders';
+import {disableRateLimits} from '../support/disableRateLimits';
 import {diesDuring} from '../support/launchStore';
 import {aTimedWorkout, manyPasses} from '../support/manyPasses';
 import {getRunCount} from '../support/runCount';
@@ -18,6 +19,7 @@ const YEAR_MS = 365 * 86_400_000;
 const SIZES = [0, 3, 40, 500, 620, 10_001];
 const CHIPS = [null, 'A1', 'B2', 'C3'];
 
+disableRateLimits();
 const backend = backendForTests();
 let urls;
 
