@@ -1,7 +1,7 @@
 import {type FC, useState} from 'react';
 import type {Athlete, RosterEntry, Workout} from '../../../domain/model';
 import {isRunning, newId} from '../../../domain/model';
-import {showToast, Toggle} from '../../components';
+import {showFailure, Toggle} from '../../components';
 import {selectRecords, useAppSelector, useServices} from '../../core';
 import {rosterEntryOf} from '../../services/recorder/newWorkout';
 import {AthletePickerSheet} from './AthletePickerSheet';
@@ -30,9 +30,7 @@ export const AssignChipContainer: FC<AssignChipContainerProps> = ({
     isRunning(workout) && library.every(each => each.chipId !== chipId);
 
   const save = (athlete: Athlete): void => {
-    store
-      .save({athlete: [athlete]})
-      .catch(({message}: Error) => showToast(message, {error: true}));
+    store.save({athlete: [athlete]}).catch(showFailure);
   };
 
   const assign = (wearer: RosterEntry, record?: Athlete): void => {

@@ -1,5 +1,5 @@
 import type {Correction, RosterEntry, Workout} from '../../../domain/model';
-import {showToast} from '../../components';
+import {showFailure, showToast} from '../../components';
 import {useServices} from '../../core';
 import type {Amendment} from '../../services/recorder';
 import {addCorrection, inTurn, undoCorrection} from '../../services/recorder';
@@ -25,9 +25,7 @@ export function useCorrections({
   const {recorder} = useServices();
 
   const amend = (amendment: Amendment, onDone?: () => void): void => {
-    void recorder
-      .amend(id, amendment)
-      .then(onDone, ({message}: Error) => showToast(message, {error: true}));
+    void recorder.amend(id, amendment).then(onDone, showFailure);
   };
 
   const amendWithUndo = (
