@@ -78,6 +78,33 @@ test('a team gains an athlete, who then has a progress page', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Start a session on an empty leaderboard preselects the exercise', async () => {
+  const {press, services} = await openLibrary();
+  const lengths = anExercise({name: 'Lengths', sport: 'swimming'});
+  await act(() => services.store.save({exercise: [lengths]}));
+
+  await press('button', 'Leaderboard of Lengths');
+  await press('button', 'Start a session');
+
+  expect(
+    await screen.findByRole('combobox', {name: 'Exercise'}),
+  ).toHaveTextContent(/Lengths/);
+});
+
+test('Start a session on an empty progress page preselects the athlete', async () => {
+  const {press, services} = await openLibrary();
+  const zoe = anAthlete({name: 'Zoe', chipId: null});
+  await act(() => services.store.save({athlete: [zoe]}));
+
+  await press('radio', 'Athletes');
+  await press('button', 'Progress of Zoe');
+  await press('button', 'Start a session');
+
+  expect(
+    await screen.findByRole('combobox', {name: 'Athlete'}),
+  ).toHaveTextContent(/Zoe/);
+});
+
 test('an open form follows a change from elsewhere, but never drops what was typed', async () => {
   const {press, user, services, records} = await openLibrary();
   await press('radio', 'Athletes');

@@ -1,7 +1,7 @@
 import {type FC, useMemo} from 'react';
 import {disciplinesOfExercise} from '../../../domain/progress';
 import {selectHistory, selectRecordsById, useAppSelector} from '../../core';
-import {useOpenTab} from '../../hooks/useOpenTab';
+import {useOpenNewSession} from '../../hooks/useOpenNewSession';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {useMarkWords} from '../Progress/useMarkWords';
@@ -19,7 +19,7 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
   const athletes = useAppSelector(state => selectRecordsById(state, 'athlete'));
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
-  const openTab = useOpenTab();
+  const openNewSession = useOpenNewSession();
 
   const courses = useMemo(
     () =>
@@ -54,7 +54,7 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
           athlete: mark.athleteId,
         })
       }
-      onStart={() => openTab({screen: Routes.SESSION_TAB})}
+      onStart={() => openNewSession({sport: exercise.sport, exerciseId})}
     />
   ) : (
     <AbsentRecordContainer kind="exercise" title="Leaderboard" />

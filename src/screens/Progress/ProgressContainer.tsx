@@ -7,7 +7,7 @@ import {
   selectRecordsById,
   useAppSelector,
 } from '../../core';
-import {useOpenTab} from '../../hooks/useOpenTab';
+import {useOpenNewSession} from '../../hooks/useOpenNewSession';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {ProgressView} from './ProgressView';
@@ -28,7 +28,7 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
   );
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
-  const openTab = useOpenTab();
+  const openNewSession = useOpenNewSession();
 
   const trends = useMemo(
     () =>
@@ -55,7 +55,7 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
           athlete: mark.athleteId,
         })
       }
-      onStart={() => openTab({screen: Routes.SESSION_TAB})}
+      onStart={() => openNewSession({who: 'athlete', athleteId})}
     />
   ) : (
     <AbsentRecordContainer kind="athlete" title="Progress" />
