@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const transformed = (...packages) => [
   `node_modules/(?!(${packages.join('|')}))`,
 ];
@@ -30,6 +32,8 @@ const phone = platform => ({
 });
 
 module.exports = {
+  // Jest's default is one worker on two cores. More than six could exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 6),
   // On a cold cache, the first test to open a screen waits for Babel.
   testTimeout: 60000,
   projects: [

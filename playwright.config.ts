@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {environment} from './dev/server/environment';
 import {launchOptions} from './test/browser/support/chromium';
@@ -8,6 +9,8 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  // Playwright's default of half the cores, but at least two.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(environment.CI),
   reporter: 'list',
   timeout: 120_000,
