@@ -31,7 +31,7 @@ async function run(url: string, statement: string): Promise<void> {
 }
 
 /** Runs a statement about a database, from outside it. */
-export const administer = (
+const runAdminQuery = (
   statement: string,
   serverUrl = databaseUrl,
 ): Promise<void> => run(urlOf('postgres', serverUrl), statement);
@@ -44,19 +44,19 @@ export async function ensureDatabase(url: string): Promise<void> {
       throw error;
     }
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    await administer(`create database ${escapeIdentifier(name)}`, url);
+    await runAdminQuery(`create database ${escapeIdentifier(name)}`, url);
   }
 }
 
 /** An empty database beside the development one, for a test or a benchmark. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `lapbeam_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`).catch(error => {
+  await runAdminQuery(`create database ${name}`).catch(error => {
     throw new Error(databaseAdvice(error));
   });
   return {
     name,
     url: urlOf(name, databaseUrl),
-    drop: () => administer(`drop database if exists ${name} with (force)`),
+    drop: () => runAdminQuery(`drop database if exists ${name} with (force)`),
   };
 }

@@ -1,9 +1,3 @@
 export * from './charts';
 export * from './ticks';
-export type {
-  Chart,
-  ChartLabel,
-  ChartShape,
-  ChartSize,
-  ShapeRole,
-} from './types';
+export type {Chart, ChartSize, ShapeRole} from './types';

@@ -4,5 +4,4 @@ export * from './doubt';
 export * from './reading';
 export * from './results';
 export * from './rounding';
-export {ranked} from './standings';
 export * from './Timing';

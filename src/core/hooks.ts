@@ -1,12 +1,11 @@
 import {createContext, useContext} from 'react';
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import type {Services} from '../services/createServices';
 import type {RootState} from './rootReducer';
 import type {AppStore} from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-export const useAppStore = useStore.withTypes<AppStore>();
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,10 +1,5 @@
 export * from './core';
 export * from './CoreProvider';
-export {
-  useAppDispatch,
-  useAppSelector,
-  useAppStore,
-  useServices,
-} from './hooks';
+export {useAppDispatch, useAppSelector, useServices} from './hooks';
 export type {RootState} from './rootReducer';
 export * from './selectors';

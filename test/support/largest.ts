@@ -2,7 +2,7 @@ import {LIMITS} from '../../domain/model';
 import {anAthlete, aPlan, course, rosterOf} from './builders';
 import {aTimedWorkout} from './manyPasses';
 
-export const LONGEST_NAME = '走'.repeat(LIMITS.nameLength);
+const LONGEST_NAME = '走'.repeat(LIMITS.nameLength);
 
 export const aClub = (length: number) =>
   Array.from({length}, (_, n) =>

@@ -1,5 +1,4 @@
 export * from './createDisk';
 export type {Change} from './journal';
-export type {Refusal, SafeStorage} from './SafeStorage';
-export type {WriteState} from './WriteQueue';
+export type {SafeStorage} from './SafeStorage';
 export {REFUSAL_MESSAGES} from './SafeStorage';

@@ -2,8 +2,6 @@
 export type {CodePageOption} from './encoding';
 export {DEFAULT_CODE_PAGE, listCodePageOptions} from './encoding';
 export {previewImport} from './previewImport';
-export type {RowProblem} from './problems';
 export {ImportRefusal} from './problems';
-export type {ImportFile} from './readImport';
 export {parseImport, readImportBytes} from './readImport';
 export type {ImportChoices, ImportPreview, Planned} from './types';

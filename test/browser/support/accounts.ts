@@ -10,13 +10,13 @@ export const newLogin = (displayName = 'Noor Aldany') => ({
 });
 
 /** The server answers only once a mail is caught: call this when the app says that it is sent. */
-export async function lastMailTo(request: APIRequestContext, email: string) {
+async function fetchLastMail(request: APIRequestContext, email: string) {
   const mails: CaughtMail[] = await (await request.get(MAILBOX_PATH)).json();
   return mails.find(({to}) => to === email)!;
 }
 
 export const mailedCode = async (request: APIRequestContext, email: string) =>
-  codeIn(await lastMailTo(request, email))!;
+  codeIn(await fetchLastMail(request, email))!;
 
 /** An account of the test's own, ready to sign in with. */
 export async function createAccount(

@@ -3,7 +3,7 @@ import {perTest} from './perTest';
 const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 const SQL_VARIABLES = 999;
 
-export const databases = perTest(() => ({
+const databases = perTest(() => ({
   byName: {} as Record<string, Map<string, string>>,
 }));
 

@@ -1,6 +1,6 @@
 // Import this before any adapter. It puts a double in place of each device library, and gives a
 // test the phone behind them, which is new for each test.
-import {databases} from './asyncStorage';
+import './asyncStorage';
 import {bluetooth} from './blePlx';
 import {documentPicker} from './documentPicker';
 import {fileSystem} from './fs';
@@ -34,7 +34,6 @@ jest.mock('react-native-wear-connectivity', () =>
 export {
   bluetooth,
   connection,
-  databases,
   documentPicker,
   fileSystem,
   keychain,
