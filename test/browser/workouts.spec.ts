@@ -146,7 +146,7 @@ test('a wide window shows calendar, list and workout side by side, through back 
   await workouts.delete();
   await shown('Pick a workout');
   await expect(main.getByText('119 workouts')).toBeVisible();
-  await expect(page.getByText('Workout deleted')).toBeVisible();
+  await expect(page.getByText('Deleted the workout')).toBeVisible();
   await page.goto(address);
   await shown('This workout is not here');
 });

@@ -54,6 +54,18 @@ test('a session runs from Start to a saved workout, and a ready exercise is stor
   });
 });
 
+test('an editor warns that changes do not apply to the running session', async () => {
+  const {press, start} = await openNewSession(mara);
+  await start();
+
+  await press('tab', 'Library');
+  await press('button', /^100 m sprint/);
+
+  expect(
+    await screen.findByText(/^Changes do not apply to the session/),
+  ).toBeVisible();
+});
+
 test('a launch in the middle of a session opens Live, with its times', async () => {
   const {
     platform: {disk},

@@ -4,19 +4,17 @@ import {
   type PropsWithChildren,
   useEffect,
   useEffectEvent,
-  useState,
 } from 'react';
 import type {ExercisePlan} from '../../../domain/model';
 import {
   Card,
-  ConfirmDialog,
   IconButton,
   Link,
   Notice,
   Screen,
   showToast,
 } from '../../components';
-import {selectRecord, useAppSelector, useServices} from '../../core';
+import {selectRecord, useAppSelector} from '../../core';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {RECORD_SCREENS} from '../../hooks/useOpenRecord';
 import type {FormControls} from '../../hooks/useRecordForm';
@@ -25,6 +23,8 @@ import {ShareContainer} from '../Share/ShareContainer';
 import {ShareHintContainer} from '../Share/ShareHintContainer';
 import {ConflictNoticeContainer} from '../Sync/ConflictNoticeContainer';
 import {AbsentRecordContainer} from './AbsentRecordContainer';
+import {DeleteRecordContainer} from './DeleteRecordContainer';
+import {RunningSessionNoticeContainer} from './RunningSessionNoticeContainer';
 import {SaveActions} from './SaveActions';
 import {type LibraryKind, SHELVES} from './shelves';
 import {useLibraryNavigation} from './useLibraryNavigation';
@@ -47,14 +47,12 @@ export const EditorContainer: FC<EditorContainerProps> = ({
 }) => {
   const {id, name} = initial;
   const {shelf, onDelete} = SHELVES[kind];
-  const {store} = useServices();
   const navigation = useLibraryNavigation();
   const {discardDialog, allowLeaving} = useDiscardGuard(form.dirty);
   const isGone = useAppSelector(
     state => Boolean(id) && !selectRecord(state, kind, id),
   );
   const isFocused = useIsFocused();
-  const [deleting, setDeleting] = useState(false);
 
   const leaveSaved = useEffectEvent(() => {
     allowLeaving();
@@ -71,14 +69,9 @@ export const EditorContainer: FC<EditorContainerProps> = ({
     }
   }, [form.isSaved]);
 
-  function remove(recordId: string): void {
-    setDeleting(false);
+  function returnToLibrary(): void {
     allowLeaving();
     navigation.popTo(Routes.LIBRARY, {shelf});
-    store.remove(kind, recordId).then(
-      () => showToast(`Deleted the ${kind}`),
-      (error: Error) => showToast(error.message, {error: true}),
-    );
   }
 
   const title = `${id ? 'Edit' : 'New'} ${kind}`;
@@ -94,12 +87,12 @@ export const EditorContainer: FC<EditorContainerProps> = ({
           <SaveActions kind={kind} form={form}>
             {id && (
               <>
-                <IconButton
-                  outlined
-                  icon="trash-can-outline"
-                  color="danger"
-                  label={`Delete ${kind}`}
-                  onPress={() => setDeleting(true)}
+                <DeleteRecordContainer
+                  kind={kind}
+                  id={id}
+                  title={`Delete ${name}?`}
+                  message={onDelete}
+                  onLeave={returnToLibrary}
                 />
                 <IconButton
                   outlined
@@ -125,6 +118,7 @@ export const EditorContainer: FC<EditorContainerProps> = ({
         </>
       }>
       {id && <ConflictNoticeContainer kind={kind} id={id} />}
+      {id && <RunningSessionNoticeContainer kind={kind} id={id} />}
       {form.isStale && (
         <Card>
           <Notice
@@ -134,17 +128,6 @@ export const EditorContainer: FC<EditorContainerProps> = ({
         </Card>
       )}
       {children}
-      {id && (
-        <ConfirmDialog
-          destructive
-          visible={deleting}
-          title={`Delete ${name}?`}
-          message={onDelete}
-          confirmLabel="Delete"
-          onConfirm={() => remove(id)}
-          onClose={() => setDeleting(false)}
-        />
-      )}
       {discardDialog}
     </Screen>
   );

@@ -112,7 +112,7 @@ export const FAQ: readonly FaqTopic[] = [
       {
         question: 'Does editing an exercise change past workouts?',
         answer:
-          'No. Each workout keeps its own copy of the exercise, the names and the chips, so you can edit or delete them in the Library.',
+          'No. Each workout keeps its own copy of the exercise, the names and the chips, so you can edit or delete them in the Library. A session that is running keeps its copy too.',
       },
       {
         question: 'How long can a session be?',

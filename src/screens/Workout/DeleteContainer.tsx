@@ -1,8 +1,6 @@
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import type {Stored, Workout} from '../../../domain/model';
-import {ConfirmDialog, IconButton, showToast} from '../../components';
-import {useServices} from '../../core';
-import {messageOf} from '../../hooks/useRequestForm';
+import {DeleteRecordContainer} from '../Library/DeleteRecordContainer';
 
 interface DeleteContainerProps {
   workout: Stored<Workout>;
@@ -12,37 +10,12 @@ interface DeleteContainerProps {
 export const DeleteContainer: FC<DeleteContainerProps> = ({
   workout: {id, title, sync},
   onDeleted,
-}) => {
-  const {store} = useServices();
-  const [step, setStep] = useState<'idle' | 'asking' | 'agreed'>('idle');
-
-  const remove = (): void => {
-    onDeleted();
-    store.remove('workout', id).then(
-      () => showToast('Workout deleted'),
-      error => showToast(messageOf(error), {error: true}),
-    );
-  };
-
-  return (
-    <>
-      <IconButton
-        outlined
-        icon="trash-can-outline"
-        color="danger"
-        label="Delete workout"
-        onPress={() => setStep('asking')}
-      />
-      <ConfirmDialog
-        destructive
-        visible={step === 'asking'}
-        title="Delete this workout?"
-        message={`“${title}” and all its times will be deleted${sync.state === 'local' ? '' : ' on all your devices'}. This cannot be undone.`}
-        confirmLabel="Delete"
-        onConfirm={() => setStep('agreed')}
-        onClose={() => setStep('idle')}
-        onHidden={() => step === 'agreed' && remove()}
-      />
-    </>
-  );
-};
+}) => (
+  <DeleteRecordContainer
+    kind="workout"
+    id={id}
+    title="Delete this workout?"
+    message={`“${title}” and all its times will be deleted${sync.state === 'local' ? '' : ' on all your devices'}. This cannot be undone.`}
+    onLeave={onDeleted}
+  />
+);
