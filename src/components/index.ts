@@ -20,7 +20,7 @@ export {PagedRows} from './cards/PagedRows';
 export {PairedFigures} from './cards/PairedFigures';
 export {RankDisc} from './cards/RankDisc';
 export {SettingsTile, TileGrid} from './cards/SettingsTile';
-export {fittedSize, sizeToFit, type Stat} from './cards/stat';
+export {createCountStat, fittedSize, sizeToFit, type Stat} from './cards/stat';
 export {StatTiles} from './cards/StatTiles';
 export {SyncMark} from './cards/SyncMark';
 export {useCardWidth} from './cards/useCardWidth';

@@ -1,8 +1,16 @@
+import {formatCount} from '../../../domain/format';
+
 /** A figure, already written the user's way, and what it is. */
 export interface Stat {
   value: string;
   label: string;
 }
+
+/** Returns a stat for `count`, labelled with the singular `noun` or its plural. */
+export const createCountStat = (count: number, noun: string): Stat => ({
+  value: formatCount(count),
+  label: count === 1 ? noun : `${noun}s`,
+});
 
 /** The size at which a long figure takes the room that `digits` characters take at full size. */
 export const fittedSize = (

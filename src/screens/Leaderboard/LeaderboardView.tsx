@@ -1,5 +1,4 @@
 import {type FC, useMemo, useState} from 'react';
-import {formatCount} from '../../../domain/format';
 import type {Exercise} from '../../../domain/model';
 import {
   type Discipline,
@@ -11,6 +10,7 @@ import {
 import {
   Card,
   CardHeading,
+  createCountStat,
   Dropdown,
   IconButton,
   type Option,
@@ -98,10 +98,7 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
             />
             {leader ? (
               <PairedFigures
-                left={{
-                  value: formatCount(places.length),
-                  label: places.length > 1 ? 'Athletes' : 'Athlete',
-                }}
+                left={createCountStat(places.length, 'Athlete')}
                 right={{value: words.time(leader), label: 'Best lap'}}
               />
             ) : (

@@ -4,11 +4,11 @@ import {type Formatter, MODE_LABELS} from '../../../domain/format';
 import {transmitterCount} from '../../../domain/timing';
 import {
   Button,
+  createCountStat,
   Dropdown,
   MedallionCard,
   Screen,
   SPORT_OPTIONS,
-  type Stat,
   Text,
 } from '../../components';
 import {TutorialOfferContainer} from '../Tutorial/TutorialOfferContainer';
@@ -26,11 +26,6 @@ interface NewSessionViewProps extends ReceiverCardProps, ReceiverPromptProps {
   format: Formatter;
   onAdd: () => void;
 }
-
-const counted = (count: number, one: string): Stat => ({
-  value: String(count),
-  label: count === 1 ? one : `${one}s`,
-});
 
 export const NewSessionView: FC<NewSessionViewProps> = ({
   form,
@@ -78,8 +73,8 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
         </>
       }>
       <MedallionCard
-        left={counted(form.present.length, 'Athlete')}
-        right={counted(
+        left={createCountStat(form.present.length, 'Athlete')}
+        right={createCountStat(
           transmitterCount(exercise?.segments ?? []),
           'Transmitter',
         )}

@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
 import {formatCount, initialsOf} from '../../../domain/format';
 import type {RecordKind} from '../../../domain/model';
-import type {MedallionCard} from '../../components';
+import {createCountStat, type MedallionCard} from '../../components';
 import {selectRecords, useAppSelector} from '../../core';
 import {selectAccount} from '../Account/account.slice';
 import {useSyncSummary} from '../Sync/useSyncSummary';
@@ -37,12 +37,8 @@ export function useOwner(): Owner {
   return {
     name: 'This device',
     detail: 'Your times are saved here automatically.',
-    left: {value: formatCount(athleteCount), label: 'Athletes'},
-    right: {value: formatCount(exerciseCount), label: 'Exercises'},
-    medallion: {
-      value: formatCount(workoutCount),
-      label: workoutCount === 1 ? 'workout' : 'workouts',
-      progress: 1,
-    },
+    left: createCountStat(athleteCount, 'Athlete'),
+    right: createCountStat(exerciseCount, 'Exercise'),
+    medallion: {...createCountStat(workoutCount, 'workout'), progress: 1},
   };
 }

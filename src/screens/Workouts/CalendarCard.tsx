@@ -1,10 +1,10 @@
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Calendar} from 'react-native-calendars';
-import {formatCount} from '../../../domain/format';
 import {formatMonth, shiftDay} from '../../../domain/format/dates';
 import {countByDay, monthFigures, spanAround} from '../../../domain/history';
 import {
+  createCountStat,
   Icon,
   IconButton,
   MedallionCard,
@@ -75,14 +75,8 @@ export const CalendarCard: FC<CalendarCardProps> = ({history}) => {
         label: activeDays === 1 ? 'active\nday' : 'active\ndays',
         progress: activeDays / days,
       }}
-      left={{
-        value: formatCount(workoutCount),
-        label: workoutCount === 1 ? 'Workout' : 'Workouts',
-      }}
-      right={{
-        value: formatCount(lapCount),
-        label: lapCount === 1 ? 'Lap' : 'Laps',
-      }}
+      left={createCountStat(workoutCount, 'Workout')}
+      right={createCountStat(lapCount, 'Lap')}
       leftCorner={
         <Touchable
           aria-label={`${month}, show ${folded ? 'the whole month' : 'one week'}`}
