@@ -37,7 +37,7 @@ const Leaderboard = lazyScreen(
 );
 const Import = lazyScreen(
   async () =>
-    (await import('../screens/Import/ImportContainer')).ImportContainer,
+    (await import('../screens/Import/FileImportContainer')).FileImportContainer,
 );
 const Inbox = lazyScreen(
   async () => (await import('../screens/Inbox/InboxContainer')).InboxContainer,

@@ -13,7 +13,7 @@ import {
 } from '../../utils';
 import {moveWithArrows} from '../base/keys';
 import {Text} from '../base/Text';
-import {useKeyboardHeight} from '../base/useKeyboardHeight';
+import {useKeyboardInset} from '../base/useKeyboardInset';
 import type {ChoiceProps, Option} from '../controls/option';
 import {DropdownOption} from './DropdownOption';
 import {Field, type FieldProps} from './Field';
@@ -32,10 +32,10 @@ const LONGEST_WITHOUT_SEARCH = 12;
 
 /** Positions the list above the keyboard, which would otherwise cover the search results. */
 function useKeyboardAvoidingStyle(): ViewStyle | null {
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardInset = useKeyboardInset();
   const top = useSafeAreaInsets().top + space.sm;
-  const maxHeight = useLayout().height - keyboardHeight - top - space.sm;
-  return keyboardHeight > 0 ? {position: 'absolute', top, maxHeight} : null;
+  const maxHeight = useLayout().height - keyboardInset - top - space.sm;
+  return keyboardInset > 0 ? {position: 'absolute', top, maxHeight} : null;
 }
 
 export const Dropdown = <Value extends string>({

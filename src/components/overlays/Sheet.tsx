@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useLayout} from '../../utils';
 import {Row} from '../base/Row';
 import {Text} from '../base/Text';
-import {useKeyboardHeight} from '../base/useKeyboardHeight';
+import {useKeyboardInset} from '../base/useKeyboardInset';
 import {IconButton} from '../controls/IconButton';
 import {ModalContent, type ModalProps} from './ModalContent';
 import {MODAL_MS, useModalPhase} from './ModalQueue';
@@ -29,7 +29,7 @@ export const Sheet: FC<ModalProps> = ({
   const layout = useLayout();
   const {top, bottom} = useSafeAreaInsets();
   const focusedInputScrollProps = useFocusedInputScroll();
-  const keyboardHeight = useKeyboardHeight();
+  const keyboardInset = useKeyboardInset();
   const phase = useModalPhase(visible, onHidden);
   useCloseOnBlur(visible, onClose);
   const sheet = useRef<ComponentRef<typeof BottomSheet>>(null);
@@ -68,7 +68,7 @@ export const Sheet: FC<ModalProps> = ({
         customStyles={{
           wrapper: [
             styles.scrim,
-            {paddingTop: top, paddingBottom: keyboardHeight},
+            {paddingTop: top, paddingBottom: keyboardInset},
           ],
           container: styles.sheet,
           draggableIcon: styles.handle,
@@ -79,7 +79,7 @@ export const Sheet: FC<ModalProps> = ({
           supportedOrientations: ['portrait', 'landscape'],
         }}
         customAvoidingViewProps={{
-          // `keyboardHeight` replaces this: on Android, KeyboardAvoidingView observes only the
+          // `keyboardInset` replaces this: on Android, KeyboardAvoidingView observes only the
           // activity's window, and a Modal has its own.
           behavior: undefined,
           onAccessibilityEscape: onClose,
@@ -109,7 +109,7 @@ export const Sheet: FC<ModalProps> = ({
             {children}
           </ScrollView>
           <View
-            style={{paddingBottom: Math.max(space.lg, bottom - keyboardHeight)}}
+            style={{paddingBottom: Math.max(space.lg, bottom - keyboardInset)}}
             onLayout={event => setFootHeight(event.nativeEvent.layout.height)}>
             {actions && (
               <Row wrap style={styles.actions}>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {Screen, showToast} from '../../components';
 import {selectPendingCount, useAppSelector, useServices} from '../../core';
-import {useErrand} from '../../hooks/useErrand';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {Routes} from '../../navigation/routes';
 import {selectSessionPhase} from '../Live/live.slice';
 import {selectAccount, selectReach} from './account.slice';
@@ -21,8 +21,8 @@ export const AccountContainer: FC = () => {
   const [task, setTask] = useState<AccountTask>();
   const close = (): void => setTask(undefined);
 
-  const download = useErrand(account.downloadData);
-  const signOut = useErrand(async () => {
+  const download = useAsyncAction(account.downloadData);
+  const signOut = useAsyncAction(async () => {
     await account.signOut();
     showToast('You are signed out');
   });

@@ -11,7 +11,7 @@ import {
   Notice,
   Spinner,
 } from '../../components';
-import type {Errand} from '../../hooks/useErrand';
+import type {AsyncAction} from '../../hooks/useAsyncAction';
 import type {Reach} from './account.slice';
 import {STOP_FIRST} from './words';
 
@@ -21,7 +21,7 @@ interface AccountViewProps {
   user: User;
   reach: Reach;
   sessionRuns: boolean;
-  download: Errand;
+  download: AsyncAction;
   onTask: (task: AccountTask) => void;
   onSignIn: () => void;
 }

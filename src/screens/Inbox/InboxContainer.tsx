@@ -1,7 +1,7 @@
 import {type FC, useEffect, useState} from 'react';
 import {Button, Screen} from '../../components';
 import {useAppSelector} from '../../core';
-import {useErrand} from '../../hooks/useErrand';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServerCalls} from '../../hooks/useSync';
 import {selectAccount, selectReach} from '../Account/account.slice';
 import {SignInPromptContainer} from '../Account/SignInPromptContainer';
@@ -17,7 +17,7 @@ export const InboxContainer: FC = () => {
   const {status, user} = useAppSelector(selectAccount);
   const offline = useAppSelector(selectReach) === 'offline';
   const {refreshInbox} = useServerCalls();
-  const retry = useErrand(refreshInbox);
+  const retry = useAsyncAction(refreshInbox);
   const onAccepted = useAcceptedToast();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const shares = inbox.shares ?? [];

@@ -1,13 +1,13 @@
 import type {FC, PropsWithChildren} from 'react';
 import {Banner, Button, Card, EmptyState, Skeleton} from '../../components';
-import type {Errand} from '../../hooks/useErrand';
+import type {AsyncAction} from '../../hooks/useAsyncAction';
 import type {InboxState} from '../../services/sharing';
 
 interface InboxViewProps extends InboxState, PropsWithChildren {
   /** The user's own. */
   email: string;
   offline: boolean;
-  retry: Errand;
+  retry: AsyncAction;
 }
 
 const NoShares: FC<InboxViewProps> = ({

@@ -20,7 +20,7 @@ import {
   SPORT_ICONS,
   Text,
 } from '../../components';
-import type {Errand} from '../../hooks/useErrand';
+import type {AsyncAction} from '../../hooks/useAsyncAction';
 import {SummaryTimes} from '../Workouts/SummaryTimes';
 
 interface ShareCardProps {
@@ -28,8 +28,8 @@ interface ShareCardProps {
   today: string;
   format: Formatter;
   disabled: boolean;
-  accept: Errand;
-  dismiss: Errand;
+  accept: AsyncAction;
+  dismiss: AsyncAction;
 }
 
 function detailOf(share: InboxShare, today: string): string {

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import type {InboxShare} from '../../../domain/api';
 import {useServices} from '../../core';
-import {useErrand} from '../../hooks/useErrand';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToday} from '../../hooks/useToday';
 import {ShareCard} from './ShareCard';
@@ -23,8 +23,8 @@ export const ShareCardContainer: FC<ShareCardContainerProps> = ({
   const format = useFormatter(
     share.kind === 'workout' ? share.resolutionMs : undefined,
   );
-  const dismiss = useErrand(() => inbox.answer(share.id, 'dismissed'));
-  const accept = useErrand(async () => {
+  const dismiss = useAsyncAction(() => inbox.answer(share.id, 'dismissed'));
+  const accept = useAsyncAction(async () => {
     const {recordId} = await inbox.answer(share.id, 'accepted');
     onAccepted({...share, recordId});
   });

@@ -1,6 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {type FC, type PropsWithChildren, useEffect} from 'react';
-import {useErrand} from '../../hooks/useErrand';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {Routes} from '../../navigation/routes';
 import {SignInCardContainer} from './SignInCardContainer';
 import {WayOut} from './WayOut';
@@ -20,7 +20,7 @@ export const CodeCardContainer: FC<CodeCardContainerProps> = ({
   ...card
 }) => {
   const navigation = useNavigation();
-  const {busy, run} = useErrand(resend);
+  const {busy, run} = useAsyncAction(resend);
 
   useEffect(() => {
     if (!card.email) {

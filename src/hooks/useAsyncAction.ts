@@ -2,19 +2,19 @@ import {useState} from 'react';
 import {showToast} from '../components';
 import {messageOf} from './useRequestForm';
 
-export interface Errand {
+export interface AsyncAction {
   busy: boolean;
   run: () => void;
 }
 
-/** Work that one press starts. Its failure shows in a toast. */
-export function useErrand(work: () => Promise<unknown>): Errand {
+/** Tracks whether `action` is pending, and shows its rejection in a toast. */
+export function useAsyncAction(action: () => Promise<unknown>): AsyncAction {
   const [busy, setBusy] = useState(false);
   return {
     busy,
     run() {
       setBusy(true);
-      work()
+      action()
         .catch(error => showToast(messageOf(error), {error: true}))
         .finally(() => setBusy(false));
     },

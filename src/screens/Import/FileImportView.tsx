@@ -16,11 +16,11 @@ import {ImportedWorkoutCard} from './ImportedWorkoutCard';
 import {PlannedCard} from './PlannedCard';
 import {athleteDetail, teamDetail} from './wording';
 
-interface ImportViewProps extends Import {
+interface FileImportViewProps extends Import {
   format: Formatter;
 }
 
-export const ImportView: FC<ImportViewProps> = ({
+export const FileImportView: FC<FileImportViewProps> = ({
   fileName,
   refusal,
   preview,

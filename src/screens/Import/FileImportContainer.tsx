@@ -3,10 +3,10 @@ import {showToast} from '../../components';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useImport} from '../../hooks/useImport';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
-import {ImportView} from './ImportView';
+import {FileImportView} from './FileImportView';
 import {additionsOf} from './wording';
 
-export const ImportContainer: FC<LibraryScreenProps<'Import'>> = ({
+export const FileImportContainer: FC<LibraryScreenProps<'Import'>> = ({
   navigation,
 }) => {
   const importing = useImport(imported => {
@@ -18,5 +18,5 @@ export const ImportContainer: FC<LibraryScreenProps<'Import'>> = ({
     }
   });
   const format = useFormatter(importing.preview?.workout?.record.resolutionMs);
-  return <ImportView {...importing} format={format} />;
+  return <FileImportView {...importing} format={format} />;
 };
