@@ -51,6 +51,8 @@ test('acceptance 3: passes at 0, 12,340 and 24,900 show laps of 12.34 and 12.56'
 
   await panel.dropLink();
   await expect(session.button('Reconnect')).toBeVisible();
+  await session.button(/^Lap 1,/).evaluate(row => row.scrollIntoView());
+  await expect(session.button('Reconnect')).toBeInViewport({ratio: 1});
   await expectAccessible(page);
   await panel.send('A1', '1@37000');
   await session.press('Stop');

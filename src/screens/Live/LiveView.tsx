@@ -31,7 +31,6 @@ export const LiveView: FC<LiveViewProps> = ({
   const gap = {gap: appLayout.gutter};
   const {workout} = scene;
   const solo = workout.roster.length === 1 ? workout.roster[0] : undefined;
-  const isScrollable = Boolean(solo) && !isLandscape;
   const controls = <LiveControls layout={layout} {...handlers} />;
 
   const results = solo ? (
@@ -52,10 +51,10 @@ export const LiveView: FC<LiveViewProps> = ({
   return (
     <Screen
       title="Live"
-      scroll={isScrollable}
+      scroll={false}
       fullWidth={layout !== 'portrait'}
       actions={!isLandscape && controls}>
-      <View style={[!isScrollable && styles.fill, styles.columns, gap]}>
+      <View style={[styles.fill, styles.columns, gap]}>
         <View style={[styles.fill, gap]}>
           <LinkBannerContainer />
           {results}

@@ -28,8 +28,15 @@ export const SoloResults: FC<SoloResultsProps> = ({
   const {gutter} = useLayout();
   const hasTwoColumns = layout === 'twoColumns';
   const columnStyle = hasTwoColumns && styles.fill;
-  const cards = (
-    <View style={[hasTwoColumns && styles.columns, {gap: gutter}]}>
+  // The negative margin extends the viewport over the screen padding, so that nothing is clipped there.
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={{margin: -gutter}}
+      contentContainerStyle={[
+        hasTwoColumns && styles.columns,
+        {gap: gutter, padding: gutter},
+      ]}>
       <View style={columnStyle}>
         <TutorialTarget tip="live">
           <SoloContainer scene={scene} athleteId={athleteId} />
@@ -41,13 +48,7 @@ export const SoloResults: FC<SoloResultsProps> = ({
         {layout !== 'landscape' && <LatestPassContainer />}
         <LapsContainer {...{scene, athleteId, onOpenLap}} />
       </Card>
-    </View>
-  );
-  // In the other layouts, `Screen` provides the scroll view.
-  return layout === 'landscape' ? (
-    <ScrollView keyboardShouldPersistTaps="handled">{cards}</ScrollView>
-  ) : (
-    cards
+    </ScrollView>
   );
 };
 
