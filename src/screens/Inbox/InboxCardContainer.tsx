@@ -5,6 +5,7 @@ import {Card, CardHeading, Icon, IconDisc} from '../../components';
 import {useAppSelector, useServices} from '../../core';
 import {type LibraryStackParams, Routes} from '../../navigation/routes';
 import {selectReach} from '../Account/account.slice';
+import {selectSessionPhase} from '../Live/live.slice';
 import {selectInbox} from './inbox.slice';
 import {inboxSummary} from './inboxSummary';
 
@@ -15,6 +16,7 @@ export const InboxCardContainer: FC = () => {
   const {notifier} = useServices().platform;
   const inbox = useAppSelector(selectInbox);
   const reach = useAppSelector(selectReach);
+  const isSessionRunning = useAppSelector(selectSessionPhase) === 'running';
 
   function open(): void {
     navigation.navigate(Routes.INBOX);
@@ -28,7 +30,7 @@ export const InboxCardContainer: FC = () => {
     <Card onPress={open}>
       <CardHeading
         title="Shared inbox"
-        detail={inboxSummary(inbox, reach)}
+        detail={inboxSummary(inbox, reach, isSessionRunning)}
         leading={
           <IconDisc icon="inbox-arrow-down" count={inbox.shares?.length} />
         }>

@@ -15,6 +15,7 @@ const OUT_OF_REACH = {
 export function inboxSummary(
   {shares, problem}: InboxState,
   reach: Reach,
+  isPollingPaused: boolean,
 ): string {
   const waiting = KINDS.flatMap(kind => {
     const count = shares?.filter(share => share.kind === kind).length;
@@ -25,6 +26,9 @@ export function inboxSummary(
   }
   if (reach !== 'open') {
     return OUT_OF_REACH[reach];
+  }
+  if (isPollingPaused) {
+    return 'Open to look for shares';
   }
   if (problem) {
     return 'Cannot look for shares just now';
