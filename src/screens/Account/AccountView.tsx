@@ -1,5 +1,4 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {User} from '../../../domain/api';
 import {
   Banner,
@@ -9,6 +8,7 @@ import {
   IconDisc,
   ListRow,
   Notice,
+  RowList,
   Spinner,
 } from '../../components';
 import type {AsyncAction} from '../../hooks/useAsyncAction';
@@ -57,7 +57,7 @@ export const AccountView: FC<AccountViewProps> = ({
           detail={email}
           leading={<IconDisc name={displayName} />}
         />
-        <View style={styles.rows}>
+        <RowList>
           <ListRow
             icon="account-outline"
             title="Change name"
@@ -82,7 +82,7 @@ export const AccountView: FC<AccountViewProps> = ({
             onPress={download.run}>
             {download.busy && <Spinner />}
           </ListRow>
-        </View>
+        </RowList>
         {sessionRuns && <Notice icon="timer-outline" message={STOP_FIRST} />}
         <Button
           variant="outline"
@@ -108,7 +108,3 @@ export const AccountView: FC<AccountViewProps> = ({
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  rows: {gap: 6},
-});

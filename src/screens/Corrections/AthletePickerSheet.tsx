@@ -2,8 +2,14 @@ import {type FC, type PropsWithChildren, useState} from 'react';
 import {LIMITS, type RosterEntry} from '../../../domain/model';
 import {matching, nameKey} from '../../../domain/search';
 import {nameField} from '../../../domain/validation';
-import {IconDisc, ListRow, SearchField, Sheet, Text} from '../../components';
-import {RowList} from './RowList';
+import {
+  IconDisc,
+  ListRow,
+  RowList,
+  SearchField,
+  Sheet,
+  Text,
+} from '../../components';
 
 export interface Candidate {
   athlete: RosterEntry;

@@ -2,10 +2,9 @@ import type {FC} from 'react';
 import type {Formatter} from '../../../domain/format';
 import type {RosterEntry, Segment} from '../../../domain/model';
 import type {Lap} from '../../../domain/timing';
-import {ListRow, Notice, StatTiles, Text} from '../../components';
+import {ListRow, Notice, RowList, StatTiles, Text} from '../../components';
 import {intermediatesOf, StandingRow} from '../../components/table';
 import type {LapAction} from './lapActions';
-import {RowList} from './RowList';
 
 interface LapSheetViewProps {
   athlete: RosterEntry;

@@ -1,7 +1,13 @@
 import type {FC} from 'react';
 import type {RosterEntry} from '../../../domain/model';
-import {Button, CheckRow, Segmented, Sheet, Text} from '../../components';
-import {RowList} from '../Corrections/RowList';
+import {
+  Button,
+  CheckRow,
+  RowList,
+  Segmented,
+  Sheet,
+  Text,
+} from '../../components';
 import {PREFERENCES} from '../Settings/preferences';
 
 interface TilesSheetProps {

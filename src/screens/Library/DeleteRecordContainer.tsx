@@ -5,9 +5,9 @@ import {
   IconButton,
   showFailure,
   showToast,
+  useConfirmation,
 } from '../../components';
 import {useServices} from '../../core';
-import {useConfirmation} from '../Live/useConfirmation';
 
 interface DeleteRecordContainerProps {
   kind: RecordKind;

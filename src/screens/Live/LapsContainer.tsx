@@ -1,11 +1,10 @@
 import {type FC, useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {Standing} from '../../../domain/timing';
-import {Link} from '../../components';
+import {Link, RowList} from '../../components';
 import {LapRow, LapTableHead, useLapTable} from '../../components/table';
 import {useAppSelector, useServices} from '../../core';
 import type {ChosenLap} from '../Corrections/LapSheetContainer';
-import {RowList} from '../Corrections/RowList';
 import {selectStanding} from './live.slice';
 import type {Scene} from './useScene';
 

@@ -1,6 +1,5 @@
 import {type FC, useState} from 'react';
-import {ListRow, Sheet} from '../../components';
-import {RowList} from '../Corrections/RowList';
+import {ListRow, RowList, Sheet} from '../../components';
 import {NameAndNoteContainer} from '../Workout/NameAndNoteContainer';
 import {CorrectionsContainer} from './CorrectionsContainer';
 import {LatecomerContainer} from './LatecomerContainer';

@@ -1,11 +1,19 @@
 import type {FC, PropsWithChildren} from 'react';
-import {formatCount, formatElapsed} from '../../../domain/format';
+import {formatElapsed} from '../../../domain/format';
 import {
   isEachLapARun,
   type Standing,
   type Stopwatch,
 } from '../../../domain/timing';
-import {Figure, Icon, MedallionCard, Row, Status, Text} from '../../components';
+import {
+  createCountStat,
+  Figure,
+  Icon,
+  MedallionCard,
+  Row,
+  Status,
+  Text,
+} from '../../components';
 import type {Scene} from './useScene';
 
 interface SoloDialProps extends PropsWithChildren {
@@ -40,10 +48,7 @@ export const SoloDial: FC<SoloDialProps> = ({
       right={
         distanceM && exercise.metrics.includes('distance')
           ? {value: format.distanceWithUnit(distanceM), label: 'Distance'}
-          : {
-              value: formatCount(lapCount),
-              label: lapCount === 1 ? lapWord : `${lapWord}s`,
-            }
+          : createCountStat(lapCount, lapWord)
       }
       medallion={
         stopwatch

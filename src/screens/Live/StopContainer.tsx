@@ -1,8 +1,7 @@
 import type {FC} from 'react';
 import {countOf} from '../../../domain/format';
-import {Button, ConfirmDialog, Notice} from '../../components';
+import {Button, ConfirmDialog, Notice, useConfirmation} from '../../components';
 import {type RootState, useAppSelector} from '../../core';
-import {useConfirmation} from './useConfirmation';
 
 interface StopContainerProps {
   onStop: () => void;

@@ -5,10 +5,10 @@ import {
   CheckRow,
   IconDisc,
   ListRow,
+  RowList,
   Sheet,
   Text,
 } from '../../components';
-import {RowList} from '../Corrections/RowList';
 import {chipLabel} from '../Library/wording';
 
 interface AttendanceProps {

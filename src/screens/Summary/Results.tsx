@@ -8,10 +8,10 @@ import {
   fittedSize,
   PairedFigures,
   Row,
+  RowList,
   Text,
 } from '../../components';
 import {StandingRow} from '../../components/table';
-import {RowList} from '../Corrections/RowList';
 import {PersonalBestMark} from '../Live/Marks';
 import type {Scene} from '../Live/useScene';
 import {placingsOf} from './placings';

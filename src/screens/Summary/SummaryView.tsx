@@ -10,8 +10,8 @@ import {
   ConfirmDialog,
   FormTextField,
   Screen,
+  useConfirmation,
 } from '../../components';
-import {useConfirmation} from '../Live/useConfirmation';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 
 interface SummaryViewProps extends PropsWithChildren {

@@ -1,9 +1,8 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {formatCount} from '../../../domain/format';
 import {formatFullDate} from '../../../domain/format/dates';
 import {isWorkout, nameOf, type RecordKind} from '../../../domain/model';
-import {Card, CardHeading, ListRow, Text} from '../../components';
+import {Card, CardHeading, ListRow, RowList, Text} from '../../components';
 import type {Entry} from '../../services/storage';
 import type {IconName} from '../../utils';
 import {conflictWords} from './conflictWords';
@@ -41,7 +40,7 @@ export const RecordsCard: FC<RecordsCardProps> = ({
   <Card>
     <CardHeading {...heading} />
     {entries.length > 0 && (
-      <View style={styles.rows}>
+      <RowList>
         {entries.slice(0, MOST_ROWS).map(({kind, record}) => (
           <ListRow
             key={record.id}
@@ -51,7 +50,7 @@ export const RecordsCard: FC<RecordsCardProps> = ({
             onPress={() => onOpen(kind, record.id)}
           />
         ))}
-      </View>
+      </RowList>
     )}
     {entries.length > MOST_ROWS && (
       <Text variant="caption" color="quiet" align="center">
@@ -60,7 +59,3 @@ export const RecordsCard: FC<RecordsCardProps> = ({
     )}
   </Card>
 );
-
-const styles = StyleSheet.create({
-  rows: {gap: 6},
-});

@@ -11,8 +11,8 @@ interface Confirmation {
   };
 }
 
-/** For a deed that takes the screen away. It waits for the dialog to go, which iOS presents from that screen. */
-export function useConfirmation(deed: () => void): Confirmation {
+/** Calls `onConfirmed` after the dialog is hidden, so it may pop the screen that iOS presents it from. */
+export function useConfirmation(onConfirmed: () => void): Confirmation {
   const [stage, setStage] = useState<'asking' | 'confirmed' | null>(null);
   return {
     ask: () => setStage('asking'),
@@ -20,7 +20,7 @@ export function useConfirmation(deed: () => void): Confirmation {
       visible: stage === 'asking',
       onConfirm: () => setStage('confirmed'),
       onClose: () => setStage(now => (now === 'asking' ? null : now)),
-      onHidden: () => stage === 'confirmed' && deed(),
+      onHidden: () => stage === 'confirmed' && onConfirmed(),
     },
   };
 }
