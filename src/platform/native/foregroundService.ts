@@ -3,6 +3,7 @@ import notifee, {
   AndroidVisibility,
 } from 'react-native-notify-kit';
 import type {ForegroundService, SessionNotice} from '../../services/ports';
+import {createSerialQueue} from '../../services/serialQueue';
 import {displayNotification} from './notification';
 import {permissions} from './permissions';
 
@@ -31,7 +32,7 @@ export function createForegroundService(): ForegroundService {
   let shown: SessionNotice | null = null;
   let asked = false;
   let endTask = () => {};
-  let steps = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   // With the screen off, JavaScript timers run only while this task does.
   notifee.registerForegroundService(async () => {
@@ -42,13 +43,15 @@ export function createForegroundService(): ForegroundService {
 
   // In order, so that a late change cannot start a stopped service again. Android refuses to
   // start one from the background: timing goes on, and the next notice tries again.
-  const inTurn = (step: () => Promise<void>): Promise<void> =>
-    (steps = steps.then(step).catch(() => {}));
+  const enqueueIgnoringErrors = (step: () => Promise<void>): Promise<void> =>
+    enqueue(step).catch(() => {});
 
   // The service runs without this permission, but unseen.
   async function askToBeSeen(): Promise<void> {
     await notifee.requestPermission();
-    await inTurn(async () => (shown ? display(shown) : undefined));
+    await enqueueIgnoringErrors(async () =>
+      shown ? display(shown) : undefined,
+    );
   }
 
   async function show(notice: SessionNotice): Promise<void> {
@@ -72,5 +75,8 @@ export function createForegroundService(): ForegroundService {
     }
   }
 
-  return {show: notice => inTurn(() => show(notice)), stop: () => inTurn(stop)};
+  return {
+    show: notice => enqueueIgnoringErrors(() => show(notice)),
+    stop: () => enqueueIgnoringErrors(stop),
+  };
 }

@@ -6,6 +6,7 @@ import {
   UNNAMED_RECEIVER,
   UUIDS,
 } from '../../services/receiver';
+import {createSerialQueue} from '../../services/serialQueue';
 
 const bytesOf = ({buffer, byteOffset, byteLength}: DataView): Uint8Array =>
   new Uint8Array(buffer, byteOffset, byteLength);
@@ -91,16 +92,11 @@ export function createBluetooth(): ReceiverTransport | undefined {
       const control = await service.getCharacteristic(UUIDS.control);
 
       // Chromium refuses an operation while another is under way.
-      let last: Promise<unknown> = Promise.resolve();
-      const inTurn = <T>(operation: () => Promise<T>): Promise<T> => {
-        const result = last.then(operation, operation);
-        last = result;
-        return result;
-      };
+      const enqueue = createSerialQueue();
       return {
-        readStatus: () => inTurn(() => status.readValue()).then(bytesOf),
+        readStatus: () => enqueue(() => status.readValue()).then(bytesOf),
         writeControl: frame =>
-          inTurn(() => control.writeValueWithResponse(frame.slice())),
+          enqueue(() => control.writeValueWithResponse(frame.slice())),
       };
     },
   };

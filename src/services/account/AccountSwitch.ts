@@ -5,6 +5,7 @@ import type {ApiClient} from '../api/client';
 import {createApiClient} from '../api/client';
 import {createObservable} from '../observable';
 import type {Network} from '../ports';
+import {createSerialQueue} from '../serialQueue';
 import type {DeviceStore} from '../storage';
 import type {AccountMemory} from './accountMemory';
 import type {Tokens} from './Login';
@@ -21,7 +22,7 @@ export class AccountSwitch {
   readonly client = createObservable<ApiClient | null>(null);
   private login: Login | null = null;
   private owedSignOut: RefreshBody | null = null;
-  private lastChange = Promise.resolve();
+  private readonly enqueue = createSerialQueue();
 
   constructor(
     private readonly network: Network,
@@ -29,7 +30,7 @@ export class AccountSwitch {
     private readonly memory: AccountMemory,
     private readonly store: DeviceStore,
   ) {
-    void this.inTurn(() => this.launch());
+    void this.enqueue(() => this.launch());
     network.online.subscribe(() => this.settleSignOut());
   }
 
@@ -154,9 +155,9 @@ export class AccountSwitch {
     this.settleSignOut();
   }
 
-  /** In turn, so that it cannot end the session of a sign-in that follows. */
+  /** Queued, so that it cannot end the session of a sign-in that follows. */
   private settleSignOut(): void {
-    void this.inTurn(async () => {
+    void this.enqueue(async () => {
       const settled =
         this.owedSignOut &&
         (await this.auth.signOut(this.owedSignOut).then(
@@ -171,11 +172,6 @@ export class AccountSwitch {
   }
 
   private afterStop(change: () => Promise<void>): Promise<void> {
-    return this.inTurn(() => untilStop(this.store).then(change));
-  }
-
-  private inTurn(change: () => Promise<void>): Promise<void> {
-    this.lastChange = this.lastChange.then(change, change);
-    return this.lastChange;
+    return this.enqueue(() => untilStop(this.store).then(change));
   }
 }

@@ -1,11 +1,11 @@
 import {hasErrorCode} from '../../../domain/api';
 import type {Network} from '../ports';
-import type {Patience} from './exchange';
+import type {ExchangeOptions} from './exchange';
 import {exchange, unreachable} from './exchange';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export interface RequestOptions extends Patience {
+export interface RequestOptions extends ExchangeOptions {
   /** Sent as JSON. */
   body?: unknown;
   headers?: Record<string, string>;
@@ -57,7 +57,7 @@ export function createApiClient(
   const requestText: ApiClient['requestText'] = async (
     method,
     path,
-    {body, headers, ...patience} = {},
+    {body, headers, ...exchangeOptions} = {},
   ) => {
     const json = body === undefined ? undefined : JSON.stringify(body);
     const send = (token?: string): Promise<string> =>
@@ -73,7 +73,7 @@ export function createApiClient(
             ...(token && {authorization: `Bearer ${token}`}),
           },
         },
-        patience,
+        exchangeOptions,
       );
     if (!credentials) {
       return send();

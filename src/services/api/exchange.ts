@@ -2,7 +2,7 @@ import type {ErrorBody} from '../../../domain/api';
 import {ApiError, isServerErrorCode} from '../../../domain/api';
 import type {Network} from '../ports';
 
-export interface Patience {
+export interface ExchangeOptions {
   /** For the whole exchange, the answer's body included. */
   timeoutMs?: number;
   signal?: AbortSignal;
@@ -32,7 +32,7 @@ export function exchange(
   network: Network,
   path: string,
   init: RequestInit,
-  {timeoutMs = DEFAULT_TIMEOUT_MS, signal}: Patience,
+  {timeoutMs = DEFAULT_TIMEOUT_MS, signal}: ExchangeOptions,
 ): Promise<string> {
   return new Promise((resolve, reject) => {
     const controller = new AbortController();

@@ -18,26 +18,29 @@ export interface SyncApi {
 const TIMEOUT_MS = 120_000;
 
 export function syncApi(client: ApiClient, signal?: AbortSignal): SyncApi {
-  const patience = {signal, timeoutMs: TIMEOUT_MS};
+  const exchangeOptions = {signal, timeoutMs: TIMEOUT_MS};
   return {
     push: body =>
       client.request('POST', '/sync/push', {
-        ...patience,
+        ...exchangeOptions,
         body: compactPush(body),
       }),
     pull: since =>
       client.request(
         'GET',
         `/sync/pull?since=${encodeURIComponent(since ?? '')}`,
-        patience,
+        exchangeOptions,
       ),
     sendBatches: (workoutId, body) =>
-      client.request('PUT', `/sync/batches/${workoutId}`, {...patience, body}),
+      client.request('PUT', `/sync/batches/${workoutId}`, {
+        ...exchangeOptions,
+        body,
+      }),
     fetchBatches: (workoutId, from) =>
       client.request(
         'GET',
         `/sync/batches/${workoutId}?from=${from}`,
-        patience,
+        exchangeOptions,
       ),
   };
 }

@@ -7,6 +7,7 @@ import type {Disk} from '../disk';
 import type {Emitter, Observable} from '../observable';
 import {createEmitter, createObservable} from '../observable';
 import type {Notifier} from '../ports';
+import {createSerialQueue} from '../serialQueue';
 import {announceShares} from './announceShares';
 
 export interface InboxState {
@@ -36,7 +37,7 @@ export function createInbox(
   const accepted = createEmitter<AnsweredShare>();
   // A list that was already on its way must not bring these back.
   const answered = new Set<string>();
-  let announcing = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function show(change: Partial<InboxState>): void {
     const {shares, problem} = {...state.get(), ...change};
@@ -78,11 +79,9 @@ export function createInbox(
       show(outcome);
       const pending = state.get().shares ?? [];
       // Not waited for, since the system may be asking for permission. The badge shows regardless.
-      announcing = announcing
-        .then(() =>
-          announceShares(notifier, disk.open('account'), user.id, pending),
-        )
-        .catch(() => {});
+      enqueue(() =>
+        announceShares(notifier, disk.open('account'), user.id, pending),
+      ).catch(() => {});
     },
 
     async answer(id, answer) {

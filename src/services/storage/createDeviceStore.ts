@@ -2,6 +2,7 @@ import type {Disk} from '../disk';
 import type {Unsubscribe} from '../observable';
 import {createEmitter, createObservable} from '../observable';
 import type {Clock} from '../ports';
+import {createSerialQueue} from '../serialQueue';
 import {AccountStore} from './AccountStore';
 import {MOVING_TO_KEY, storageNameOf} from './keys';
 import {Ledger} from './Ledger';
@@ -33,7 +34,7 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
   const waiting: ((store: AccountStore) => void)[] = [];
   let current: AccountStore | null = null;
   let stopFollowing: Unsubscribe | undefined;
-  let lastSwitch = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function storeOf(accountId: string | null): AccountStore {
     const store =
@@ -68,11 +69,8 @@ export function createDeviceStore(disk: Disk, clock: Clock): DeviceStore {
     records.set(store.records.get());
   }
 
-  const open: DeviceStore['open'] = (accountId, options) => {
-    const next = () => switchTo(accountId, options?.takeGuestData);
-    lastSwitch = lastSwitch.then(next, next);
-    return lastSwitch;
-  };
+  const open: DeviceStore['open'] = (accountId, options) =>
+    enqueue(() => switchTo(accountId, options?.takeGuestData));
 
   const using = <T>(act: (store: LocalStore) => Promise<T>): Promise<T> =>
     current
