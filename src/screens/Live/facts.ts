@@ -1,3 +1,4 @@
+import {lapName} from '../../../domain/format';
 import type {Metric} from '../../../domain/model';
 import type {AthleteNow} from './useAthleteNow';
 import type {Scene} from './useScene';
@@ -63,7 +64,11 @@ export function factsOf(
     },
     {
       metric: 'intermediate',
-      label: 'Intermediates',
+      // The leading time may still be that of the previous lap.
+      label:
+        lap && reading && lap.number !== reading.lap.number
+          ? `${lapName(lap, exercise)}:`
+          : 'Intermediates',
       value: lap?.segmentsMs.some(Boolean)
         ? lap.segmentsMs.map(each => format.time(each) || '–').join(' · ')
         : '',
