@@ -4,6 +4,7 @@ import type {RosterEntry, Segment} from '../../../domain/model';
 import type {Lap} from '../../../domain/timing';
 import {ListRow, Notice, RowList, StatTiles, Text} from '../../components';
 import {intermediatesOf, StandingRow} from '../../components/table';
+import {joinDetails} from '../Library/wording';
 import type {LapAction} from './lapActions';
 
 interface LapSheetViewProps {
@@ -49,12 +50,10 @@ export const LapSheetView: FC<LapSheetViewProps> = ({
             <StandingRow
               key={line.name}
               name={`Transmitter ${line.name}`}
-              detail={[
+              detail={joinDetails(
                 format.distanceWithUnit(line.distanceM),
                 line.splitMs !== null && `Split ${format.time(line.splitMs)}`,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
               time={format.time(line.lapMs)}
               aside={format.speedWithUnit(line.speedMps)}
             />

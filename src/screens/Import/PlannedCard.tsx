@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import type {Planned} from '../../services/import';
 import type {IconName} from '../../utils';
-import {dotted} from '../Library/wording';
+import {joinDetails} from '../Library/wording';
 
 interface PlannedCardProps<Item> {
   title: string;
@@ -51,7 +51,7 @@ export const PlannedCard = <Item extends {id: string; name: string}>({
       <Card>
         <CardHeading
           title={title}
-          detail={dotted(
+          detail={joinDetails(
             ...groups.map(
               ({items, counted}) => `${formatCount(items.length)} ${counted}`,
             ),

@@ -1,7 +1,7 @@
 import {countOf} from '../../../domain/format';
 import type {Athlete, Team} from '../../../domain/model';
 import type {ImportPreview, Planned} from '../../services/import';
-import {chipLabel, dotted} from '../Library/wording';
+import {chipLabel, joinDetails} from '../Library/wording';
 
 /** What saving would add or change, such as `30 athletes and 2 teams`. */
 export const additionsOf = ({edits}: ImportPreview): string =>
@@ -13,7 +13,7 @@ export const additionsOf = ({edits}: ImportPreview): string =>
     .join(' and ');
 
 const factsOf = (athlete: Athlete): string =>
-  dotted(
+  joinDetails(
     chipLabel(athlete),
     athlete.maxHr !== null && `max ${athlete.maxHr} bpm`,
   );
@@ -25,7 +25,7 @@ export const athleteDetail = (planned: Planned<Athlete>): string =>
 
 export function teamDetail(planned: Planned<Team>): string {
   const size = planned.record.athleteIds.length;
-  return dotted(
+  return joinDetails(
     countOf(size, 'athlete'),
     planned.status === 'changed' &&
       `${size - planned.before.athleteIds.length} joining`,

@@ -2,7 +2,7 @@ import {countOf, type Formatter, MODE_LABELS} from '../../../domain/format';
 import type {Athlete, ExercisePlan} from '../../../domain/model';
 import {lapDistanceM, transmitterCount} from '../../../domain/timing';
 
-export const dotted = (
+export const joinDetails = (
   ...parts: (string | false | null | undefined)[]
 ): string => parts.filter(Boolean).join(' · ');
 
@@ -13,7 +13,7 @@ export const exerciseDetail = (
   {mode, segments}: ExercisePlan,
   format: Formatter,
 ): string =>
-  dotted(
+  joinDetails(
     MODE_LABELS[mode],
     format.distanceWithUnit(lapDistanceM(segments)) ||
       countOf(transmitterCount(segments), 'transmitter'),

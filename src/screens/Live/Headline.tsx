@@ -12,6 +12,7 @@ import {
   useCardWidth,
 } from '../../components';
 import {space} from '../../utils';
+import {joinDetails} from '../Library/wording';
 import {factsOf} from './facts';
 import {FactText} from './FactText';
 import {DoubtMark, PersonalBestMark} from './Marks';
@@ -56,7 +57,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
           </Text>
         </Row>
         <Text variant="caption" color="quiet" align="center">
-          {about.filter(Boolean).join(' · ')}
+          {joinDetails(...about)}
         </Text>
         {reading ? (
           <Figure

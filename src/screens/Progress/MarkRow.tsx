@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import type {Mark} from '../../../domain/progress';
 import {Badge, Figure, fittedSize, ListRow} from '../../components';
-import {dotted} from '../Library/wording';
+import {joinDetails} from '../Library/wording';
 import type {MarkWords} from './useMarkWords';
 
 interface MarkRowProps {
@@ -29,7 +29,7 @@ export const MarkRow: FC<MarkRowProps> = ({
       {...row}
       aria-current={current}
       tone={current ? 'best' : 'plain'}
-      detail={dotted(note, words.dayAndSpeed(mark))}>
+      detail={joinDetails(note, words.dayAndSpeed(mark))}>
       {badge && <Badge label={badge} tone="amber" />}
       <Figure size={fittedSize(time, 20, 7)}>{time}</Figure>
     </ListRow>

@@ -13,7 +13,7 @@ import {
   Skeleton,
 } from '../../components';
 import {space, useLayout} from '../../utils';
-import {chipLabel, dotted} from '../Library/wording';
+import {chipLabel, joinDetails} from '../Library/wording';
 import {MarkLists, type NamedTrend} from './MarkLists';
 import {NoTimes} from './NoTimes';
 import {TrendView} from './TrendView';
@@ -68,7 +68,7 @@ export const ProgressView: FC<ProgressViewProps> = ({
         <Card style={sideBySide && styles.main}>
           <CardHeading
             title={athlete.name}
-            detail={dotted(chipLabel(athlete), ...teamNames)}
+            detail={joinDetails(chipLabel(athlete), ...teamNames)}
             leading={<IconDisc name={athlete.name} />}>
             <IconButton
               icon="pencil-outline"

@@ -4,7 +4,7 @@ import type {Mark} from '../../../domain/progress';
 import {lapDistanceM, speedMps} from '../../../domain/timing';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToday} from '../../hooks/useToday';
-import {dotted} from '../Library/wording';
+import {joinDetails} from '../Library/wording';
 
 export interface MarkWords {
   today: string;
@@ -29,7 +29,7 @@ export function useMarkWords(): MarkWords {
     time: ({workout, bestMs}) =>
       createFormatter(format, workout.resolutionMs).time(bestMs),
     dayAndSpeed: mark =>
-      dotted(
+      joinDetails(
         day(mark),
         format.speedWithUnit(
           speedMps(lapDistanceM(mark.workout.exercise.segments), mark.bestMs),

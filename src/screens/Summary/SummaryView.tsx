@@ -12,6 +12,7 @@ import {
   Screen,
   useConfirmation,
 } from '../../components';
+import {joinDetails} from '../Library/wording';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 
 interface SummaryViewProps extends PropsWithChildren {
@@ -65,9 +66,7 @@ export const SummaryView: FC<SummaryViewProps> = ({
         <CardHeading
           icon="flag-checkered"
           title="Session complete"
-          detail={[exercise.name, whoTrained(workout), laps, lasted].join(
-            ' · ',
-          )}
+          detail={joinDetails(exercise.name, whoTrained(workout), laps, lasted)}
         />
         {children}
       </Card>

@@ -11,6 +11,7 @@ import {
 import {Row, Text} from '../../components';
 import {StandingRow} from '../../components/table';
 import {space} from '../../utils';
+import {joinDetails} from '../Library/wording';
 import {type Surroundings, TablePage} from './TablePage';
 
 interface StandingsProps extends Surroundings {
@@ -39,15 +40,13 @@ export const Standings: FC<StandingsProps> = ({
     const doubtful = timing
       .lapsOf(athlete.athleteId)
       .filter(lap => isDoubtful(lap, medianMs));
-    return [
+    return joinDetails(
       countOf(lapCount, noun),
       !isRace &&
         exercise.metrics.includes('speed') &&
         format.speedWithUnit(bestLap.speedMps),
       doubtful.length > 0 && `${doubtful.length} to check`,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   }
 
   return (
