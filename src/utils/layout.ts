@@ -18,7 +18,8 @@ export interface Layout {
 }
 
 export function layoutFor(width: number, height: number): Layout {
-  const isLandscapePhone = width >= LANDSCAPE_PHONE.minWidth && height <= LANDSCAPE_PHONE.maxHeight;
+  const isLandscapePhone =
+    width >= LANDSCAPE_PHONE.minWidth && height <= LANDSCAPE_PHONE.maxHeight;
   const wide = width >= WIDE_FROM || isLandscapePhone;
   const roomy = wide && height >= TALL_FROM;
   return {
