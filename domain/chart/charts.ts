@@ -1,4 +1,4 @@
-import type {Formatter} from '../format';
+import type {Formatter, LapNoun} from '../format';
 import {countOf, formatCount, initialsOf} from '../format';
 import type {Lap, Standing} from '../timing';
 import {counts} from '../timing';
@@ -13,6 +13,7 @@ const BAND_MARGIN = 0.25;
 
 interface Subject {
   laps: readonly Lap[];
+  lapNoun: LapNoun;
   /** Follows the measure's name in the title. */
   caption: string;
   groupOf(lap: Lap, index: number): number;
@@ -42,8 +43,8 @@ function axisRange(
   return fromZero ? [0, high] : [Math.max(0, low - margin), high + margin];
 }
 
-function draw(
-  {laps, caption, groupOf, namesAt}: Subject,
+function createChart(
+  {laps, lapNoun, caption, groupOf, namesAt}: Subject,
   format: Formatter,
   size: ChartSize,
 ): Chart | null {
@@ -76,40 +77,48 @@ function draw(
     unit: measure.unit,
     lowerIsFaster: measure.lowerIsFaster,
     description: fastest
-      ? `${title}: the fastest of ${countOf(counted.length, 'lap')} is ${figureOf(fastest)} ${measure.unit}`
-      : `${title}: no lap counts`,
+      ? `${title}: the fastest of ${countOf(counted.length, lapNoun)} is ${figureOf(fastest)} ${measure.unit}`
+      : `${title}: no ${lapNoun} counts`,
     shapes: [...frame.shapes, ...shapes],
     labels: [...frame.labels, ...labels],
   };
 }
 
 /** One athlete's laps, grouped by run. Null where no lap has a time. */
-export function lapChart(
+export function createLapChart(
   laps: readonly Lap[],
+  lapNoun: LapNoun,
   format: Formatter,
   size: ChartSize,
 ): Chart | null {
+  const hasSeveralRuns = laps[0]?.run !== laps.at(-1)?.run;
   const byRun =
-    laps[0]?.run !== laps.at(-1)?.run && hasRoomForBars(laps.length, size);
+    lapNoun === 'run' || (hasSeveralRuns && hasRoomForBars(laps.length, size));
   const groupOf = (lap?: Lap): number => (byRun ? lap?.run : lap?.number) ?? 0;
   const namesAt: Series['namesAt'] = index => {
     const number = formatCount(groupOf(laps[index]));
     return [`${byRun ? 'Run' : 'Lap'} ${number}`, number];
   };
-  return draw({laps, caption: 'per lap', groupOf, namesAt}, format, size);
+  return createChart(
+    {laps, lapNoun, caption: `per ${lapNoun}`, groupOf, namesAt},
+    format,
+    size,
+  );
 }
 
 /** Each athlete's best lap in the order of the standings, under their name, initials or rank. */
-export function teamChart(
+export function createTeamChart(
   standings: readonly Standing[],
+  lapNoun: LapNoun,
   format: Formatter,
   size: ChartSize,
 ): Chart | null {
   const timed = standings.filter(({bestLap}) => bestLap);
-  return draw(
+  return createChart(
     {
       laps: timed.flatMap(({bestLap}) => bestLap ?? []),
-      caption: 'of best lap, by rank',
+      lapNoun,
+      caption: `of best ${lapNoun}, by rank`,
       groupOf: (_, index) => index,
       namesAt: index => {
         const name = timed[index]?.athlete.name ?? '';

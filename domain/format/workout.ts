@@ -12,6 +12,12 @@ export function whoTrained({
   return solo?.name ?? teamName ?? countOf(roster.length, 'athlete');
 }
 
+/** The user's word for a row of the lap table. */
+export type LapNoun = 'lap' | 'run';
+
+export const getLapNoun = (rules: TimingRules): LapNoun =>
+  isEachLapARun(rules) ? 'run' : 'lap';
+
 /** `Run 2, lap 3`, or `Run 2` where every lap is a run. */
 export const lapName = ({run, number}: Lap, rules: TimingRules): string =>
   isEachLapARun(rules) ? `Run ${run}` : `Run ${run}, lap ${number}`;

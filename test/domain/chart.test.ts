@@ -1,6 +1,6 @@
-import {lapChart, niceTicks, teamChart} from '../../domain/chart';
+import {createLapChart, createTeamChart, niceTicks} from '../../domain/chart';
 import type {Chart} from '../../domain/chart';
-import {createFormatter} from '../../domain/format';
+import {createFormatter, getLapNoun} from '../../domain/format';
 import {DEFAULT_SETTINGS} from '../../domain/model';
 import type {ExercisePlan, Units} from '../../domain/model';
 import {Timing} from '../../domain/timing';
@@ -34,8 +34,9 @@ function chartOf(
   const laps = new Timing(workout, detections).lapsOf(
     workout.roster[0].athleteId,
   );
-  return lapChart(
+  return createLapChart(
     laps,
+    getLapNoun(workout.exercise),
     createFormatter({...DEFAULT_SETTINGS, ...units}, 20),
     PHONE,
   )!;
@@ -47,6 +48,13 @@ const axis = ({labels}: Chart, anchor: string) =>
   labels
     .filter(label => label.role === 'axis' && label.anchor === anchor)
     .map(({text}) => text);
+
+test('the chart of an open course refers to runs, as its table does', () => {
+  const chart = chartOf('1@0 2@12500', {plan: {segments: course('1→2', 100)}});
+  expect(chart.description).toBe(
+    'Speed per run: the fastest of 1 run is 8.00 m/s',
+  );
+});
 
 test('two laps are two bars from zero, with their speeds, the faster one marked', () => {
   const chart = chartOf('1@0 1@20000 1@30000');
@@ -131,7 +139,12 @@ test('a team’s best laps stand under their names, then initials, then ranks, a
       passes(`1@0 1@${13_000 - place * 500}`, {chipId: `C${place}`}),
     );
     const standings = new Timing(aWorkout({roster}), detections).standings();
-    return teamChart(standings, createFormatter(DEFAULT_SETTINGS, 20), PHONE)!;
+    return createTeamChart(
+      standings,
+      'lap',
+      createFormatter(DEFAULT_SETTINGS, 20),
+      PHONE,
+    )!;
   };
   expect(axis(chartOfTeam('Ada', 'Ben'), 'middle')).toEqual(['Ben', 'Ada']);
   expect(

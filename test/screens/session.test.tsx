@@ -54,21 +54,30 @@ test('a session runs from Start to a saved workout, and a ready exercise is stor
   });
 });
 
-test('the intermediates of a lap in progress are labelled with that lap', async () => {
-  const exercise = anExercise({
-    mode: 'lap',
-    metrics: ['lapTime', 'intermediate'],
-    segments: [
-      {fromTx: 1, toTx: 2, distanceM: null},
-      {fromTx: 2, toTx: 1, distanceM: null},
-    ],
+describe('a lap in progress', () => {
+  beforeEach(async () => {
+    const exercise = anExercise({
+      mode: 'lap',
+      metrics: ['lapTime', 'intermediate'],
+      segments: [
+        {fromTx: 1, toTx: 2, distanceM: null},
+        {fromTx: 2, toTx: 1, distanceM: null},
+      ],
+    });
+    const {start, run} = await openNewSession({...mara, exercise: [exercise]});
+    await start();
+    await run('A1', '1@0 2@5000 1@12000 2@17500');
   });
-  const {start, run} = await openNewSession({...mara, exercise: [exercise]});
-  await start();
 
-  await run('A1', '1@0 2@5000 1@12000 2@17500');
+  test('has its number beside its intermediates', () => {
+    expect(screen.getByText('Run 1, lap 2: 5.50 · –')).toBeVisible();
+  });
 
-  expect(screen.getByText('Run 1, lap 2: 5.50 · –')).toBeVisible();
+  test('is marked as not finished in the table', () => {
+    expect(
+      screen.getByRole('button', {name: /^Lap 2.*Not finished$/}),
+    ).toBeVisible();
+  });
 });
 
 test('an editor warns that changes do not apply to the running session', async () => {

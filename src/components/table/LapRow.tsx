@@ -7,7 +7,7 @@ import {Inset} from '../cards/Inset';
 import {Intermediates} from './Intermediates';
 import type {LapColumn} from './lapColumns';
 import {LapLine} from './LapLine';
-import {lapStatus} from './lapStatus';
+import {getLapStatus} from './lapStatus';
 import {FIGURE_SIZE, type LapTable, ROW_PADDING} from './useLapTable';
 
 interface LapRowProps {
@@ -27,7 +27,7 @@ const inWords = (columns: readonly LapColumn[], lap: Lap): string[] =>
 export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
   const styles = useStyles();
   const {exercise, format, naming, columns, overflow} = table;
-  const status = lapStatus(lap, table.figures);
+  const status = getLapStatus(lap, table.figures);
 
   const inRun = joined && naming === 'both';
   const opens = !inRun || lap.numberInRun === 1;

@@ -1,4 +1,4 @@
-import type {Formatter} from '../../../domain/format';
+import {type Formatter, getLapNoun} from '../../../domain/format';
 import type {ExercisePlan, Metric, Segment} from '../../../domain/model';
 import type {AthleteFigures, Lap} from '../../../domain/timing';
 import {isEachLapARun, lapDistanceM, speedMps} from '../../../domain/timing';
@@ -123,9 +123,7 @@ export function lapColumns({
       hasDistance && {
         heading: 'Distance',
         leads: false,
-        once:
-          lapDistance &&
-          `Each ${isEachLapARun(exercise) ? 'run' : 'lap'} is ${lapDistance}`,
+        once: lapDistance && `Each ${getLapNoun(exercise)} is ${lapDistance}`,
         digits: Math.max(6.5, lapDistance.length + 0.5),
         ...ofStretch(({distanceM}) => format.distanceWithUnit(distanceM)),
         inWords: figure => figure,

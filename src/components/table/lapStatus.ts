@@ -11,9 +11,9 @@ export interface LapStatus {
   mark?: {icon: IconName; color: ColorName; words?: string};
 }
 
-export function lapStatus(
+export function getLapStatus(
   lap: Lap,
-  {bestLap, medianMs}: AthleteFigures,
+  {bestLap, latestLap, medianMs}: AthleteFigures,
 ): LapStatus {
   if (lap.excluded) {
     return {
@@ -23,10 +23,12 @@ export function lapStatus(
     };
   }
   if (lap.lapMs === null) {
+    const isUnfinished =
+      lap.number === latestLap?.number && lap.splitMs === null;
     return {
       tone: 'plain',
       ink: 'quiet',
-      note: {words: 'No time', color: 'quiet'},
+      note: {words: isUnfinished ? 'Not finished' : 'No time', color: 'quiet'},
     };
   }
   if (isDoubtful(lap, medianMs)) {

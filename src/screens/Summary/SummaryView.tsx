@@ -1,8 +1,12 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
-import {countOf, formatElapsed, whoTrained} from '../../../domain/format';
+import {
+  countOf,
+  formatElapsed,
+  getLapNoun,
+  whoTrained,
+} from '../../../domain/format';
 import type {Stored, SyncState, Workout} from '../../../domain/model';
-import {isEachLapARun} from '../../../domain/timing';
 import {
   Button,
   Card,
@@ -39,7 +43,7 @@ export const SummaryView: FC<SummaryViewProps> = ({
   const {exercise, startedAt, endedAt} = workout;
   const laps = countOf(
     workout.summary.reduce((sum, {lapCount}) => sum + lapCount, 0),
-    isEachLapARun(exercise) ? 'run' : 'lap',
+    getLapNoun(exercise),
   );
   const lasted = formatElapsed((endedAt ?? startedAt) - startedAt);
 

@@ -4,8 +4,12 @@ import {
   type ReactNode,
   useCallback,
 } from 'react';
-import {type ChartSize, lapChart, teamChart} from '../../../domain/chart';
-import {type Formatter, whoTrained} from '../../../domain/format';
+import {
+  type ChartSize,
+  createLapChart,
+  createTeamChart,
+} from '../../../domain/chart';
+import {type Formatter, getLapNoun, whoTrained} from '../../../domain/format';
 import {formatFullDate} from '../../../domain/format/dates';
 import type {Workout} from '../../../domain/model';
 import type {Standing, Timing} from '../../../domain/timing';
@@ -34,12 +38,18 @@ export const Overview: FC<OverviewProps> = ({
   children,
 }) => {
   const {title, exercise, note} = workout;
+  const lapNoun = getLapNoun(exercise);
   const draw = useCallback(
     (size: ChartSize) =>
       shown
-        ? lapChart(timing.lapsOf(shown.athlete.athleteId), format, size)
-        : teamChart(standings, format, size),
-    [timing, standings, shown, format],
+        ? createLapChart(
+            timing.lapsOf(shown.athlete.athleteId),
+            lapNoun,
+            format,
+            size,
+          )
+        : createTeamChart(standings, lapNoun, format, size),
+    [timing, standings, shown, lapNoun, format],
   );
   const what = title === exercise.name ? '' : ` · ${exercise.name}`;
   return (

@@ -1,13 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {countOf, type Formatter} from '../../../domain/format';
+import {countOf, type Formatter, getLapNoun} from '../../../domain/format';
 import type {ExercisePlan} from '../../../domain/model';
-import {
-  isDoubtful,
-  isEachLapARun,
-  type Standing,
-  type Timing,
-} from '../../../domain/timing';
+import {isDoubtful, type Standing, type Timing} from '../../../domain/timing';
 import {Row, Text} from '../../components';
 import {StandingRow} from '../../components/table';
 import {space} from '../../utils';
@@ -30,7 +25,7 @@ export const Standings: FC<StandingsProps> = ({
   onAthlete,
   ...surroundings
 }) => {
-  const noun = isEachLapARun(exercise) ? 'run' : 'lap';
+  const noun = getLapNoun(exercise);
   const isRace = exercise.rankBy === 'total';
 
   function detailOf({athlete, lapCount, bestLap, medianMs}: Standing): string {

@@ -1,15 +1,21 @@
-import {lapChart, teamChart} from '../../../../domain/chart';
+import {createLapChart, createTeamChart} from '../../../../domain/chart';
+import {getLapNoun} from '../../../../domain/format';
 import type {Report} from '../report';
 import type {Markup} from './markup';
 import {markup} from './markup';
 
 const SIZE = {width: 700, height: 180, fontSize: 10};
 
-export function chartOf({format, standings}: Report): Markup | null {
+export function renderChart({
+  workout,
+  format,
+  standings,
+}: Report): Markup | null {
+  const lapNoun = getLapNoun(workout.exercise);
   const chart =
     standings.length > 1
-      ? teamChart(standings, format, SIZE)
-      : lapChart(standings[0]?.laps ?? [], format, SIZE);
+      ? createTeamChart(standings, lapNoun, format, SIZE)
+      : createLapChart(standings[0]?.laps ?? [], lapNoun, format, SIZE);
   if (!chart) {
     return null;
   }

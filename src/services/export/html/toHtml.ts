@@ -2,7 +2,7 @@ import {SPORT_LABELS, whoTrained} from '../../../../domain/format';
 import {formatFullDate} from '../../../../domain/format/dates';
 import type {Workout} from '../../../../domain/model';
 import type {Report} from '../report';
-import {chartOf} from './chart';
+import {renderChart} from './chart';
 import type {Markup} from './markup';
 import {markup, typed} from './markup';
 import {pagedTables} from './pagedTables';
@@ -38,7 +38,7 @@ export function toHtml(report: Report): string {
         <p class="about">${aboutOf(report.workout)}</p>
         ${missingPassesWarning ? markup`<p class="warning">${missingPassesWarning}</p>` : ''}
         ${summaryOf(report)}
-        ${chartOf(report)}
+        ${renderChart(report)}
         ${pagedTables(tablesOf(report), openingRows)}
         ${note && markup`<h2>Note</h2><p class="note">${note}</p>`}
       </body>
