@@ -1,4 +1,5 @@
 const {availableParallelism} = require('node:os');
+const {presets} = require('./babel.config');
 
 const transformed = (...packages) => [
   `node_modules/(?!(${packages.join('|')}))`,
@@ -12,8 +13,13 @@ const phone = platform => ({
   testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test'],
   setupFiles: ['<rootDir>/test/support/setupReactNative.ts'],
-  // Jest cannot run `import()`, with which the screens are loaded.
   transform: {
+    // The worklets plugin is slow, and libraries run under Jest without it.
+    '/node_modules/.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      {configFile: false, presets},
+    ],
+    // Jest cannot run `import()`, with which the screens are loaded.
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
       {plugins: ['@babel/plugin-transform-dynamic-import']},

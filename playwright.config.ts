@@ -1,7 +1,7 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {environment} from './dev/server/environment';
-import {launchOptions} from './test/browser/support/chromium';
+import {headlessLaunchOptions} from './test/browser/support/chromium';
 
 const port = Number(environment.TEST_PORT || 5174);
 const baseURL = `http://127.0.0.1:${port}`;
@@ -17,7 +17,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   use: {
     baseURL,
-    launchOptions,
+    launchOptions: headlessLaunchOptions,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     // A phone of 400, with the development panel beside it.

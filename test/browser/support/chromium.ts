@@ -2,14 +2,26 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import {environment} from '../../../dev/server/environment';
 
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .map(folder => join(folder, 'chromium'))
-  .find(file => existsSync(file));
+const findOnPath = (command: string) =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .map(directory => join(directory, command))
+    .find(path => existsSync(path));
 
-const executablePath = environment.CHROMIUM_PATH || onPath;
+/**
+ * Selects an installed browser, so Playwright downloads none: `CHROMIUM_PATH`, else the first of
+ * `commands` that is on the PATH, else Google Chrome.
+ */
+function getLaunchOptions(commands: string[]) {
+  const executablePath =
+    environment.CHROMIUM_PATH || commands.map(findOnPath).find(Boolean);
+  return executablePath ? {executablePath} : {channel: 'chrome'};
+}
 
-/** Launches the browser that is installed, so Playwright downloads none. */
-export const launchOptions = executablePath
-  ? {executablePath}
-  : {channel: 'chrome'};
+export const launchOptions = getLaunchOptions(['chromium']);
+
+/** The headless shell starts no browser UI for a context, which saves a third of a test's time. */
+export const headlessLaunchOptions = getLaunchOptions([
+  'chromium-headless-shell',
+  'chromium',
+]);

@@ -7,6 +7,8 @@ import {sameOrigin} from '../../../dev/server/sameOrigin';
 import {startDevServer} from '../../../dev/server/startDevServer';
 
 const configFile = 'dev/vite.config.mts';
+/** `development` is slower, but React logs its warnings, which fail a test. */
+const buildMode = environment.TEST_BUILD_MODE || 'production';
 
 /** Serves what `npm run dev` does, on a database of its own. Returns its teardown. */
 export default async function serveApp({projects}: FullConfig) {
@@ -15,11 +17,10 @@ export default async function serveApp({projects}: FullConfig) {
   if (environment.TEST_PORT && (await fetch(address).catch(() => null))) {
     return;
   }
-  // A development build keeps React's warnings, and loads faster than Vite's unbundled modules.
   execSync(
-    `npx vite build --config ${configFile} --mode development --minify false --logLevel error`,
+    `npx vite build --config ${configFile} --mode ${buildMode} --logLevel error`,
     {
-      env: {...process.env, NODE_ENV: 'development'},
+      env: {...process.env, NODE_ENV: buildMode},
       stdio: 'inherit',
     },
   );
