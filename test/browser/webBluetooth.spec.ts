@@ -2,7 +2,7 @@ import {buildSync} from 'esbuild';
 import {encodeDetection, encodeStatus} from '../../dev/simulator/frames';
 import {UUIDS} from '../../src/services/receiver/codec';
 import {expect, test} from './fixtures';
-import {launchOptions} from './support/chromium';
+import {headlessLaunchOptions} from './support/chromium';
 
 const address = '09:09:09:09:09:09';
 const NOTIFICATION_SWITCH = '00002902-0000-1000-8000-00805f9b34fb';
@@ -29,8 +29,8 @@ const PAGE_SCRIPT = `
 
 test.use({
   launchOptions: {
-    ...launchOptions,
-    args: [...(launchOptions.args ?? []), '--enable-features=WebBluetooth'],
+    ...headlessLaunchOptions,
+    args: ['--enable-features=WebBluetooth'],
   },
 });
 
