@@ -1,5 +1,5 @@
 import type {Formatter, LapNoun} from '../format';
-import {countOf, formatCount, initialsOf} from '../format';
+import {countOf, formatCount, getInitials} from '../format';
 import type {Lap, Standing} from '../timing';
 import {counts} from '../timing';
 import {drawBand} from './band';
@@ -122,7 +122,7 @@ export function createTeamChart(
       groupOf: (_, index) => index,
       namesAt: index => {
         const name = timed[index]?.athlete.name ?? '';
-        return [name, initialsOf(name), String(timed[index]?.rank)];
+        return [name, getInitials(name), String(timed[index]?.rank)];
       },
     },
     format,

@@ -1,5 +1,5 @@
 /** The first letters of the first and the last word. */
-export function initialsOf(name: string): string {
+export function getInitials(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {initialsOf} from '../../../domain/format';
+import {getInitials} from '../../../domain/format';
 import {type IconName, makeStyles, radius} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
@@ -25,7 +25,7 @@ export const IconDisc: FC<IconDiscProps> = ({
       <Icon name={icon} color="link" size={Math.round(size * 0.55)} />
     ) : (
       <Text variant="action" color="link" allowFontScaling={false}>
-        {initialsOf(name)}
+        {getInitials(name)}
       </Text>
     )}
     <CountBadge count={count} />

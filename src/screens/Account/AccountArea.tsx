@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {initialsOf} from '../../../domain/format';
+import {getInitials} from '../../../domain/format';
 import {Icon, Row, Text, Touchable} from '../../components';
 import {makeStyles, radius, size, space, useLayout} from '../../utils';
 import type {SyncSummary} from '../Sync/useSyncSummary';
@@ -37,7 +37,7 @@ export const AccountArea: FC<AccountAreaProps> = ({
         onPress={onAccount}>
         <View style={styles.avatar}>
           <Text variant="action" color="onAccent" allowFontScaling={false}>
-            {initialsOf(name)}
+            {getInitials(name)}
           </Text>
         </View>
         {width >= NAMED_FROM && (

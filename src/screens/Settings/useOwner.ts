@@ -1,5 +1,5 @@
 import type {ComponentProps} from 'react';
-import {formatCount, initialsOf} from '../../../domain/format';
+import {formatCount, getInitials} from '../../../domain/format';
 import type {RecordKind} from '../../../domain/model';
 import {createCountStat, type MedallionCard} from '../../components';
 import {selectRecords, useAppSelector} from '../../core';
@@ -29,7 +29,7 @@ export function useOwner(): Owner {
       left: {value: lastSync, label: 'Last sync'},
       right: {value: formatCount(pendingCount), label: 'Pending'},
       medallion: {
-        value: initialsOf(user.displayName),
+        value: getInitials(user.displayName),
         progress: fractionDone ?? 1,
       },
     };
