@@ -9,8 +9,8 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  // Playwright's default of half the cores, but at least two.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Playwright's default of half the cores, but at least three: tests often wait for animations.
+  workers: Math.max(3, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(environment.CI),
   reporter: 'list',
   timeout: 120_000,
