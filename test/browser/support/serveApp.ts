@@ -9,6 +9,8 @@ import {startDevServer} from '../../../dev/server/startDevServer';
 const configFile = 'dev/vite.config.mts';
 /** `development` is slower, but React logs its warnings, which fail a test. */
 const buildMode = environment.TEST_BUILD_MODE || 'production';
+/** In development, React Navigation warns about minified component names. */
+const minifier = buildMode === 'production' ? 'oxc' : 'false';
 
 /** Serves what `npm run dev` does, on a database of its own. Returns its teardown. */
 export default async function serveApp({projects}: FullConfig) {
@@ -18,7 +20,7 @@ export default async function serveApp({projects}: FullConfig) {
     return;
   }
   execSync(
-    `npx vite build --config ${configFile} --mode ${buildMode} --logLevel error`,
+    `npx vite build --config ${configFile} --mode ${buildMode} --minify ${minifier} --logLevel error`,
     {
       env: {...process.env, NODE_ENV: buildMode},
       stdio: 'inherit',
