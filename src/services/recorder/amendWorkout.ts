@@ -36,5 +36,9 @@ export async function amendWorkout(
   }
   // No other device knows of a running workout.
   const basedOn = isRunning(after) ? [] : [{...before, ...seen}];
-  void store.save({workout: [after], basedOn});
+  const write = store.save({workout: [after], basedOn});
+  // `write` stays pending while storage fails, which must not block a running session.
+  if (!isRunning(after)) {
+    await write;
+  }
 }

@@ -82,8 +82,9 @@ export interface Recorder {
   stop(): Workout | null;
   /**
    * Changes a workout, running or finished, and all that is derived from it. Resolves once the
-   * change shows. Rejects, in words for the user, if it cannot be made. A form passes the values
-   * that it was filled with as `seen`: if a sync has changed those since, the change goes to a copy.
+   * change is written or, for a running workout, published. Rejects, in words for the user, if it
+   * cannot be made. A form passes its initial values as `seen`: if a sync has changed those since,
+   * the change goes to a copy.
    */
   amend(workoutId: string, amendment: Amendment, seen?: Amended): Promise<void>;
   /** Of the running session. The list is replaced when, and only when, the athlete's figures are. */

@@ -103,3 +103,24 @@ test('a change that breaks a rule is refused in words, and changes nothing', asy
     'deleted',
   );
 });
+
+test('amending a finished workout resolves only after the write', async () => {
+  const app = await startSession();
+  app.recorder.stop();
+  await settle();
+  let finishWrite = () => {};
+  jest
+    .spyOn(app.store, 'save')
+    .mockReturnValue(new Promise<void>(resolve => (finishWrite = resolve)));
+  const onResolved = jest.fn();
+
+  void app.recorder
+    .amend(app.id, () => ({title: 'Speed day'}))
+    .then(onResolved);
+  await settle();
+  expect(onResolved).not.toHaveBeenCalled();
+
+  finishWrite();
+  await settle();
+  expect(onResolved).toHaveBeenCalled();
+});
