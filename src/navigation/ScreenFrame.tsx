@@ -17,6 +17,7 @@ import {StorageBannerContainer} from '../screens/Shell/StorageBannerContainer';
 import {useLayout} from '../utils';
 import {Routes} from './routes';
 import {WITHOUT_TAB_BAR} from './tabs';
+import {useRestoreFocus} from './useRestoreFocus';
 
 interface ScreenFrameProps {
   route: RouteProp<ParamListBase>;
@@ -30,6 +31,7 @@ interface ScreenFrameProps {
 const ScreenFrame: FC<ScreenFrameProps> = ({route, navigation, children}) => {
   const {wide} = useLayout();
   const isFocused = useIsFocused();
+  useRestoreFocus(isFocused);
   const pushed = navigation.getState().routes[0]?.key !== route.key;
   const phoneTabs = WITHOUT_TAB_BAR.has(route.name) ? 'none' : 'bar';
   const shownTabs = wide ? 'rail' : phoneTabs;

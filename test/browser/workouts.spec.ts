@@ -99,7 +99,7 @@ test('the calendar and the filters narrow a season together', async ({
   await expectAccessible(page);
 });
 
-test('the list keeps its place under an open workout, and draws no more for it', async ({
+test('the list keeps its scroll position, focus and card count under an open workout', async ({
   page,
 }) => {
   const {cards, button} = await openSeason(page);
@@ -107,12 +107,20 @@ test('the list keeps its place under an open workout, and draws no more for it',
   // In one task, so that the scroll's last event arrives once the list is covered.
   await older.evaluate(card => {
     card.scrollIntoView({block: 'end'});
+    card.focus();
     card.click();
   });
   await button('Export CSV').waitFor();
   await page.goBack();
   await expect(older).toBeInViewport();
+  await expect(older).toBeFocused();
   expect(await cards.count()).toBeLessThan(30);
+
+  // The list recycles the element of a deleted card, which must not take the focus with it.
+  await page.keyboard.press('Enter');
+  await workoutsOf(page).delete();
+  await cards.first().waitFor();
+  await expect(cards.and(page.locator(':focus'))).toHaveCount(0);
 });
 
 test('a wide window shows calendar, list and workout side by side, through back and reload', async ({
