@@ -99,6 +99,33 @@ test('the calendar and the filters narrow a season together', async ({
   await expectAccessible(page);
 });
 
+test('the calendar is one tab stop, in which keys move between days', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime(NOW);
+  await page.goto('/workouts');
+  const {main, button} = workoutsOf(page);
+  const getDay = (name: string) => main.getByRole('checkbox', {name});
+
+  await button('Next month').press('Tab');
+  await expect(getDay('Today')).toBeFocused();
+  for (const [key, expectedDay] of [
+    ['ArrowDown', 'Thursday 29 April 2027'],
+    ['ArrowRight', 'Friday 30 April 2027'],
+    ['End', 'Sunday 2 May 2027'],
+    ['PageDown', 'Wednesday 2 June 2027'],
+    ['ArrowLeft', 'Tuesday 1 June 2027'],
+    ['ArrowUp', 'Tuesday 25 May 2027'],
+    ['Home', 'Monday 24 May 2027'],
+    ['Shift+PageUp', 'Sunday 24 May 2026'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(getDay(expectedDay)).toBeFocused();
+  }
+  await page.keyboard.press('Tab');
+  await expect(button('Start a session')).toBeFocused();
+});
+
 test('the list keeps its scroll position, focus and card count under an open workout', async ({
   page,
 }) => {

@@ -18,6 +18,7 @@ import {
   type CalendarPage,
   CalendarPageContext,
 } from './CalendarDay';
+import {useDayFocus} from './useDayFocus';
 import type {History} from './useHistory';
 
 interface CalendarCardProps {
@@ -54,16 +55,22 @@ export const CalendarCard: FC<CalendarCardProps> = ({history}) => {
     () => monthFigures(matching, pageDay),
     [matching, pageDay],
   );
+  const span = useMemo(
+    () => spanAround(pageDay, folded ? 'isoWeek' : 'month'),
+    [pageDay, folded],
+  );
+  const getFocusProps = useDayFocus(history, span);
   const page = useMemo(
     (): CalendarPage => ({
       today,
       pickedDay,
       folded,
       counts,
-      span: spanAround(pageDay, folded ? 'isoWeek' : 'month'),
+      span,
+      getFocusProps,
       onPick: dayPicked,
     }),
-    [today, pickedDay, folded, counts, pageDay, dayPicked],
+    [today, pickedDay, folded, counts, span, getFocusProps, dayPicked],
   );
   const turn = (by: number): void =>
     history.pageTurned(shiftDay(pageDay, by, unit));

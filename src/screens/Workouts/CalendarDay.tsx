@@ -13,6 +13,7 @@ export interface CalendarPage {
   span: {from: string; to: string};
   folded: boolean;
   counts: ReadonlyMap<string, number>;
+  getFocusProps: (day: string) => object;
   onPick: (day: string | null) => void;
 }
 
@@ -60,6 +61,7 @@ export const CalendarDay: FC<CalendarDayProps> = ({date}) => {
       role="checkbox"
       aria-checked={picked}
       aria-label={`${isToday ? 'Today, ' : ''}${spellDay(day)}, ${countOf(count, 'workout')}`}
+      {...page.getFocusProps(day)}
       style={styles.target}
       onPress={() => page.onPick(picked ? null : day)}>
       <View style={[styles.cell, {backgroundColor: colors[ground]}]}>
