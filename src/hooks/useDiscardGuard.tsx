@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {DiscardDialog} from '../components';
+import {useRestoreUrl} from './useRestoreUrl';
 import {useUnloadWarning} from './useUnloadWarning';
 
 interface DiscardGuard {
@@ -22,6 +23,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
   const navigation = useNavigation();
   const route = useRoute();
   const isFocused = useIsFocused();
+  const restoreUrl = useRestoreUrl();
   const allowed = useRef(false);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
@@ -52,6 +54,11 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
     }
   };
 
+  const keepEditing = (): void => {
+    setHeldAction(null);
+    restoreUrl();
+  };
+
   return {
     allowLeaving() {
       allowed.current = true;
@@ -60,7 +67,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
       <DiscardDialog
         visible={heldAction !== null && isFocused}
         onDiscard={discard}
-        onKeep={() => setHeldAction(null)}
+        onKeep={keepEditing}
       />
     ),
   };

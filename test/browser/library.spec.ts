@@ -93,3 +93,20 @@ test('a coach types a team in one go, and gives out the chips later', async ({
   await pick('Teams');
   await expect(find('button', 'Relay 2 athletes')).toBeVisible();
 });
+
+test('Keep editing restores the URL after a reload and the browser’s Back', async ({
+  page,
+}) => {
+  const {press, field, answer} = libraryOf(page);
+  await page.goto('/library');
+  await press('New exercise');
+  await field('Name').waitFor();
+  const editorUrl = page.url();
+  await page.reload();
+  await field('Name').fill('Hill repeats');
+
+  await page.goBack();
+  await answer('Keep editing');
+
+  await expect(page).toHaveURL(editorUrl);
+});

@@ -1,0 +1,4 @@
+/** A phone has no address bar, so the returned function does nothing. */
+export function useRestoreUrl(): () => void {
+  return () => {};
+}
