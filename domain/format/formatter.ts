@@ -40,3 +40,9 @@ export function createFormatter(
       hr && maxHr ? `${Math.round((hr * 100) / maxHr)}%` : '',
   };
 }
+
+/** For a column headed Gap, where a `gapMs` of 0 is a dash. */
+export const formatGapCell = (
+  format: Formatter,
+  gapMs: number | null,
+): string => (gapMs === 0 ? '–' : format.gap(gapMs));

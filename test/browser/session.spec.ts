@@ -78,6 +78,7 @@ test('acceptance 4: 100 m in 12.50 s shows 8.00 m/s, then 28.80 km/h', async ({
   await panel.send('A1', '1@0 2@12500');
   await expect(session.main).toContainText('12.50');
   await expect(session.main).toContainText('8.00 m/s');
+  await expect(session.main).not.toContainText('+0.00');
 
   await page.getByRole('tab', {name: 'Settings'}).click();
   await session.press(/^Speed/);

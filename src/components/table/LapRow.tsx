@@ -19,10 +19,12 @@ interface LapRowProps {
 }
 
 const inWords = (columns: readonly LapColumn[], lap: Lap): string[] =>
-  columns.flatMap(column => {
-    const figure = column.ofLap(lap);
-    return figure ? column.inWords(figure, lap) : [];
-  });
+  columns
+    .map(column => {
+      const figure = column.ofLap(lap);
+      return figure && column.inWords(figure, lap);
+    })
+    .filter(Boolean);
 
 export const LapRow = memo<LapRowProps>(({table, lap, joined, onPress}) => {
   const styles = useStyles();

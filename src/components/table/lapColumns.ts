@@ -1,4 +1,8 @@
-import {type Formatter, getLapNoun} from '../../../domain/format';
+import {
+  formatGapCell,
+  type Formatter,
+  getLapNoun,
+} from '../../../domain/format';
 import type {ExercisePlan, Metric, Segment} from '../../../domain/model';
 import type {AthleteFigures, Lap} from '../../../domain/timing';
 import {isEachLapARun, lapDistanceM, speedMps} from '../../../domain/timing';
@@ -25,7 +29,7 @@ export interface LapColumn {
   once?: string;
   ofLap(lap: Lap): string;
   ofSegment?(segment: Stretch): string;
-  /** The figure with its name, for where no heading stands above it. */
+  /** The figure with its name, for where no heading stands above it. Empty to omit it. */
   inWords(figure: string, lap: Lap): string;
 }
 
@@ -108,8 +112,8 @@ export function lapColumns({
       heading: 'Gap',
       leads: false,
       digits: timeDigits + 1,
-      ofLap: lap => format.gap(gapOf(lap)),
-      inWords: figure => `Gap ${figure}`,
+      ofLap: lap => formatGapCell(format, gapOf(lap)),
+      inWords: (figure, lap) => (gapOf(lap) === 0 ? '' : `Gap ${figure}`),
     },
     shows('heartRate') && {
       heading: 'HR',

@@ -1,5 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {formatGapCell} from '../../../domain/format';
 import {Figure, Inset, RankDisc, Row, sizeToFit, Text} from '../../components';
 import {type ColorName, space} from '../../utils';
 import type {Columns} from './columns';
@@ -58,7 +59,7 @@ export const AthleteRow: FC<AthleteRowProps> = ({
       <Cell value={format.time(reading.timeMs)} width={leadWidth} size={26} />
       {beside.includes('gap') && (
         <Cell
-          value={gapMs === 0 ? '–' : format.gap(gapMs)}
+          value={formatGapCell(format, gapMs)}
           width={besideWidth}
           size={14}
           color="quiet"

@@ -28,7 +28,7 @@ export function factsOf(
     },
     {
       metric: 'gap',
-      value: format.gap(gapMs),
+      value: format.gap(gapMs || null),
       ...(roster.length > 1 ? {label: 'Gap'} : {unit: 'vs best'}),
     },
     {
