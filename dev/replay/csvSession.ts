@@ -1,10 +1,8 @@
 import {RECEIVER_RESOLUTION_MS} from '../../domain/model';
 import {
   DEFAULT_CODE_PAGE,
-  listCodePageOptions,
-  parseImport,
   previewImport,
-  readImportBytes,
+  readImportSource,
 } from '../../src/services/import';
 import type {PickedFile} from '../../src/services/ports';
 import type {RecordedSession} from './session';
@@ -14,14 +12,13 @@ export async function readCsvSession(
   file: PickedFile,
   codePage?: string,
 ): Promise<RecordedSession> {
-  const bytes = await readImportBytes(file);
-  const parsed = parseImport(bytes, file.name, codePage);
-  if (!codePage && listCodePageOptions(bytes).length > 0) {
+  const source = await readImportSource(file);
+  if (!source.isUnicode && !codePage) {
     console.warn(
       `${file.name} is not Unicode and is decoded as ${DEFAULT_CODE_PAGE}. Set another code page with --encoding.`,
     );
   }
-  const preview = previewImport(parsed, {
+  const preview = previewImport(source.parse(codePage), {
     loaded: 'all',
     pendingCount: 0,
     athlete: [],

@@ -56,27 +56,26 @@ async function pickAndRead(files: Files): Promise<ChosenFile | null> {
       error instanceof importer.ImportRefusal ? error.message : UNREADABLE,
   });
 
-  let bytes: Uint8Array;
   try {
-    bytes = await importer.readImportBytes(picked);
+    const source = await importer.readImportSource(picked);
+    return {
+      name,
+      codePageOptions: source.isUnicode ? [] : importer.CODE_PAGE_OPTIONS,
+      parse(codePage) {
+        try {
+          const file = source.parse(codePage);
+          return {
+            preview: (records, choices) =>
+              importer.previewImport(file, records, choices),
+          };
+        } catch (error) {
+          return toRefusal(error);
+        }
+      },
+    };
   } catch (error) {
     return {name, codePageOptions: [], parse: () => toRefusal(error)};
   }
-
-  const parse = (codePage?: string): ParsedFile => {
-    try {
-      const file = importer.parseImport(bytes, name, codePage);
-      return {
-        preview: (records, choices) =>
-          importer.previewImport(file, records, choices),
-      };
-    } catch (error) {
-      return toRefusal(error);
-    }
-  };
-  const options = importer.listCodePageOptions(bytes);
-  const isAmbiguous = options.length > 0 && !parse().refusal;
-  return {name, codePageOptions: isAmbiguous ? options : [], parse};
 }
 
 export function useImport(

@@ -65,12 +65,13 @@ test('a roster that is not Unicode is imported once its code page is selected', 
 }) => {
   const {main, find, press, chooseFile} = libraryOf(page);
   await page.goto('/library/import');
-  await chooseFile(csv(encode('Name,Chip\nJiří Dvořák,A1\n', 'windows-1250')));
+  // In the default code page, this heading is not recognised.
+  await chooseFile(csv(encode('Athlète;Puce\nZoé Marlin;A1\n', 'macintosh')));
   await expect(main).toContainText('Which alphabet are the names in?');
   await expect(find('button', 'Import')).toBeHidden();
 
-  await press('Central European');
+  await press('Western European (Mac)');
   await press('Import');
 
-  await expect(find('button', 'Progress of Jiří Dvořák')).toBeVisible();
+  await expect(find('button', 'Progress of Zoé Marlin')).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import {analyse} from 'chardet';
-import iconv from 'iconv-lite';
 
 export interface CodePageOption {
   codePage: string;
@@ -9,7 +8,7 @@ export interface CodePageOption {
 export const DEFAULT_CODE_PAGE = 'windows-1252';
 
 /** The legacy encodings that spreadsheets write, the most common first. */
-const CODE_PAGE_OPTIONS: CodePageOption[] = [
+export const CODE_PAGE_OPTIONS: CodePageOption[] = [
   {codePage: DEFAULT_CODE_PAGE, label: 'Western European'},
   {codePage: 'windows-1250', label: 'Central European'},
   {codePage: 'windows-1251', label: 'Cyrillic'},
@@ -36,16 +35,8 @@ const MIN_UNICODE_CONFIDENCE = 80;
 export const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** chardet's guesses of a code page are ignored: on lists of names they are often wrong. */
-const detectUnicode = (bytes: Uint8Array): string | undefined =>
+export const detectUnicode = (bytes: Uint8Array): string | undefined =>
   analyse(bytes).find(
     ({name, confidence}) =>
       /^(ASCII|UTF)/.test(name) && confidence >= MIN_UNICODE_CONFIDENCE,
   )?.name;
-
-/** `codePage` applies only if `bytes` is not Unicode. */
-export const decodeText = (bytes: Uint8Array, codePage: string): string =>
-  iconv.decode(bytes, detectUnicode(bytes) ?? codePage);
-
-/** The code pages for the user to select from, or none if `bytes` is Unicode. */
-export const listCodePageOptions = (bytes: Uint8Array): CodePageOption[] =>
-  detectUnicode(bytes) ? [] : CODE_PAGE_OPTIONS;

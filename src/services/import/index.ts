@@ -1,7 +1,7 @@
 // Screens load this module with import(): its parser and character tables are large.
 export type {CodePageOption} from './encoding';
-export {DEFAULT_CODE_PAGE, listCodePageOptions} from './encoding';
+export {CODE_PAGE_OPTIONS, DEFAULT_CODE_PAGE} from './encoding';
 export {previewImport} from './previewImport';
 export {ImportRefusal} from './problems';
-export {parseImport, readImportBytes} from './readImport';
+export {readImportSource} from './readImport';
 export type {ImportChoices, ImportPreview, Planned} from './types';

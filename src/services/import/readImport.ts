@@ -1,5 +1,6 @@
+import iconv from 'iconv-lite';
 import type {PickedFile} from '../ports';
-import {decodeText, DEFAULT_CODE_PAGE} from './encoding';
+import {DEFAULT_CODE_PAGE, detectUnicode} from './encoding';
 import {BYTES_IN_MB, IMPORT_LIMITS} from './limits';
 import {isMyFreelapHeader} from './myFreelap/columns';
 import type {WorkoutFile} from './myFreelap/readMyFreelap';
@@ -11,6 +12,12 @@ import {readRoster} from './roster/readRoster';
 import {readTable} from './table';
 
 export type ImportFile = RosterFile | WorkoutFile;
+
+interface ImportSource {
+  isUnicode: boolean;
+  /** Throws an `ImportRefusal` if none of the file can be used. `codePage` is ignored for Unicode. */
+  parse: (codePage?: string) => ImportFile;
+}
 
 /** Above any roster's, since a list of times may name its athletes too. */
 const TIMES_SCORE = 100;
@@ -51,25 +58,25 @@ function readText(text: string, fileName: string): ImportFile {
     : readRoster(table);
 }
 
-/** Rejects with an `ImportRefusal` if the file is too large, or is a binary document. */
-export async function readImportBytes(picked: PickedFile): Promise<Uint8Array> {
-  checkSize(picked.sizeBytes);
-  const bytes = await picked.read();
+/** Rejects with an `ImportRefusal` if the file is too large, or is binary. */
+export async function readImportSource(
+  file: PickedFile,
+): Promise<ImportSource> {
+  checkSize(file.sizeBytes);
+  const bytes = await file.read();
   // Some document providers report no size.
   checkSize(bytes.length);
-  if (
-    DOCUMENT_SIGNATURES.includes(String.fromCharCode(...bytes.subarray(0, 4)))
-  ) {
+  const unicodeEncoding = detectUnicode(bytes);
+  const prefix = String.fromCharCode(...bytes.subarray(0, 16));
+  const isBinary = !unicodeEncoding && prefix.includes('\0');
+  if (isBinary || DOCUMENT_SIGNATURES.includes(prefix.slice(0, 4))) {
     throw new ImportRefusal(
-      'This is a workbook or a document, not a CSV file. Save or export it as CSV, and choose that file.',
+      'This is not a CSV file. If it is a workbook or a document, save or export it as CSV, and choose that file.',
     );
   }
-  return bytes;
+  return {
+    isUnicode: unicodeEncoding !== undefined,
+    parse: (codePage = DEFAULT_CODE_PAGE) =>
+      readText(iconv.decode(bytes, unicodeEncoding ?? codePage), file.name),
+  };
 }
-
-/** Throws an `ImportRefusal` if none of the file can be used. `codePage` is ignored for Unicode. */
-export const parseImport = (
-  bytes: Uint8Array,
-  fileName: string,
-  codePage = DEFAULT_CODE_PAGE,
-): ImportFile => readText(decodeText(bytes, codePage), fileName);

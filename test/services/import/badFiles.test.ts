@@ -1,10 +1,16 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import fc from 'fast-check';
 import {
   athleteSchema,
   teamSchema,
   workoutSchema,
 } from '../../../domain/validation';
-import {ImportRefusal, previewImport} from '../../../src/services/import';
+import {
+  ImportRefusal,
+  previewImport,
+  readImportSource,
+} from '../../../src/services/import';
 import {IMPORT_LIMITS} from '../../../src/services/import/limits';
 import {getRunCount} from '../../support/runCount';
 import {picked, preview, readImport, sample} from './importing';
@@ -30,6 +36,15 @@ test.each([
   ],
 ])('%j is refused: %s', async (file, cause) => {
   await expect(preview(file)).rejects.toThrow(cause);
+});
+
+test('an image is refused before a code page is asked for', async () => {
+  const image = readFileSync(
+    join(__dirname, '../../../web/public/icon-192.png'),
+  );
+  await expect(readImportSource(picked(image))).rejects.toThrow(
+    'not a CSV file',
+  );
 });
 
 test('nothing is previewed while old workouts are still loading', async () => {

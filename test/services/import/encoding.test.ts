@@ -1,10 +1,15 @@
 import {encode} from 'iconv-lite';
-import {listCodePageOptions, parseImport} from '../../../src/services/import';
-import {preview, problemsOf} from './importing';
+import {
+  CODE_PAGE_OPTIONS,
+  readImportSource,
+} from '../../../src/services/import';
+import {picked, preview, problemsOf} from './importing';
 
 // chardet takes this header for Central European text, whatever the names are.
-const createRoster = (name: string, encoding: string) =>
-  encode(`Name,Chip,Team\n${name},A1,Sprint\n`, encoding);
+const readRosterSource = (name: string, encoding: string) =>
+  readImportSource(
+    picked(encode(`Name,Chip,Team\n${name},A1,Sprint\n`, encoding)),
+  );
 
 test.each([
   ['windows-1252', 'Søren'],
@@ -18,25 +23,22 @@ test.each([
   ['euc-kr', '민준'],
 ])(
   'a roster in %s imports %s once that code page is selected',
-  (codePage, name) => {
-    const bytes = createRoster(name, codePage);
-    expect(listCodePageOptions(bytes)).toContainEqual(
+  async (codePage, name) => {
+    const source = await readRosterSource(name, codePage);
+    expect(source.isUnicode).toBe(false);
+    expect(CODE_PAGE_OPTIONS).toContainEqual(
       expect.objectContaining({codePage}),
     );
-    expect(parseImport(bytes, 'roster.csv', codePage)).toMatchObject({
-      rows: [{name}],
-    });
+    expect(source.parse(codePage)).toMatchObject({rows: [{name}]});
   },
 );
 
 test.each(['utf-8', 'utf-16', 'utf-16be'])(
   'a roster in %s needs no code page',
-  encoding => {
-    const bytes = createRoster('Søren', encoding);
-    expect(listCodePageOptions(bytes)).toEqual([]);
-    expect(parseImport(bytes, 'roster.csv')).toMatchObject({
-      rows: [{name: 'Søren'}],
-    });
+  async encoding => {
+    const source = await readRosterSource('Søren', encoding);
+    expect(source.isUnicode).toBe(true);
+    expect(source.parse()).toMatchObject({rows: [{name: 'Søren'}]});
   },
 );
 

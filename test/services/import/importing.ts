@@ -1,10 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {
-  parseImport,
-  previewImport,
-  readImportBytes,
-} from '../../../src/services/import';
+import {previewImport, readImportSource} from '../../../src/services/import';
 import type {ImportChoices} from '../../../src/services/import';
 import type {PickedFile} from '../../../src/services/ports';
 import type {Edits} from '../../../src/services/storage/types';
@@ -18,7 +14,7 @@ export function picked(content: string | Uint8Array, name = 'file.csv') {
 }
 
 export const readImport = async (file: PickedFile) =>
-  parseImport(await readImportBytes(file), file.name);
+  (await readImportSource(file)).parse();
 
 const stored = <Value>(records: Value[] = []) =>
   records.map(record => ({
