@@ -126,7 +126,12 @@ export function useImport(
     setCodePage,
     choose: choice => setChoices({...choices, ...choice}),
     saving: saving.isPending || saving.isSuccess,
-    chooseFile: () => picking.mutate(),
+    chooseFile() {
+      // The native picker rejects a second call while the first is pending.
+      if (!picking.isPending) {
+        picking.mutate();
+      }
+    },
     save() {
       if (preview?.edits) {
         saving.mutate(preview, {onSuccess: () => onImported(preview)});

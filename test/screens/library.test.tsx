@@ -141,3 +141,16 @@ test('a roster is previewed and imported', async () => {
   await screen.findByLabelText('Search athletes');
   expect(records().athlete).toMatchObject([{chipId: 'B2'}, mara]);
 });
+
+test('a double tap opens the file picker once', async () => {
+  const {press, platform} = await openLibrary();
+  const pickCsv = jest
+    .spyOn(platform.files, 'pickCsv')
+    .mockReturnValue(new Promise(() => {}));
+  await press('button', 'Import');
+
+  await press('button', 'Choose a file');
+  await press('button', 'Choose a file');
+
+  expect(pickCsv).toHaveBeenCalledTimes(1);
+});
