@@ -1,9 +1,11 @@
 const {availableParallelism} = require('node:os');
-const {presets} = require('./babel.config');
 
 const transformed = (...packages) => [
   `node_modules/(?!(${packages.join('|')}))`,
 ];
+
+// In Jest's sandbox each read of a global calls into Node. These become local variables instead.
+const sandboxInjectedGlobals = ['Array', 'Error', 'Math', 'Number', 'Object'];
 
 const phone = platform => ({
   displayName: platform,
@@ -12,12 +14,12 @@ const phone = platform => ({
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test'],
+  sandboxInjectedGlobals,
   setupFiles: ['<rootDir>/test/support/setupReactNative.ts'],
   transform: {
-    // The worklets plugin is slow, and libraries run under Jest without it.
     '/node_modules/.+\\.(js|ts|tsx)$': [
       'babel-jest',
-      {configFile: false, presets},
+      {configFile: require.resolve('./test/support/libraryBabelConfig')},
     ],
     // Jest cannot run `import()`, with which the screens are loaded.
     '^.+\\.(js|ts|tsx)$': [
@@ -46,6 +48,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      sandboxInjectedGlobals,
       testMatch: [
         '<rootDir>/test/{domain,services,server,sync,dev}/**/*.test.ts',
       ],

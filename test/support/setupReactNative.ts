@@ -12,3 +12,6 @@ jest.mock(
 // Nothing is laid out in Jest, and a dropdown opens only once it knows where it stands.
 require('react-native').View.prototype.measureInWindow = report =>
   report(20, 200, 350, 44);
+
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 15;
