@@ -24,6 +24,7 @@ import {
 } from '../../utils';
 import {Gradient} from '../base/Gradient';
 import {ACTION_BAR_PADDING, ActionBar} from './ActionBar';
+import {AsideLayout} from './AsideLayout';
 import {ChromeContext} from './chrome';
 import {Header} from './Header';
 
@@ -34,6 +35,8 @@ interface ScreenProps extends PropsWithChildren {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Lets the content span a wide window, instead of keeping to one column. */
   fullWidth?: boolean;
+  /** Cards that follow `children`, or form a second column in a wide window. */
+  aside?: ReactNode;
   /** The buttons of the action bar. */
   actions?: ReactNode;
   /** Takes the place of going back in the stack. */
@@ -46,18 +49,22 @@ const ABOVE_KEYBOARD = 72;
 /** In a shorter window, the header, action bar and keyboard would leave no space for the input. */
 const STICKY_ACTIONS_MIN_WINDOW_HEIGHT = 600;
 
+const TWO_COLUMNS_MIN_WINDOW_WIDTH = 1000;
+const TWO_COLUMNS_MAX_WIDTH = 1100;
+
 export const Screen: FC<ScreenProps> = ({
   title,
   scroll = true,
   scrollRef,
   fullWidth,
+  aside,
   actions,
   onBack,
   children,
 }) => {
   const styles = useStyles();
   const {dark} = useTheme();
-  const {gutter, height, wide} = useLayout();
+  const {gutter, width, height, wide} = useLayout();
   const insets = useSafeAreaInsets();
   const {
     tabs,
@@ -86,9 +93,11 @@ export const Screen: FC<ScreenProps> = ({
     paddingLeft: insets.left + (tabs === 'rail' ? size.rail : 0),
     paddingRight: insets.right,
   };
+  const hasTwoColumns = Boolean(aside) && width >= TWO_COLUMNS_MIN_WINDOW_WIDTH;
+  const maxContentWidth = hasTwoColumns ? TWO_COLUMNS_MAX_WIDTH : size.column;
   const column = [
     styles.column,
-    !fullWidth && {maxWidth: size.column + 2 * gutter},
+    !fullWidth && {maxWidth: maxContentWidth + 2 * gutter},
   ];
   const gutters = {paddingHorizontal: gutter};
   const content = [
@@ -97,6 +106,14 @@ export const Screen: FC<ScreenProps> = ({
     styles.content,
     {paddingTop: gutter, paddingBottom: gutter + (actions ? 0 : bottomInset)},
   ];
+
+  const body = aside ? (
+    <AsideLayout aside={aside} hasTwoColumns={hasTwoColumns}>
+      {children}
+    </AsideLayout>
+  ) : (
+    children
+  );
 
   return (
     <View style={styles.page}>
@@ -117,10 +134,10 @@ export const Screen: FC<ScreenProps> = ({
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={content}>
-            {children}
+            {body}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[content, styles.fill]}>{children}</View>
+          <View style={[content, styles.fill]}>{body}</View>
         )}
         {actions && (
           <KeyboardStickyView

@@ -40,10 +40,9 @@ const ExerciseEditor: FC<EditorProps<Exercise>> = ({initial}) => {
       ? exercisePlanSchema.cast(values, {stripUnknown: true})
       : stored;
 
-  return (
-    <EditorContainer kind="exercise" {...{initial, form, shared}}>
+  const aside = (
+    <>
       <FormikProvider value={form.formik}>
-        <CourseCard form={form} startsAfresh={startsAfresh} />
         <MetricsCard />
         <RunsCard form={form} />
       </FormikProvider>
@@ -57,6 +56,14 @@ const ExerciseEditor: FC<EditorProps<Exercise>> = ({initial}) => {
           }
         />
       )}
+    </>
+  );
+
+  return (
+    <EditorContainer kind="exercise" {...{initial, form, shared, aside}}>
+      <FormikProvider value={form.formik}>
+        <CourseCard form={form} startsAfresh={startsAfresh} />
+      </FormikProvider>
     </EditorContainer>
   );
 };

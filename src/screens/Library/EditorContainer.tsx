@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {
   type FC,
   type PropsWithChildren,
+  type ReactNode,
   useEffect,
   useEffectEvent,
 } from 'react';
@@ -35,6 +36,7 @@ interface EditorContainerProps extends PropsWithChildren {
   form: FormControls;
   /** What the Share action sends. */
   shared?: ExercisePlan;
+  aside?: ReactNode;
 }
 
 /** The screen around a library form: save, duplicate, share, delete, and the question on leaving. */
@@ -43,6 +45,7 @@ export const EditorContainer: FC<EditorContainerProps> = ({
   initial,
   form,
   shared,
+  aside,
   children,
 }) => {
   const {id, name} = initial;
@@ -82,6 +85,7 @@ export const EditorContainer: FC<EditorContainerProps> = ({
   return (
     <Screen
       title={title}
+      aside={aside}
       actions={
         <>
           <SaveActions kind={kind} form={form}>

@@ -43,6 +43,14 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
   return (
     <Screen
       title="New session"
+      aside={
+        <>
+          <ReceiverCard receiver={receiver} onFindOthers={onFindOthers} />
+          {exercise && (
+            <CourseCard segments={exercise.segments} format={format} />
+          )}
+        </>
+      }
       actions={
         <>
           {startHint && (
@@ -114,8 +122,6 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
           </TutorialTarget>
         </View>
       </MedallionCard>
-      <ReceiverCard receiver={receiver} onFindOthers={onFindOthers} />
-      {exercise && <CourseCard segments={exercise.segments} format={format} />}
     </Screen>
   );
 };

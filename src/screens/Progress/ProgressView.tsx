@@ -1,5 +1,4 @@
 import {type FC, useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import type {Athlete} from '../../../domain/model';
 import {firstDayOf, type Mark, type Period} from '../../../domain/progress';
@@ -12,7 +11,6 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
-import {space, useLayout} from '../../utils';
 import {chipLabel, joinDetails} from '../Library/wording';
 import {MarkLists, type NamedTrend} from './MarkLists';
 import {NoTimes} from './NoTimes';
@@ -30,8 +28,6 @@ interface ProgressViewProps {
   onStart: () => void;
 }
 
-const TWO_COLUMNS_FROM = 1000;
-
 export const ProgressView: FC<ProgressViewProps> = ({
   athlete,
   teamNames,
@@ -41,8 +37,6 @@ export const ProgressView: FC<ProgressViewProps> = ({
   onOpen,
   onStart,
 }) => {
-  const sideBySide =
-    useLayout().width >= TWO_COLUMNS_FROM && Boolean(trends?.length);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const [chosenKey, setChosenKey] = useState<string>();
   const [chosenPeriod, setPeriod] = useState<Period>();
@@ -63,60 +57,54 @@ export const ProgressView: FC<ProgressViewProps> = ({
   }, [trend, chosenPeriod, words.today]);
 
   return (
-    <Screen title="Progress" fullWidth={sideBySide} scrollRef={page}>
-      <View style={[styles.cards, sideBySide && styles.columns]}>
-        <Card style={sideBySide && styles.main}>
-          <CardHeading
-            title={athlete.name}
-            detail={joinDetails(chipLabel(athlete), ...teamNames)}
-            leading={<IconDisc name={athlete.name} />}>
-            <IconButton
-              icon="pencil-outline"
-              label="Edit athlete"
-              onPress={onEdit}
-            />
-          </CardHeading>
-          {!trends && <Skeleton />}
-          {trends?.length === 0 && (
-            <NoTimes
-              message="Time this athlete in a session, and their personal bests and trend appear here."
-              onStart={onStart}
-            />
-          )}
-          {trends && trend && (
-            <TrendView
-              {...{marks, period, words, onOpen}}
-              best={trend.best}
-              onPeriod={setPeriod}>
-              <Dropdown
-                bare
-                label="Exercise"
-                options={trends.map(({option}) => option)}
-                value={trend.key}
-                onChange={setChosenKey}
-              />
-            </TrendView>
-          )}
-        </Card>
-        {trends && trend && (
-          <View style={[styles.cards, sideBySide && styles.side]}>
-            <MarkLists
-              {...{trends, trend, marks, words, onOpen}}
-              onChoose={({key}) => {
-                setChosenKey(key);
-                page.current?.scrollTo({y: 0});
-              }}
-            />
-          </View>
+    <Screen
+      title="Progress"
+      scrollRef={page}
+      aside={
+        trends &&
+        trend && (
+          <MarkLists
+            {...{trends, trend, marks, words, onOpen}}
+            onChoose={({key}) => {
+              setChosenKey(key);
+              page.current?.scrollTo({y: 0});
+            }}
+          />
+        )
+      }>
+      <Card>
+        <CardHeading
+          title={athlete.name}
+          detail={joinDetails(chipLabel(athlete), ...teamNames)}
+          leading={<IconDisc name={athlete.name} />}>
+          <IconButton
+            icon="pencil-outline"
+            label="Edit athlete"
+            onPress={onEdit}
+          />
+        </CardHeading>
+        {!trends && <Skeleton />}
+        {trends?.length === 0 && (
+          <NoTimes
+            message="Time this athlete in a session, and their personal bests and trend appear here."
+            onStart={onStart}
+          />
         )}
-      </View>
+        {trends && trend && (
+          <TrendView
+            {...{marks, period, words, onOpen}}
+            best={trend.best}
+            onPeriod={setPeriod}>
+            <Dropdown
+              bare
+              label="Exercise"
+              options={trends.map(({option}) => option)}
+              value={trend.key}
+              onChange={setChosenKey}
+            />
+          </TrendView>
+        )}
+      </Card>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  cards: {gap: space.xl},
-  columns: {flexDirection: 'row', alignItems: 'flex-start'},
-  main: {flex: 3},
-  side: {flex: 2},
-});

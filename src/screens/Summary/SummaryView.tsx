@@ -50,6 +50,19 @@ export const SummaryView: FC<SummaryViewProps> = ({
   return (
     <Screen
       title="Summary"
+      aside={
+        <Card>
+          <FormTextField
+            name="title"
+            label="Workout name"
+            icon="pencil-outline"
+            selectTextOnFocus
+            enterKeyHint="done"
+            hint={WHERE_KEPT[workout.sync.state]}
+            onSubmitEditing={onSave}
+          />
+        </Card>
+      }
       actions={
         <>
           <Button variant="danger" label="Discard" onPress={ask} />
@@ -73,17 +86,6 @@ export const SummaryView: FC<SummaryViewProps> = ({
           detail={joinDetails(exercise.name, whoTrained(workout), laps, lasted)}
         />
         {children}
-      </Card>
-      <Card>
-        <FormTextField
-          name="title"
-          label="Workout name"
-          icon="pencil-outline"
-          selectTextOnFocus
-          enterKeyHint="done"
-          hint={WHERE_KEPT[workout.sync.state]}
-          onSubmitEditing={onSave}
-        />
       </Card>
     </Screen>
   );
