@@ -1,5 +1,12 @@
-import {render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  render,
+  renderHook,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {useState} from 'react';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {
   Button,
   ConfirmDialog,
@@ -13,6 +20,8 @@ import {
   Toasts,
   Toggle,
 } from '../../src/components';
+import {useListPlacement} from '../../src/components/fields/useListPlacement';
+import {LayoutContext, layoutFor} from '../../src/utils/layout';
 
 jest.useFakeTimers();
 
@@ -89,6 +98,29 @@ test('a screen reader can work a dropdown, a toggle and a date', async () => {
 
   expect(onChange.mock.calls).toEqual([['bmx'], [true], ['2027-04-22']]);
 });
+
+test.each([
+  [100, {dropdownPosition: 'bottom', maxHeight: 340}],
+  [280, {dropdownPosition: 'bottom', maxHeight: 252}],
+  [330, {dropdownPosition: 'top', maxHeight: 290}],
+])(
+  'a dropdown at y = %i keeps its list inside the safe area',
+  (triggerY, expectedPlacement) => {
+    const wrapper = ({children}) => (
+      <SafeAreaInsetsContext value={{top: 24, right: 0, bottom: 48, left: 0}}>
+        <LayoutContext value={layoutFor(360, 640)}>{children}</LayoutContext>
+      </SafeAreaInsetsContext>
+    );
+    const {result} = renderHook(useListPlacement, {wrapper});
+    result.current.triggerRef.current = {
+      measureInWindow: callback => callback(20, triggerY, 320, 44),
+    };
+
+    act(() => result.current.measureTrigger());
+
+    expect(result.current.placement).toEqual(expectedPlacement);
+  },
+);
 
 test('a toast offers Undo once', async () => {
   const onPress = jest.fn();

@@ -1,9 +1,10 @@
-import type {FC} from 'react';
+import type {FC, Ref} from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {size} from '../../utils';
@@ -13,6 +14,7 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress'
 > {
+  ref?: Ref<View>;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }

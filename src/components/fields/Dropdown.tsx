@@ -20,6 +20,7 @@ import {Field, type FieldProps} from './Field';
 import {asListbox} from './listRoles';
 import {PickerPill} from './PickerPill';
 import {SearchField} from './SearchField';
+import {useListPlacement} from './useListPlacement';
 
 interface DropdownProps<Value> extends ChoiceProps<Value>, FieldProps {
   placeholder?: string;
@@ -54,12 +55,14 @@ export const Dropdown = <Value extends string>({
   const [query, setQuery] = useState('');
   const isSearchable = options.length > LONGEST_WITHOUT_SEARCH;
   const keyboardAvoidingStyle = useKeyboardAvoidingStyle();
+  const {triggerRef, placement, measureTrigger} = useListPlacement();
   // The library writes an index into each option that it is given.
   const data = useMemo(() => options.map(option => ({...option})), [options]);
 
   return (
     <Field {...field} noteId={noteId}>
       <ElementDropdown
+        {...placement}
         mode="auto"
         data={data}
         value={value}
@@ -86,6 +89,7 @@ export const Dropdown = <Value extends string>({
         onChangeText={setQuery}
         renderTrigger={(open, toggle) => (
           <PickerPill
+            ref={triggerRef}
             role="combobox"
             aria-label={field.label}
             aria-controls={open ? listId : undefined}
@@ -93,7 +97,10 @@ export const Dropdown = <Value extends string>({
             chosen={options.find(option => option.value === value)}
             endIcon={open ? 'chevron-up' : 'chevron-down'}
             invalid={Boolean(field.error)}
-            onPress={toggle}
+            onPress={() => {
+              measureTrigger();
+              toggle();
+            }}
             {...{open, placeholder, icon, disabled}}
           />
         )}

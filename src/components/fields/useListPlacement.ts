@@ -1,0 +1,49 @@
+import {type RefObject, useRef, useState} from 'react';
+import type {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {space, useLayout} from '../../utils';
+import {useKeyboardInset} from '../base/useKeyboardInset';
+
+interface ListPlacement {
+  dropdownPosition: 'top' | 'bottom';
+  maxHeight: number;
+}
+
+const MAX_LIST_HEIGHT = 340;
+
+/** Opens the list downwards, unless it would be shortened and `spaceAbove` is larger. */
+function getListPlacement(
+  spaceAbove: number,
+  spaceBelow: number,
+): ListPlacement {
+  const opensUpwards = spaceBelow < MAX_LIST_HEIGHT && spaceAbove > spaceBelow;
+  return {
+    dropdownPosition: opensUpwards ? 'top' : 'bottom',
+    maxHeight: Math.min(
+      MAX_LIST_HEIGHT,
+      opensUpwards ? spaceAbove : spaceBelow,
+    ),
+  };
+}
+
+/** Keeps a dropdown's list above the keyboard and inside the safe area, which its library ignores. */
+export function useListPlacement(): {
+  triggerRef: RefObject<View | null>;
+  /** Undefined until `measureTrigger` has run. */
+  placement: ListPlacement | undefined;
+  measureTrigger: () => void;
+} {
+  const triggerRef = useRef<View>(null);
+  const [placement, setPlacement] = useState<ListPlacement>();
+  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(insets.bottom, useKeyboardInset());
+  const minY = insets.top + space.lg;
+  const maxY = useLayout().height - bottomInset - space.lg;
+
+  const measureTrigger = (): void =>
+    triggerRef.current?.measureInWindow((_x, y, _width, height) =>
+      setPlacement(getListPlacement(y - minY, maxY - (y + height))),
+    );
+
+  return {triggerRef, placement, measureTrigger};
+}
