@@ -33,6 +33,7 @@ test('acceptance check 1: a fresh install shows the empty state and a start butt
   await expect(start).toBeInViewport({ratio: 1});
   await start.click();
   await expect(sessionOf(page).title('New session')).toBeVisible();
+  await expect(sessionOf(page).button('Add a team')).toBeInViewport({ratio: 1});
 });
 
 test('acceptance check 8: filtering by one of two sports leaves only its workouts', async ({

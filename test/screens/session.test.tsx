@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {anAthlete, anExercise, aTeam} from '../support/builders';
 import {createTestPlatform} from '../support/createTestPlatform';
 import {renderApp} from '../support/renderApp';
@@ -150,6 +151,16 @@ test('without Bluetooth permission, Start is disabled and the prompt opens the s
   platform.permissions.bluetooth = 'granted';
   await press('button', 'Try again');
   expect(screen.getByRole('button', {name: 'Start session'})).toBeEnabled();
+});
+
+test('Change scrolls to the list of receivers', async () => {
+  const {press} = await openNewSession(mara);
+  const {scrollTo} = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  await press('button', 'Change receiver');
+
+  expect(scrollTo).toHaveBeenCalledWith({y: 0});
 });
 
 test('a device without Bluetooth says where a session can be timed', async () => {

@@ -16,6 +16,8 @@ interface MedallionCardProps extends PropsWithChildren {
   /** Inside the card, beside the medallion. On a small phone each is 88 wide. */
   leftCorner?: ReactNode;
   rightCorner?: ReactNode;
+  /** Renders only the card and `children`. */
+  compact?: boolean;
 }
 
 const BITE = MEDALLION_SIZE / 2;
@@ -42,19 +44,24 @@ export const MedallionCard: FC<MedallionCardProps> = ({
   right,
   leftCorner,
   rightCorner,
+  compact,
   children,
 }) => (
   <View>
-    <View style={styles.top}>
-      <SideFigure {...left} />
-      <Medallion {...medallion} />
-      <SideFigure {...right} />
-    </View>
+    {!compact && (
+      <View style={styles.top}>
+        <SideFigure {...left} />
+        <Medallion {...medallion} />
+        <SideFigure {...right} />
+      </View>
+    )}
     <Card>
-      <Row style={styles.corners}>
-        <View>{leftCorner}</View>
-        <View>{rightCorner}</View>
-      </Row>
+      {!compact && (
+        <Row style={styles.corners}>
+          <View>{leftCorner}</View>
+          <View>{rightCorner}</View>
+        </Row>
+      )}
       {children}
     </Card>
   </View>

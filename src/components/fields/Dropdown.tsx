@@ -26,6 +26,8 @@ interface DropdownProps<Value> extends ChoiceProps<Value>, FieldProps {
   placeholder?: string;
   icon?: IconName;
   disabled?: boolean;
+  /** Shows an option's `detail` in the list only, not in the closed field. */
+  hideDetail?: boolean;
 }
 
 /** Up to this many options, which is the list of sports, scrolling beats typing. */
@@ -46,6 +48,7 @@ export const Dropdown = <Value extends string>({
   placeholder = 'Choose',
   icon,
   disabled,
+  hideDetail,
   ...field
 }: DropdownProps<Value>): ReactNode => {
   const styles = useStyles();
@@ -101,7 +104,7 @@ export const Dropdown = <Value extends string>({
               measureTrigger();
               toggle();
             }}
-            {...{open, placeholder, icon, disabled}}
+            {...{open, placeholder, icon, disabled, hideDetail}}
           />
         )}
         renderItem={(option, chosen) => (

@@ -14,6 +14,7 @@ interface PickerPillProps extends Omit<TouchableProps, 'children' | 'style'> {
   endIcon: IconName;
   open: boolean;
   invalid: boolean;
+  hideDetail?: boolean;
 }
 
 /** The closed state of a field whose value is picked, not typed. */
@@ -24,6 +25,7 @@ export const PickerPill: FC<PickerPillProps> = ({
   endIcon,
   open,
   invalid,
+  hideDetail,
   ...props
 }) => {
   const styles = usePillStyles();
@@ -43,7 +45,7 @@ export const PickerPill: FC<PickerPillProps> = ({
         style={styles.value}>
         {text}
       </Text>
-      {chosen?.detail ? (
+      {chosen?.detail && !hideDetail ? (
         <Text variant="small" color="quiet" maxFontSizeMultiplier={1.2}>
           {chosen.detail}
         </Text>

@@ -1,5 +1,6 @@
-import type {FC} from 'react';
+import {type FC, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {type Formatter, MODE_LABELS} from '../../../domain/format';
 import {transmitterCount} from '../../../domain/timing';
 import {
@@ -11,6 +12,7 @@ import {
   SPORT_OPTIONS,
   Text,
 } from '../../components';
+import {useLayout} from '../../utils';
 import {TutorialOfferContainer} from '../Tutorial/TutorialOfferContainer';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 import {CourseCard} from './CourseCard';
@@ -27,6 +29,9 @@ interface NewSessionViewProps extends ReceiverCardProps, ReceiverPromptProps {
   onAdd: () => void;
 }
 
+/** In a shorter window, the medallion would push the team field under the action bar. */
+const MEDALLION_MIN_WINDOW_HEIGHT = 700;
+
 export const NewSessionView: FC<NewSessionViewProps> = ({
   form,
   format,
@@ -36,13 +41,23 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
   ...prompt
 }) => {
   const {sport, exercise, exercises} = form.choices;
-  const {short, isBusy} = LINK_WORDS[receiver.link];
+  const {short, advice, isBusy} = LINK_WORDS[receiver.link];
   const isConnected = receiver.link === 'connected';
   const startHint = getStartHint(form, receiver.link);
+  const isCompact = useLayout().height < MEDALLION_MIN_WINDOW_HEIGHT;
+
+  // ReceiverPrompt is in the first card, which is off screen when "Change" is pressed.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (advice) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [advice]);
 
   return (
     <Screen
       title="New session"
+      scrollRef={scrollRef}
       aside={
         <>
           <ReceiverCard receiver={receiver} onFindOthers={onFindOthers} />
@@ -81,6 +96,7 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
         </>
       }>
       <MedallionCard
+        compact={isCompact}
         left={createCountStat(form.present.length, 'Athlete')}
         right={createCountStat(
           transmitterCount(exercise?.segments ?? []),

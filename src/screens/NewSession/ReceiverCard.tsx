@@ -1,11 +1,14 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {
   Card,
   CardHeading,
   Link,
   Notice,
+  Row,
   Spinner,
   Status,
+  Text,
 } from '../../components';
 import type {ReceiverState} from '../../services/ports';
 import {LINK_WORDS} from './linkWords';
@@ -22,8 +25,6 @@ export const ReceiverCard: FC<ReceiverCardProps> = ({
   onFindOthers,
 }) => {
   const {status, isBusy} = LINK_WORDS[link];
-  const battery =
-    batteryPercent === null ? '' : ` · ${batteryPercent}% battery`;
   return (
     <Card>
       <CardHeading
@@ -31,7 +32,14 @@ export const ReceiverCard: FC<ReceiverCardProps> = ({
         title={device?.name ?? 'Receiver'}
         detail={
           link === 'connected' ? (
-            <Status icon="check-circle" color="good" label={status + battery} />
+            <Row wrap gap={6} style={styles.status}>
+              <Status icon="check-circle" color="good" label={status} />
+              {batteryPercent !== null && (
+                <Text variant="caption" color="quiet">
+                  {batteryPercent}% battery
+                </Text>
+              )}
+            </Row>
           ) : (
             LINK_WORDS[isBusy ? link : 'idle'].status
           )
@@ -57,3 +65,7 @@ export const ReceiverCard: FC<ReceiverCardProps> = ({
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  status: {rowGap: 0},
+});

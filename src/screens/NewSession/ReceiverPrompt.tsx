@@ -33,9 +33,14 @@ export const ReceiverPrompt: FC<ReceiverPromptProps> = ({
       {link === 'denied' && !onOpenSettings && (
         <View>
           {BROWSER_STEPS.map((step, index) => (
-            <Text key={step} variant="small">
-              {index + 1}. {step}
-            </Text>
+            <Row key={step} gap={space.xs} style={styles.step}>
+              <Text variant="small" style={styles.stepNumber}>
+                {index + 1}.
+              </Text>
+              <Text variant="small" style={styles.stepText}>
+                {step}
+              </Text>
+            </Row>
           ))}
         </View>
       )}
@@ -67,4 +72,7 @@ export const ReceiverPrompt: FC<ReceiverPromptProps> = ({
 
 const styles = StyleSheet.create({
   prompt: {gap: space.sm, marginTop: space.xs, padding: space.md},
+  step: {alignItems: 'flex-start'},
+  stepNumber: {minWidth: space.md},
+  stepText: {flex: 1},
 });

@@ -61,6 +61,8 @@ export const WhoFields: FC<WhoFieldsProps> = ({form, onAdd}) => {
             <Dropdown
               key={who}
               bare
+              // Attendance shows the team's size.
+              hideDetail={isTeam}
               label={label}
               icon={isTeam ? 'account-group' : 'account-outline'}
               options={options}
