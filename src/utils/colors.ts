@@ -56,9 +56,27 @@ export interface GradientStop {
   opacity?: number;
 }
 
-export const washStops = (dark: boolean): GradientStop[] => [
-  {offset: 0.2, color: brand.indigo, opacity: 0.8},
-  {offset: 0.4, color: '#00AFED', opacity: dark ? 0.25 : 0.5},
-  {offset: 0.6, color: '#00B2DF', opacity: dark ? 0.15 : 0.55},
-  {offset: 0.8, color: '#00B2DF', opacity: 0},
-];
+/** The indigo top of the wash must reach behind the medallion's white figures. */
+const WASH_INDIGO_HEIGHT = 180;
+const WASH_END_OFFSET = 0.8;
+
+export function getWashStops(
+  dark: boolean,
+  windowHeight: number,
+): GradientStop[] {
+  const startOffset = Math.min(
+    0.5,
+    Math.max(0.2, WASH_INDIGO_HEIGHT / windowHeight),
+  );
+  const step = (WASH_END_OFFSET - startOffset) / 3;
+  return [
+    {offset: startOffset, color: brand.indigo, opacity: 0.8},
+    {offset: startOffset + step, color: '#00AFED', opacity: dark ? 0.25 : 0.5},
+    {
+      offset: WASH_END_OFFSET - step,
+      color: '#00B2DF',
+      opacity: dark ? 0.15 : 0.55,
+    },
+    {offset: WASH_END_OFFSET, color: '#00B2DF', opacity: 0},
+  ];
+}

@@ -15,12 +15,12 @@ import {
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
+  getWashStops,
   makeStyles,
   size,
   space,
   useLayout,
   useTheme,
-  washStops,
 } from '../../utils';
 import {Gradient} from '../base/Gradient';
 import {ACTION_BAR_PADDING, ActionBar} from './ActionBar';
@@ -117,9 +117,7 @@ export const Screen: FC<ScreenProps> = ({
 
   return (
     <View style={styles.page}>
-      <View style={styles.wash}>
-        <Gradient direction="down" stops={washStops(dark)} />
-      </View>
+      <Gradient direction="down" stops={getWashStops(dark, height)} />
       <Header
         title={title}
         onBack={onBack ?? goBack}
@@ -158,8 +156,6 @@ export const Screen: FC<ScreenProps> = ({
 
 const useStyles = makeStyles(colors => ({
   page: {flex: 1, overflow: 'hidden', backgroundColor: colors.page},
-  // On a short screen too, its dark top must reach behind the medallion's white figures.
-  wash: {position: 'absolute', width: '100%', height: '100%', minHeight: 780},
   fill: {flex: 1},
   column: {width: '100%', alignSelf: 'center'},
   content: {flexGrow: 1, gap: space.xl},
