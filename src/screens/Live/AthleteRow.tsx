@@ -50,7 +50,7 @@ export const AthleteRow: FC<AthleteRowProps> = ({
   const tone = rank === 1 ? 'best' : 'plain';
 
   const name = (
-    <Text variant="strong" numberOfLines={2} style={styles.fill}>
+    <Text variant="strong" numberOfLines={2} style={[styles.fill, styles.name]}>
       {athlete.name}
     </Text>
   );
@@ -138,7 +138,9 @@ const styles = StyleSheet.create({
   twoLineRow: {paddingBottom: 3},
   rank: {alignItems: 'center'},
   fill: {flex: 1, minWidth: 0},
+  // Offsets the negative margin of `figures`, so that a second line does not touch `facts`.
+  name: {paddingVertical: 3},
   figures: {minHeight: 33, marginBottom: -3},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
-  inlineFacts: {flex: 1.3, paddingLeft: space.sm},
+  inlineFacts: {flex: 1.5, paddingLeft: space.sm},
 });

@@ -17,6 +17,7 @@ export const FactText: FC<FactTextProps> = ({
     size={13}
     weight="regular"
     color="quiet"
+    align={large ? 'center' : undefined}
     style={large && styles.large}>
     {label && `${label} `}
     <Figure size={large ? 20 : 13} weight={large ? 'bold' : 'regular'}>

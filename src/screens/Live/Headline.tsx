@@ -11,10 +11,11 @@ import {
   Text,
   useCardWidth,
 } from '../../components';
-import {space} from '../../utils';
+import {space, useLayout} from '../../utils';
 import {joinDetails} from '../Library/wording';
 import {factsOf} from './facts';
 import {FactText} from './FactText';
+import {getLiveLayout, type LiveLayout} from './liveLayout';
 import {DoubtMark, PersonalBestMark} from './Marks';
 import type {AthleteNow} from './useAthleteNow';
 import type {Scene} from './useScene';
@@ -26,11 +27,16 @@ interface HeadlineProps {
   without?: readonly Metric[];
 }
 
-const LARGEST = 88;
+const MAX_TIME_SIZES: Record<LiveLayout, number> = {
+  portrait: 88,
+  landscape: 88,
+  twoColumns: 148,
+};
 
 /** One athlete's newest time, large, with the exercise's metrics. It goes inside a card. */
 export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
   const [width, onLayout] = useCardWidth();
+  const maxTimeSize = MAX_TIME_SIZES[getLiveLayout(useLayout())];
   const {format} = scene;
   const {exercise, roster} = scene.workout;
   const {standing, reading} = now;
@@ -61,7 +67,7 @@ export const Headline: FC<HeadlineProps> = ({scene, now, without = []}) => {
         </Text>
         {reading ? (
           <Figure
-            size={Math.min(LARGEST, sizeToFit(time, width))}
+            size={Math.min(maxTimeSize, sizeToFit(time, width))}
             align="center"
             style={styles.time}>
             {time}

@@ -1,4 +1,5 @@
 import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {formatElapsed} from '../../../domain/format';
 import {
   isEachLapARun,
@@ -14,6 +15,7 @@ import {
   Status,
   Text,
 } from '../../components';
+import {space} from '../../utils';
 import type {Scene} from './useScene';
 
 interface SoloDialProps extends PropsWithChildren {
@@ -60,11 +62,13 @@ export const SoloDial: FC<SoloDialProps> = ({
           : {icon: 'timer-outline', label: 'Ready', progress: 0}
       }
       leftCorner={
-        isConnected ? (
-          <Status icon="bluetooth" color="good" label="Connected" />
-        ) : (
-          <Status icon="bluetooth-off" color="danger" label="No link" />
-        )
+        <View style={styles.status}>
+          {isConnected ? (
+            <Status icon="bluetooth" color="good" label="Connected" />
+          ) : (
+            <Status icon="bluetooth-off" color="danger" label="No link" />
+          )}
+        </View>
       }
       rightCorner={
         hr ? (
@@ -88,3 +92,8 @@ export const SoloDial: FC<SoloDialProps> = ({
     </MedallionCard>
   );
 };
+
+const styles = StyleSheet.create({
+  // At a window width of 360, the label would touch the medallion.
+  status: {marginLeft: -space.xs},
+});

@@ -14,6 +14,7 @@ export interface Columns {
 
 const RANK_AND_NAME_MIN_WIDTH = 138;
 const SINGLE_LINE_MIN_WIDTH = 340;
+const WIDE_COLUMNS_MIN_WIDTH = 700;
 
 export function columnsFor(
   {workout: {exercise}, format}: Scene,
@@ -23,7 +24,8 @@ export function columnsFor(
   const {mode, segments, metrics} = exercise;
   const isLong = format.timeFormat === 'mm:ss.hh';
   const leadWidth = isLong ? 112 : 76;
-  const besideWidth = (isLong ? 76 : 46) * fontScale;
+  const shortTimeWidth = width / fontScale >= WIDE_COLUMNS_MIN_WIDTH ? 64 : 46;
+  const besideWidth = (isLong ? 76 : shortTimeWidth) * fontScale;
   const beside = (['gap', 'best'] as const).filter(metric =>
     metrics.includes(metric),
   );
