@@ -1,6 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {type IconName, space} from '../../utils';
+import {type ColorName, type IconName, space} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {IconDisc} from './IconDisc';
@@ -9,6 +9,7 @@ import {Inset, type InsetProps} from './Inset';
 export interface ListRowProps extends InsetProps {
   title: string;
   detail?: string;
+  detailColor?: ColorName;
   icon?: IconName;
   /** Takes the place of the icon's disc. */
   leading?: ReactNode;
@@ -20,6 +21,7 @@ export interface ListRowProps extends InsetProps {
 export const ListRow: FC<ListRowProps> = ({
   title,
   detail,
+  detailColor = 'quiet',
   icon,
   leading,
   onPress,
@@ -35,7 +37,7 @@ export const ListRow: FC<ListRowProps> = ({
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="quiet">
+        <Text variant="caption" color={detailColor}>
           {detail}
         </Text>
       ) : null}

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ColorName} from '../../utils';
 import {Figure} from '../base/Figure';
 import {ListRow} from '../cards/ListRow';
 import {RankDisc} from '../cards/RankDisc';
@@ -12,6 +13,7 @@ interface StandingRowProps {
   time: string;
   /** Under the name. */
   detail?: string;
+  detailColor?: ColorName;
   /** Under the time: a gap, or a speed. */
   aside?: string;
   onPress?: () => void;

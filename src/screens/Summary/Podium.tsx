@@ -34,7 +34,7 @@ export const Podium: FC<PodiumProps> = ({placings: [first, second, third]}) => (
               {placing.aside}
             </Figure>
             {placing.isPersonalBest && (
-              <Text variant="label" color="good" align="center">
+              <Text variant="caption" color="good" align="center">
                 Personal best
               </Text>
             )}

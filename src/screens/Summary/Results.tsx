@@ -74,6 +74,7 @@ export const Results: FC<ResultsProps> = ({scene, standings}) => {
               {...row}
               time={row.time || '–'}
               detail={isPersonalBest ? 'Personal best' : undefined}
+              detailColor="good"
             />
           ))}
       </RowList>
