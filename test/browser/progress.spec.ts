@@ -26,6 +26,7 @@ test('a personal best is the same on the trend, in its workout and on the leader
   const best = Math.min(...times).toFixed(2);
   expect(times.length).toBeGreaterThan(1);
   await expect(main).toContainText(`${best}Personal best`);
+  await expect(main).toContainText('Best run per workout');
 
   await points.nth(times.indexOf(Number(best))).click();
   await expect(page).toHaveTitle('Workout · Lapbeam');
@@ -36,6 +37,7 @@ test('a personal best is the same on the trend, in its workout and on the leader
   await search('exercises', '60 m');
   await press('Leaderboard of 60 m sprint');
   await expect(find('button', /Mara Velden/)).toContainText(best);
+  await expect(main).toContainText('Each athlete’s best run');
 });
 
 test('a new distance, a chip given away and a deleted exercise change no past workout', async ({

@@ -36,7 +36,7 @@ export const ContactView: FC<ContactViewProps> = ({
           <EmptyState
             icon="check"
             title="Message sent"
-            message={`Thank you. We will answer to ${answerTo}.`}>
+            message={`Thank you. We will reply to ${answerTo}.`}>
             <Button label="Done" onPress={onDone} />
           </EmptyState>
         </Card>
@@ -58,7 +58,7 @@ export const ContactView: FC<ContactViewProps> = ({
         <CardHeading
           icon="lifebuoy"
           title="How can we help?"
-          detail="We answer by e-mail."
+          detail="We reply by e-mail."
         />
         <FormProblem />
         <View>

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import type {LapNoun} from '../../../domain/format';
 import type {RankBy} from '../../../domain/model';
 import {isClosed} from '../../../domain/timing';
 import {
@@ -15,11 +16,11 @@ interface RunsCardProps {
   form: ExerciseForm;
 }
 
-const RANKINGS: Option<RankBy>[] = [
+const getRankingOptions = (lapNoun: LapNoun): Option<RankBy>[] => [
   {
     value: 'best',
-    label: 'Best lap',
-    detail: 'As in training: the fastest single lap leads.',
+    label: `Best ${lapNoun}`,
+    detail: `As in training: the fastest single ${lapNoun} leads.`,
   },
   {
     value: 'total',
@@ -41,15 +42,16 @@ const ON_A_LINE = {
 export const RunsCard: FC<RunsCardProps> = ({form: {formik}}) => {
   const {rankBy, segments} = formik.values;
   const isLoop = isClosed(segments);
+  const rankingOptions = getRankingOptions(isLoop ? 'lap' : 'run');
   return (
     <Card>
       <CardHeading title="Ranking and rests" />
       <Field
         label="Rank by"
-        hint={RANKINGS.find(({value}) => value === rankBy)?.detail}>
+        hint={rankingOptions.find(({value}) => value === rankBy)?.detail}>
         <Segmented
           label="Rank by"
-          options={RANKINGS}
+          options={rankingOptions}
           value={rankBy}
           onChange={value => formik.setFieldValue('rankBy', value)}
         />

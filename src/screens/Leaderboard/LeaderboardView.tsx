@@ -1,4 +1,5 @@
 import {type FC, useMemo, useState} from 'react';
+import {getLapNoun} from '../../../domain/format';
 import type {Exercise} from '../../../domain/model';
 import {
   type Discipline,
@@ -58,6 +59,7 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
     [course, period, words.today],
   );
   const [leader] = places;
+  const lapNoun = getLapNoun(course?.exercise ?? exercise);
 
   return (
     <Screen title="Leaderboard">
@@ -99,7 +101,7 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
             {leader ? (
               <PairedFigures
                 left={createCountStat(places.length, 'Athlete')}
-                right={{value: words.time(leader), label: 'Best lap'}}
+                right={{value: words.time(leader), label: `Best ${lapNoun}`}}
               />
             ) : (
               <NoTimesInPeriod onShowAll={() => setPeriod('all')} />
@@ -109,7 +111,7 @@ export const LeaderboardView: FC<LeaderboardViewProps> = ({
       </Card>
       {leader && (
         <Card>
-          <CardHeading title="Each athlete’s best lap" />
+          <CardHeading title={`Each athlete’s best ${lapNoun}`} />
           <PagedRows items={places}>
             {place => (
               <StandingRow

@@ -1,5 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getLapNoun} from '../../../domain/format';
 import type {Mark, Period} from '../../../domain/progress';
 import {PairedFigures, Row, Segmented, type Stat, Text} from '../../components';
 import {NoTimesInPeriod} from './NoTimes';
@@ -62,7 +63,7 @@ export const TrendView: FC<TrendViewProps> = ({
       <>
         <Row wrap style={styles.heading}>
           <Text variant="strong" level={3}>
-            Best lap per workout
+            Best {getLapNoun(best.workout.exercise)} per workout
           </Text>
           <Text variant="caption" color="quiet">
             Lower is faster

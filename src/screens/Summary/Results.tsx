@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getLapNoun} from '../../../domain/format';
 import {totalsOf} from '../../../domain/history';
 import type {Standing} from '../../../domain/timing';
 import {
@@ -36,7 +37,7 @@ export const Results: FC<ResultsProps> = ({scene, standings}) => {
     return (
       <EmptyState
         title="No times were recorded"
-        message="Nobody finished a lap. Check the chips and the transmitters before the next session."
+        message={`Nobody finished a ${getLapNoun(scene.workout.exercise)}. Check the chips and the transmitters before the next session.`}
       />
     );
   }

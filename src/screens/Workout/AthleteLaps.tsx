@@ -41,7 +41,7 @@ export const AthleteLaps: FC<AthleteLapsProps> = ({
       )}
       hint={
         laps.length > 0
-          ? `Pick a ${table.naming === 'run' ? 'run' : 'lap'} to exclude it or correct who ran it.`
+          ? `Tap a ${table.naming === 'run' ? 'run' : 'lap'} to exclude it or correct who ran it.`
           : `There are no times to show for ${name}.`
       }
     />

@@ -71,7 +71,7 @@ export const Standings: FC<StandingsProps> = ({
           />
         </View>
       )}
-      hint={`Pick an athlete to see and correct their ${noun}s.`}
+      hint={`Tap an athlete to see and correct their ${noun}s.`}
     />
   );
 };
