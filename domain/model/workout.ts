@@ -9,7 +9,10 @@ export interface RosterEntry {
   name: string;
   chipId: string | null;
   maxHr: number | null;
-  /** They joined because a correction names them, and leave when the last such is undone. */
+  /**
+   * They joined because a correction names them, and leave when the last such is undone. They get
+   * passes through corrections only, whatever their `chipId`.
+   */
   viaCorrection?: boolean;
 }
 

@@ -1,8 +1,18 @@
-import type {Correction, RosterEntry, Workout} from '../../../domain/model';
+import type {
+  Athlete,
+  Correction,
+  RosterEntry,
+  Workout,
+} from '../../../domain/model';
 import {showFailure, showToast} from '../../components';
 import {useServices} from '../../core';
 import type {Amendment} from '../../services/recorder';
-import {addCorrection, inTurn, undoCorrection} from '../../services/recorder';
+import {
+  addCorrection,
+  findChipKeeper,
+  inTurn,
+  undoCorrection,
+} from '../../services/recorder';
 
 /** Each says `done` in a toast that offers Undo. */
 export interface Corrector {
@@ -14,31 +24,31 @@ export interface Corrector {
     onUndone?: () => void,
   ): void;
   makeAll(corrections: readonly Correction[], done: string): void;
+  /** Also removes from the library a chip that one of `corrections` put there. */
   takeBack(corrections: readonly Correction[], done: string): void;
 }
 
 /** Corrects a workout, running or finished. */
-export function useCorrections({
-  id,
-  roster,
-}: Pick<Workout, 'id' | 'roster'>): Corrector {
-  const {recorder} = useServices();
+export function useCorrections(workout: Workout): Corrector {
+  const {id, roster} = workout;
+  const {recorder, store} = useServices();
 
   const amend = (amendment: Amendment, onDone?: () => void): void => {
     void recorder.amend(id, amendment).then(onDone, showFailure);
   };
 
-  const amendWithUndo = (
-    amendment: Amendment,
+  const offerUndo = (
+    message: string,
     undo: Amendment,
-    done: string,
     onUndone?: () => void,
   ): void =>
-    amend(amendment, () =>
-      showToast(done, {
-        action: {label: 'Undo', onPress: () => amend(undo, onUndone)},
-      }),
-    );
+    showToast(message, {
+      action: {label: 'Undo', onPress: () => amend(undo, onUndone)},
+    });
+
+  const saveAthlete = (athlete: Athlete): void => {
+    store.save({athlete: [athlete]}).catch(showFailure);
+  };
 
   const restore = (correction: Correction): Amendment =>
     addCorrection(
@@ -48,25 +58,32 @@ export function useCorrections({
         : undefined,
     );
 
+  const takeBack: Corrector['takeBack'] = (corrections, done) =>
+    amend(inTurn(corrections.map(undoCorrection)), () => {
+      const chipKeepers = corrections.flatMap(
+        correction =>
+          findChipKeeper(store.records.get(), workout, correction) ?? [],
+      );
+      chipKeepers.forEach(athlete => saveAthlete({...athlete, chipId: null}));
+      const libraryChanges = chipKeepers.map(
+        ({name, chipId}) => `${name} no longer has chip ${chipId}`,
+      );
+      offerUndo(
+        [done, ...libraryChanges].join('. '),
+        inTurn(corrections.map(restore)),
+        () => chipKeepers.forEach(saveAthlete),
+      );
+    });
+
   return {
     make: (correction, done, athlete, onUndone) =>
-      amendWithUndo(
-        addCorrection(correction, athlete),
-        undoCorrection(correction),
-        done,
-        onUndone,
+      amend(addCorrection(correction, athlete), () =>
+        offerUndo(done, undoCorrection(correction), onUndone),
       ),
     makeAll: (corrections, done) =>
-      amendWithUndo(
-        inTurn(corrections.map(restore)),
-        inTurn(corrections.map(undoCorrection)),
-        done,
+      amend(inTurn(corrections.map(restore)), () =>
+        offerUndo(done, inTurn(corrections.map(undoCorrection))),
       ),
-    takeBack: (corrections, done) =>
-      amendWithUndo(
-        inTurn(corrections.map(undoCorrection)),
-        inTurn(corrections.map(restore)),
-        done,
-      ),
+    takeBack,
   };
 }

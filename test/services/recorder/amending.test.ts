@@ -1,9 +1,10 @@
 import {
   addCorrection,
   addLatecomer,
+  findChipKeeper,
   undoCorrection,
 } from '../../../src/services/recorder';
-import {anAthlete} from '../../support/builders';
+import {anAthlete, aWorkout, rosterOf} from '../../support/builders';
 import {settle} from '../../support/trackside';
 import {kofi, launch, mara, startSession} from './session';
 
@@ -27,6 +28,60 @@ test('assigning an unknown chip gives its athlete the earlier passes too, for go
   });
   await settle();
   expect(bests((await launch(app)).live())[0]).toEqual([kofi.name, 11_000]);
+});
+
+test('a chip is unknown again after an undo, even if its owner stays on the roster', async () => {
+  const {play, recorder, id, live} = await startSession();
+  const [owner] = rosterOf([anAthlete({name: 'Ines', chipId: 'X9'})]);
+  const {athleteId} = owner;
+  const assignment = {kind: 'assignChip', chipId: 'X9', athleteId} as const;
+  play('X9', '1@0 1@11000');
+  play('A1', '1@20000 1@32000');
+  await recorder.amend(id, addCorrection(assignment, owner));
+  await recorder.amend(
+    id,
+    addCorrection({
+      kind: 'giveRun',
+      pass: recorder.lastPassOf('A1'),
+      athleteId,
+    }),
+  );
+
+  await recorder.amend(id, undoCorrection(assignment));
+
+  expect(live().unknownChips).toMatchObject([{chipId: 'X9'}]);
+});
+
+describe('findChipKeeper', () => {
+  const ben = anAthlete({name: 'Ben', chipId: 'X9'});
+  const assignment = {
+    kind: 'assignChip',
+    chipId: 'X9',
+    athleteId: ben.id,
+  } as const;
+  const createWorkout = (startedAt: number, chipId: string | null) =>
+    aWorkout({startedAt, roster: rosterOf([{...ben, chipId}])});
+
+  test('returns an athlete who joined the workout without the chip', () => {
+    const workout = createWorkout(1000, null);
+    const records = {athlete: [ben], workout: [workout]};
+    expect(findChipKeeper(records, workout, assignment)).toBe(ben);
+  });
+
+  test('ignores an athlete who joined the workout with the chip', () => {
+    const workout = createWorkout(1000, 'X9');
+    const records = {athlete: [ben], workout: [workout]};
+    expect(findChipKeeper(records, workout, assignment)).toBeUndefined();
+  });
+
+  test('ignores an athlete who started a later workout with the chip', () => {
+    const workout = createWorkout(1000, null);
+    const records = {
+      athlete: [ben],
+      workout: [createWorkout(2000, 'X9'), workout],
+    };
+    expect(findChipKeeper(records, workout, assignment)).toBeUndefined();
+  });
 });
 
 test('a latecomer is timed, and takes no run from one who wears the same chip', async () => {
