@@ -37,3 +37,12 @@ export function matching<Item extends Searchable>(
         return words.every(word => text.includes(word));
       });
 }
+
+/** Returns the records whose `nameKey` equals that of `name`. */
+export function findByName<Item extends Searchable>(
+  records: readonly Item[],
+  name: string,
+): Item[] {
+  const key = nameKey(name);
+  return matching(records, name).filter(record => nameKey(record.name) === key);
+}

@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {type Athlete, newId, normalizeChipId} from '../../domain/model';
-import {matching, nameKey} from '../../domain/search';
+import {findByName} from '../../domain/search';
 import {athleteSchema} from '../../domain/validation';
 import {athleteErrors} from './useAthleteForm';
 
@@ -31,9 +31,7 @@ export function useAthleteEntry(
 
   function problemsOfAdding(): Partial<Typed> {
     const chip = normalizeChipId(chipId);
-    const namesakes = matching(known, name).filter(
-      athlete => nameKey(athlete.name) === nameKey(name),
-    );
+    const namesakes = findByName(known, name);
     const [meant, ...others] = namesakes.filter(
       athlete => !chip || chip === athlete.chipId,
     );

@@ -1,12 +1,13 @@
 import {type FC, useState} from 'react';
 import type {Athlete, RosterEntry, Workout} from '../../../domain/model';
-import {isRunning, newId} from '../../../domain/model';
+import {isRunning} from '../../../domain/model';
 import {showFailure, Toggle} from '../../components';
 import {selectRecords, useAppSelector, useServices} from '../../core';
 import {rosterEntryOf} from '../../services/recorder/newWorkout';
 import {AthletePickerSheet} from './AthletePickerSheet';
 import {useCandidates} from './useCandidates';
 import {useCorrections} from './useCorrections';
+import {useNewAthlete} from './useNewAthlete';
 
 interface AssignChipContainerProps {
   workout: Workout;
@@ -50,11 +51,9 @@ export const AssignChipContainer: FC<AssignChipContainerProps> = ({
     );
   };
 
-  const add = (name: string): void => {
-    const athlete = {id: newId(), name, chipId: null, maxHr: null};
-    save(athlete);
-    assign(rosterEntryOf(athlete), athlete);
-  };
+  const newAthlete = useNewAthlete(workout.roster, athlete =>
+    assign(rosterEntryOf(athlete), athlete),
+  );
 
   return (
     <AthletePickerSheet
@@ -68,7 +67,7 @@ export const AssignChipContainer: FC<AssignChipContainerProps> = ({
           library.find(({id}) => id === wearer.athleteId),
         )
       }
-      onAdd={add}
+      newAthlete={newAthlete}
       onClose={onClose}>
       {mayKeep && (
         <Toggle

@@ -1,6 +1,6 @@
 import {type FC, type PropsWithChildren, useState} from 'react';
 import {LIMITS, type RosterEntry} from '../../../domain/model';
-import {matching, nameKey} from '../../../domain/search';
+import {findByName, matching} from '../../../domain/search';
 import {nameField} from '../../../domain/validation';
 import {
   IconDisc,
@@ -16,6 +16,12 @@ export interface Candidate {
   detail: string;
 }
 
+export interface NewAthleteOption {
+  /** Their names cannot be added again. Those who are not candidates are in the workout. */
+  existingAthletes: readonly {name: string}[];
+  onAdd: (name: string) => void;
+}
+
 interface AthletePickerSheetProps extends PropsWithChildren {
   visible: boolean;
   title: string;
@@ -24,7 +30,7 @@ interface AthletePickerSheetProps extends PropsWithChildren {
   candidates: readonly Candidate[];
   onPick: (athlete: RosterEntry) => void;
   /** Offers a name that is not found as a new athlete. */
-  onAdd?: (name: string) => void;
+  newAthlete?: NewAthleteOption;
   onClose: () => void;
 }
 
@@ -35,7 +41,7 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
   message,
   candidates,
   onPick,
-  onAdd,
+  newAthlete,
   children,
   ...sheet
 }) => {
@@ -50,17 +56,30 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
   const matches = sheet.visible
     ? candidates.filter(({athlete}) => found.has(athlete))
     : [];
+  const [existingAthlete] =
+    newAthlete && typed ? findByName(newAthlete.existingAthletes, typed) : [];
   const offersNew =
-    onAdd &&
-    nameField.isValidSync(typed) &&
-    !matches.some(({athlete}) => nameKey(athlete.name) === nameKey(typed));
+    newAthlete && !existingAthlete && nameField.isValidSync(typed);
+
+  const getEmptyMessage = (): string => {
+    if (existingAthlete) {
+      return `${existingAthlete.name} is already in this workout. To add someone else, type a different name.`;
+    }
+    const reason = typed
+      ? 'Nobody has that name.'
+      : 'There is nobody to choose.';
+    return newAthlete
+      ? `${reason} To add someone new, type a name of up to ${LIMITS.nameLength} characters.`
+      : `${reason} Add the athlete in the Library first.`;
+  };
+
   return (
     <Sheet {...sheet} onHidden={() => setQuery('')}>
       <Text color="quiet">{message}</Text>
       {children}
-      {(onAdd || candidates.length > LONGEST_WITHOUT_SEARCH) && (
+      {(newAthlete || candidates.length > LONGEST_WITHOUT_SEARCH) && (
         <SearchField
-          label={onAdd ? 'Search, or type a new name' : 'Search athletes'}
+          label={newAthlete ? 'Search, or type a new name' : 'Search athletes'}
           value={query}
           onChangeText={setQuery}
         />
@@ -88,17 +107,12 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
             detail="As a new athlete in your library"
             onPress={() => {
               sheet.onClose();
-              onAdd(nameField.validateSync(typed));
+              newAthlete.onAdd(nameField.validateSync(typed));
             }}
           />
         )}
         {matches.length === 0 && !offersNew && (
-          <Text>
-            {typed ? 'Nobody has that name.' : 'There is nobody to choose.'}{' '}
-            {onAdd
-              ? `To add someone new, type a name of up to ${LIMITS.nameLength} characters.`
-              : 'Add the athlete in the Library first.'}
-          </Text>
+          <Text>{getEmptyMessage()} </Text>
         )}
       </RowList>
     </Sheet>

@@ -1,10 +1,11 @@
 import type {FC} from 'react';
-import {type Athlete, newId, type Workout} from '../../../domain/model';
+import type {Athlete, Workout} from '../../../domain/model';
 import {showFailure, showToast} from '../../components';
 import {selectRecords, useAppSelector, useServices} from '../../core';
 import {addLatecomer, removeLatecomer} from '../../services/recorder';
 import {rosterEntryOf} from '../../services/recorder/newWorkout';
 import {AthletePickerSheet} from '../Corrections/AthletePickerSheet';
+import {useNewAthlete} from '../Corrections/useNewAthlete';
 import {chipLabel} from '../Library/wording';
 
 interface LatecomerContainerProps {
@@ -17,7 +18,7 @@ export const LatecomerContainer: FC<LatecomerContainerProps> = ({
   workout,
   ...sheet
 }) => {
-  const {recorder, store} = useServices();
+  const {recorder} = useServices();
   const library = useAppSelector(state => selectRecords(state, 'athlete'));
   const presentIds = new Set(workout.roster.map(({athleteId}) => athleteId));
   const absent = library.filter(({id}) => !presentIds.has(id));
@@ -36,11 +37,7 @@ export const LatecomerContainer: FC<LatecomerContainerProps> = ({
       );
   };
 
-  const addNew = (name: string): void => {
-    const athlete = {id: newId(), name, chipId: null, maxHr: null};
-    store.save({athlete: [athlete]}).catch(showFailure);
-    add(athlete);
-  };
+  const newAthlete = useNewAthlete(workout.roster, add);
 
   return (
     <AthletePickerSheet
@@ -54,7 +51,7 @@ export const LatecomerContainer: FC<LatecomerContainerProps> = ({
       onPick={({athleteId}) =>
         absent.filter(({id}) => id === athleteId).forEach(add)
       }
-      onAdd={addNew}
+      newAthlete={newAthlete}
     />
   );
 };
