@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {METRICS} from '../../domain/model';
 import * as rows from '../../src/screens/Live/AthleteRow';
@@ -39,6 +39,73 @@ test('the absent are unticked, one turns up late, and a chip changes hands in tw
 
   await press('button', 'Undo');
   expect(screen.getByText('B · 2 passes')).toBeVisible();
+});
+
+describe('undoing an assignment from the list of corrections', () => {
+  /** Assigns chip `chipId` to `name` in a session without Ben, and undoes it. */
+  async function assignAndUndo(chipId: string, name: string) {
+    const app = await openNewSession(squad);
+    await app.press('button', /Who is here/);
+    await app.press('checkbox', /Ben/);
+    await app.press('button', 'Done: 2 of 3');
+    await app.start();
+    await app.run(chipId, '1@0 2@12500');
+    await app.press('button', `Assign chip ${chipId}`);
+    const sheet = await screen.findByLabelText(`Who wears chip ${chipId}?`);
+    await app.user.press(within(sheet).getByText(name));
+    await app.press('button', 'More');
+    await app.press('button', /Corrections/);
+    await app.press('button', /^Undo:/);
+    const getOwnerName = () =>
+      app.records().athlete.find(each => each.chipId === chipId)?.name;
+    return {...app, getOwnerName};
+  }
+
+  test('lets another athlete keep the chip', async () => {
+    const {press, user, getOwnerName} = await assignAndUndo('X', 'Cleo');
+
+    await press('button', 'Assign chip X');
+    await user.paste(await screen.findByLabelText(/^Search/), 'Dev');
+    await press('button', /^Add Dev/);
+
+    expect(getOwnerName()).toBe('Dev');
+  });
+
+  test('leaves the chip with an athlete who already owned it', async () => {
+    const {getOwnerName} = await assignAndUndo('B', 'Ben');
+
+    expect(getOwnerName()).toBe('Ben');
+  });
+});
+
+test('Add a latecomer does not offer a name that is already in the session', async () => {
+  const {press, start, user} = await openNewSession(squad);
+  await start();
+  await press('button', 'More');
+  await press('button', /Add a latecomer/);
+
+  await user.paste(await screen.findByLabelText(/^Search/), 'ada');
+
+  expect(screen.getByText(/^Ada is already in this workout/)).toBeVisible();
+  expect(screen.queryByText('Add ada')).toBeNull();
+});
+
+test('the sheet of an unfinished run shows its time when the finish arrives', async () => {
+  const exercise = anExercise({segments: course('1→2→3', 30, 30)});
+  const {press, start, run} = await openNewSession({
+    ...squad,
+    exercise: [exercise],
+  });
+  await start();
+  await run('A', '1@0 2@4000');
+  await press('button', /Ada/);
+  await press('button', /^Run 1/);
+  await screen.findByText(/^There is no time/);
+
+  await run('A', '3@7500');
+
+  expect(screen.queryByText(/^There is no time/)).toBeNull();
+  expect(screen.getByText('30 m · Split 7.50')).toBeVisible();
 });
 
 test('a doubtful lap is marked, excluded from its athlete’s sheet, and brought back by Undo', async () => {

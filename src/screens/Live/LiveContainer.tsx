@@ -30,6 +30,13 @@ const Live: FC<{workout: Workout}> = ({workout}) => {
   const [chosenLap, setChosenLap] = useState<ChosenLap | null>(null);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
+  // A pass replaces the `Lap` object of an unfinished lap, so `chosenLap.lap` can be stale.
+  const currentLap = useAppSelector(
+    () =>
+      chosenLap &&
+      recorder.lapsOf(chosenLap.athleteId)[chosenLap.lap.number - 1],
+  );
+
   const stop = (): void => {
     navigation.replace(Routes.SUMMARY, {id: workout.id});
     recorder.stop();
@@ -58,7 +65,9 @@ const Live: FC<{workout: Workout}> = ({workout}) => {
       />
       <LapSheetContainer
         workout={workout}
-        chosen={chosenLap}
+        chosen={
+          chosenLap && currentLap ? {...chosenLap, lap: currentLap} : null
+        }
         onClose={() => setChosenLap(null)}
       />
     </>
