@@ -10,6 +10,7 @@ export interface ConfirmDialogProps extends Omit<ModalProps, 'actions'> {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The confirmed action is pending. It cannot be cancelled, so the cancel button reads Close. */
   busy?: boolean;
   onConfirm: () => void;
 }
@@ -31,7 +32,7 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
         <Button
           grow
           variant="outline"
-          label={cancelLabel}
+          label={busy ? 'Close' : cancelLabel}
           onPress={dialog.onClose}
         />
         <Button

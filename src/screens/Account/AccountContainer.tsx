@@ -20,6 +20,8 @@ export const AccountContainer: FC = () => {
   const sessionRuns = useAppSelector(selectSessionPhase) === 'running';
   const [task, setTask] = useState<AccountTask>();
   const close = (): void => setTask(undefined);
+  const closeIfOpen = (doneTask: AccountTask): void =>
+    setTask(openTask => (openTask === doneTask ? undefined : openTask));
 
   const download = useAsyncAction(account.downloadData);
   const signOut = useAsyncAction(async () => {
@@ -36,7 +38,11 @@ export const AccountContainer: FC = () => {
             onTask={setTask}
             onSignIn={() => navigation.navigate(Routes.SIGN_IN)}
           />
-          <AccountFormsContainer {...{user, task}} onClose={close} />
+          <AccountFormsContainer
+            {...{user, task}}
+            onClose={close}
+            onDone={closeIfOpen}
+          />
           <SignOutDialog
             visible={task === 'signOut'}
             pendingCount={pendingCount}

@@ -15,16 +15,19 @@ interface AccountFormsContainerProps {
   user: User;
   task?: AccountTask;
   onClose: () => void;
+  /** May follow `onClose`, when another task is already open. */
+  onDone: (task: AccountTask) => void;
 }
 
 export const AccountFormsContainer: FC<AccountFormsContainerProps> = ({
   user,
   task,
   onClose,
+  onDone,
 }) => {
   const {account} = useServices();
-  const done = (message: string) => (): void => {
-    onClose();
+  const finishTask = (doneTask: AccountTask, message: string): void => {
+    onDone(doneTask);
     showToast(message);
   };
 
@@ -32,18 +35,32 @@ export const AccountFormsContainer: FC<AccountFormsContainerProps> = ({
     schema: profileSchema,
     initialValues: {displayName: user.displayName},
     enableReinitialize: true,
-    send: body => account.rename(body).then(done('Name changed')),
+    visible: task === 'rename',
+    failureTitle: 'Name not changed',
+    async send(body) {
+      await account.rename(body);
+      finishTask('rename', 'Name changed');
+    },
   });
   const password = useRequestForm({
     schema: changePasswordSchema,
     initialValues: {password: '', newPassword: ''},
-    send: body => account.changePassword(body).then(done('Password changed')),
+    visible: task === 'password',
+    failureTitle: 'Password not changed',
+    async send(body) {
+      await account.changePassword(body);
+      finishTask('password', 'Password changed');
+    },
   });
   const deletion = useRequestForm({
     schema: deleteAccountSchema,
     initialValues: {password: ''},
-    send: body =>
-      account.deleteAccount(body).then(done('Your account is deleted')),
+    visible: task === 'delete',
+    failureTitle: 'Account not deleted',
+    async send(body) {
+      await account.deleteAccount(body);
+      finishTask('delete', 'Your account is deleted');
+    },
   });
 
   return (

@@ -16,6 +16,7 @@ export const ContactContainer: FC = () => {
   const [answerTo, setAnswerTo] = useState<string>();
 
   const form = useRequestForm({
+    failureTitle: 'Message not sent',
     schema: contactSchema,
     initialValues: {email: user?.email ?? '', message: ''},
     enableReinitialize: true,

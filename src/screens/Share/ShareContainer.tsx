@@ -29,6 +29,8 @@ export const ShareContainer: FC<ShareContainerProps> = ({
   const recipient = useRequestForm({
     schema: recipientSchema,
     initialValues: {email: ''},
+    visible,
+    failureTitle: 'Not shared',
     async send({email}) {
       const reply = await (subject.kind === 'workout'
         ? sharing.shareWorkout(email, subject.workout, {withHeartRate})
@@ -44,7 +46,9 @@ export const ShareContainer: FC<ShareContainerProps> = ({
     disabled,
     onPress() {
       // Consent to send heart rate holds for one recipient.
-      setWithHeartRate(false);
+      if (!recipient.isSubmitting) {
+        setWithHeartRate(false);
+      }
       setVisible(true);
     },
   } as const;
