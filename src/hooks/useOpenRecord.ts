@@ -1,3 +1,4 @@
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import type {RecordKind} from '../../domain/model';
 import {Routes} from '../navigation/routes';
 import {useOpenTab} from './useOpenTab';
@@ -11,19 +12,36 @@ export const RECORD_SCREENS = {
 
 /** Opens a record on its own tab, with that tab's list under it. */
 export function useOpenRecord(): (kind: RecordKind, id: string) => void {
+  const navigation = useNavigation();
   const openTab = useOpenTab();
+
+  /** Undefined until the Library stack has handled its first action. */
+  const getLibraryStackKey = (): string | undefined => {
+    const tabRoutes = navigation.getParent()?.getState()?.routes;
+    return tabRoutes?.find(({name}) => name === Routes.LIBRARY_TAB)?.state?.key;
+  };
+
   return (kind, id) => {
     const overList = {params: {id}, initial: false};
-    openTab(
-      kind === 'workout'
-        ? {
-            screen: Routes.WORKOUTS_TAB,
-            params: {screen: RECORD_SCREENS[kind], ...overList},
-          }
-        : {
-            screen: Routes.LIBRARY_TAB,
-            params: {screen: RECORD_SCREENS[kind], ...overList},
-          },
-    );
+    const libraryStackKey = getLibraryStackKey();
+    if (kind === 'workout') {
+      openTab({
+        screen: Routes.WORKOUTS_TAB,
+        params: {screen: RECORD_SCREENS[kind], ...overList},
+      });
+    } else if (libraryStackKey) {
+      // An editor that is already open needs `pop`, since a native stack cannot reorder screens.
+      // In nested params, `pop` would skip `beforeRemove` and drop unsaved forms above it.
+      openTab({screen: Routes.LIBRARY_TAB});
+      navigation.dispatch({
+        ...CommonActions.navigate(RECORD_SCREENS[kind], {id}, {pop: true}),
+        target: libraryStackKey,
+      });
+    } else {
+      openTab({
+        screen: Routes.LIBRARY_TAB,
+        params: {screen: RECORD_SCREENS[kind], ...overList},
+      });
+    }
   };
 }

@@ -43,12 +43,27 @@ const Inbox = lazyScreen(
   async () => (await import('../screens/Inbox/InboxContainer')).InboxContainer,
 );
 
+/** Gives each record its own route, so that opening another never replaces an unsaved form. */
+const getRecordId = ({params}: {params: {id: string}}): string => params.id;
+
 export const LibraryStack: FC = () => (
   <Stack.Navigator {...stackProps}>
     <Stack.Screen name={Routes.LIBRARY} component={Library} />
-    <Stack.Screen name={Routes.EXERCISE_EDITOR} component={ExerciseEditor} />
-    <Stack.Screen name={Routes.TEAM_EDITOR} component={TeamEditor} />
-    <Stack.Screen name={Routes.ATHLETE_EDITOR} component={AthleteEditor} />
+    <Stack.Screen
+      name={Routes.EXERCISE_EDITOR}
+      component={ExerciseEditor}
+      getId={getRecordId}
+    />
+    <Stack.Screen
+      name={Routes.TEAM_EDITOR}
+      component={TeamEditor}
+      getId={getRecordId}
+    />
+    <Stack.Screen
+      name={Routes.ATHLETE_EDITOR}
+      component={AthleteEditor}
+      getId={getRecordId}
+    />
     <Stack.Screen name={Routes.PROGRESS} component={Progress} />
     <Stack.Screen name={Routes.LEADERBOARD} component={Leaderboard} />
     <Stack.Screen name={Routes.IMPORT} component={Import} />

@@ -39,10 +39,5 @@ const AthleteEditor: FC<EditorProps<Athlete>> = ({initial}) => {
 export const AthleteEditorContainer: FC<
   LibraryScreenProps<'AthleteEditor'>
 > = ({route: {params}}) => (
-  <EditorRouteContainer
-    key={params.id}
-    {...params}
-    kind="athlete"
-    Editor={AthleteEditor}
-  />
+  <EditorRouteContainer {...params} kind="athlete" Editor={AthleteEditor} />
 );

@@ -23,11 +23,4 @@ const TeamEditor: FC<EditorProps<Team>> = ({initial}) => {
 
 export const TeamEditorContainer: FC<LibraryScreenProps<'TeamEditor'>> = ({
   route: {params},
-}) => (
-  <EditorRouteContainer
-    key={params.id}
-    {...params}
-    kind="team"
-    Editor={TeamEditor}
-  />
-);
+}) => <EditorRouteContainer {...params} kind="team" Editor={TeamEditor} />;
