@@ -2,6 +2,7 @@ import {type FC, useMemo} from 'react';
 import {disciplinesOfExercise} from '../../../domain/progress';
 import {selectHistory, selectRecordsById, useAppSelector} from '../../core';
 import {useOpenNewSession} from '../../hooks/useOpenNewSession';
+import {usePushWorkout} from '../../hooks/usePushWorkout';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {useMarkWords} from '../Progress/useMarkWords';
@@ -20,6 +21,7 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
   const openNewSession = useOpenNewSession();
+  const pushWorkout = usePushWorkout();
 
   const courses = useMemo(
     () =>
@@ -48,12 +50,7 @@ export const LeaderboardContainer: FC<LibraryScreenProps<'Leaderboard'>> = ({
           {pop: true},
         )
       }
-      onOpen={mark =>
-        navigation.push(Routes.WORKOUT, {
-          id: mark.workout.id,
-          athlete: mark.athleteId,
-        })
-      }
+      onOpen={mark => pushWorkout(mark.workout.id, mark.athleteId)}
       onStart={() => openNewSession({sport: exercise.sport, exerciseId})}
     />
   ) : (

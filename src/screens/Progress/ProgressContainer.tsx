@@ -8,6 +8,7 @@ import {
   useAppSelector,
 } from '../../core';
 import {useOpenNewSession} from '../../hooks/useOpenNewSession';
+import {usePushWorkout} from '../../hooks/usePushWorkout';
 import {type LibraryScreenProps, Routes} from '../../navigation/routes';
 import {AbsentRecordContainer} from '../Library/AbsentRecordContainer';
 import {ProgressView} from './ProgressView';
@@ -29,6 +30,7 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
   const history = useAppSelector(selectHistory);
   const words = useMarkWords();
   const openNewSession = useOpenNewSession();
+  const pushWorkout = usePushWorkout();
 
   const trends = useMemo(
     () =>
@@ -49,12 +51,7 @@ export const ProgressContainer: FC<LibraryScreenProps<'Progress'>> = ({
       onEdit={() =>
         navigation.navigate(Routes.ATHLETE_EDITOR, {id: athleteId}, {pop: true})
       }
-      onOpen={mark =>
-        navigation.push(Routes.WORKOUT, {
-          id: mark.workout.id,
-          athlete: mark.athleteId,
-        })
-      }
+      onOpen={mark => pushWorkout(mark.workout.id, mark.athleteId)}
       onStart={() => openNewSession({who: 'athlete', athleteId})}
     />
   ) : (

@@ -1,8 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import type {FC} from 'react';
 import type {RecordKind} from '../../../domain/model';
 import {selectRecord, useAppSelector, useServices} from '../../core';
-import {RECORD_SCREENS} from '../../hooks/useOpenRecord';
+import {useOpenRecord} from '../../hooks/useOpenRecord';
+import {usePushWorkout} from '../../hooks/usePushWorkout';
 import {useServerCalls} from '../../hooks/useSync';
 import {ConflictNotice} from './ConflictNotice';
 
@@ -18,7 +18,8 @@ export const ConflictNoticeContainer: FC<ConflictNoticeContainerProps> = ({
 }) => {
   const {sync} = useServices();
   const {syncNow} = useServerCalls();
-  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const pushWorkout = usePushWorkout();
   const conflict = useAppSelector(
     state => selectRecord(state, kind, id)?.sync.conflict,
   );
@@ -28,17 +29,15 @@ export const ConflictNoticeContainer: FC<ConflictNoticeContainerProps> = ({
       : undefined,
   );
 
-  // Pushed, so that Back returns to the original with any edits still in its form.
-  const openCopy = (): void =>
-    navigation.dispatch(
-      StackActions.push(RECORD_SCREENS[kind], {id: copy?.id}),
-    );
+  // Both open above the original, so that Back returns to it with any edits still in its form.
+  const openCopy = (copyId: string): void =>
+    kind === 'workout' ? pushWorkout(copyId) : openRecord(kind, copyId);
 
   return (
     conflict && (
       <ConflictNotice
         {...{kind, conflict}}
-        onOpenCopy={copy && openCopy}
+        onOpenCopy={copy && (() => openCopy(copy.id))}
         onSeen={() => sync.markSeen(kind, id).then(syncNow)}
       />
     )

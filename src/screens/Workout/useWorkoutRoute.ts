@@ -6,6 +6,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {usePushWorkout} from '../../hooks/usePushWorkout';
 import type {Routes, WorkoutsStackParams} from '../../navigation/routes';
 
 type Name = typeof Routes.WORKOUT;
@@ -26,8 +27,9 @@ export interface WorkoutRoute {
 export function useWorkoutRoute(): WorkoutRoute {
   const navigation =
     useNavigation<NativeStackNavigationProp<WorkoutsStackParams, Name>>();
-  const {key, name, params} = useRoute<RouteProp<WorkoutsStackParams, Name>>();
+  const {key, params} = useRoute<RouteProp<WorkoutsStackParams, Name>>();
   const {id, athlete} = params;
+  const pushWorkout = usePushWorkout();
   const isBuried = useNavigationState(({routes}) =>
     routes.slice(0, -2).some(route => route.key === key),
   );
@@ -41,7 +43,7 @@ export function useWorkoutRoute(): WorkoutRoute {
     showAthlete: athleteId =>
       athlete
         ? navigation.setParams({athlete: athleteId})
-        : navigation.push(name, {id, athlete: athleteId}),
+        : pushWorkout(id, athleteId),
     showStandings: () =>
       isOverStandings()
         ? navigation.goBack()
