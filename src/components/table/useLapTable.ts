@@ -58,10 +58,9 @@ function layOut(
   scale: number,
 ): Omit<LapTable, 'onLayout'> {
   const naming = namingOf(subject);
+  const maxLapNumber = subject.laps.at(-1)?.number ?? 0;
   const lapNumberWidth =
-    naming === 'both'
-      ? Math.max(24, String(subject.laps.length).length * 9)
-      : 0;
+    naming === 'both' ? Math.max(24, String(maxLapNumber).length * 9) : 0;
   const all = lapColumns(subject);
   const fitting: LapColumn[] = [];
   let room =
