@@ -51,6 +51,7 @@ export {FormTextField} from './fields/FormTextField';
 export {usePillStyles} from './fields/pillStyles';
 export {SearchField} from './fields/SearchField';
 export {SubmitButton} from './fields/SubmitButton';
+export {submitIfIdle} from './fields/submitIfIdle';
 export {TextField} from './fields/TextField';
 export {type Chrome, ChromeContext} from './frame/chrome';
 export {LayoutProvider} from './frame/LayoutProvider';

@@ -112,6 +112,21 @@ test('a typed note outlives a change to the side-by-side layout', async ({
   );
 });
 
+test('the browser’s Back asks before dropping a typed note', async ({page}) => {
+  const {button} = await record(page, {'Mara/A': '1@0 2@12500'});
+  await back(page);
+  await workoutsOf(page).open('Speed day');
+  await button('Edit name and note').click();
+  const noteInput = page.getByRole('textbox', {name: 'Note'});
+  await noteInput.fill('Head wind');
+
+  await page.goBack();
+  await page.getByRole('button', {name: 'Keep editing'}).click();
+
+  await expect(noteInput).toHaveValue('Head wind');
+  await expect(page).toHaveURL(/\/workouts\/./);
+});
+
 test('the PDF report has a layout in print media only', async ({page}) => {
   const {button} = await record(page, {'Mara/A': '1@0 2@12500'});
   const reportBody = page.frameLocator('#printed-report').locator('body');

@@ -79,6 +79,53 @@ test('an ended sign-in leads to Sign-in once, and the data stays usable', async 
   expect(server.calls).toEqual([]);
 });
 
+describe('closing a dialog during its request', () => {
+  async function closeDuringRequest() {
+    const app = await renderSignedIn();
+    await app.press('tab', 'Settings');
+    await app.press('button', 'Account, Signed in');
+    await app.press('button', /Change password/);
+    await app.user.paste(
+      await screen.findByLabelText('Current password'),
+      'correct horse battery',
+    );
+    await app.user.paste(
+      screen.getByLabelText('New password'),
+      'another horse battery',
+    );
+    let rejectRequest: (error: Error) => void;
+    jest
+      .spyOn(app.server.network, 'request')
+      .mockReturnValueOnce(
+        new Promise((_, reject) => (rejectRequest = reject)),
+      );
+    await app.press('button', 'Save');
+    await app.press('button', 'Close');
+    await wait(500);
+    return {
+      ...app,
+      failRequest: () =>
+        act(async () => rejectRequest(new TypeError('Network request failed'))),
+    };
+  }
+
+  test('shows a later failure in a toast', async () => {
+    const {failRequest} = await closeDuringRequest();
+
+    await failRequest();
+
+    expect(await screen.findByText(/^Password not changed/)).toBeOnTheScreen();
+  });
+
+  test('does not allow a second request after reopening', async () => {
+    const {press} = await closeDuringRequest();
+
+    await press('button', /Change password/);
+
+    expect(await screen.findByRole('button', {name: 'Save'})).toBeDisabled();
+  });
+});
+
 test('a share notifies once, its notification opens the inbox, and Accept brings the copy', async () => {
   const {press, server, platform, store} = await renderSignedIn();
   const {notifier} = platform;

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {anAthlete, aTeam} from '../support/builders';
 import {openNewSession, screenTitled} from '../support/sessionScreens';
 
@@ -84,6 +84,29 @@ test('a note from Live is saved on the workout', async () => {
   await press('button', 'Save');
 
   expect(getRecords().workout).toMatchObject([{note: 'Headwind'}]);
+});
+
+test('a second Save on Summary during a pending write makes no copy', async () => {
+  const {
+    platform,
+    press,
+    run,
+    stop,
+    user,
+    records: getRecords,
+  } = await startSession();
+  await run('A', '1@0 2@12500');
+  await stop();
+  const nameInput = screen.getByLabelText('Workout name');
+  platform.disk.writes = 'full';
+  await user.paste(nameInput, 'Tempo');
+  await press('button', 'Save workout');
+
+  await user.paste(nameInput, 'Tempo 2');
+  fireEvent(nameInput, 'submitEditing');
+  await press('button', 'Save workout');
+
+  expect(getRecords().workout).toMatchObject([{title: 'Tempo'}]);
 });
 
 test('Discard deletes the workout only after confirmation', async () => {

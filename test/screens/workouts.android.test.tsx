@@ -1,10 +1,27 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {anAthlete, aPlan, aWorkout, course, passes} from '../support/builders';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {createFormatter} from '../../domain/format';
+import {DEFAULT_SETTINGS, type Workout} from '../../domain/model';
+import {Timing} from '../../domain/timing';
+import {useLapTable} from '../../src/components/table';
+import {
+  anAthlete,
+  aPlan,
+  aWorkout,
+  course,
+  passes,
+  rosterOf,
+} from '../support/builders';
 import {renderApp} from '../support/renderApp';
 
 jest.useFakeTimers();
 
-async function launchWithWorkout() {
+async function launchWithWorkout(changes: Partial<Workout> = {}) {
   const app = await renderApp();
   await screen.findByText('No workouts yet');
   const detections = passes('1@0 2@5000 1@12340 2@17400 1@24900');
@@ -14,6 +31,7 @@ async function launchWithWorkout() {
         mode: 'intermediate',
         segments: course('1→2→1', 40, 60),
       }),
+      ...changes,
     },
     detections,
   );
@@ -66,6 +84,66 @@ test('a workout is filtered for, renamed, exported and deleted', async () => {
   expect(await screen.findByText('No workouts yet')).toBeOnTheScreen();
 });
 
+test('a note can be cleared', async () => {
+  const {press, user, saved} = await launchWithWorkout({note: 'Headwind'});
+  await press('button', /Speed day/);
+  await press('button', 'Edit name and note');
+
+  await user.clear(await screen.findByLabelText('Note'));
+  await press('button', 'Save');
+
+  await waitFor(() => expect(saved().note).toBe(''));
+});
+
+describe('Name and note, while its write is pending', () => {
+  async function saveOnFullDisk() {
+    const app = await launchWithWorkout();
+    await app.press('button', /Speed day/);
+    await app.press('button', 'Edit name and note');
+    const nameInput = await screen.findByLabelText('Workout name');
+    await app.user.paste(nameInput, 'Tempo');
+    app.platform.disk.writes = 'full';
+    await app.press('button', 'Save');
+    return {...app, nameInput};
+  }
+
+  test('makes no copy on Enter', async () => {
+    const {user, services, nameInput} = await saveOnFullDisk();
+
+    await user.type(nameInput, '2', {submitEditing: true});
+
+    expect(services.store.records.get().workout).toMatchObject([
+      {title: 'Tempo'},
+    ]);
+  });
+
+  test('closes without a question', async () => {
+    const {press} = await saveOnFullDisk();
+
+    await press('button', 'Close');
+
+    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+  });
+});
+
+test('a double tap on an athlete pushes one screen', async () => {
+  const roster = rosterOf([
+    anAthlete(),
+    anAthlete({name: 'Zoe', chipId: null}),
+  ]);
+  const {press} = await launchWithWorkout({roster});
+  await press('button', /Speed day/);
+  await screen.findByText('Standings');
+  const athleteRow = screen.getByText('Zoe');
+
+  fireEvent.press(athleteRow);
+  fireEvent.press(athleteRow);
+  await press('button', 'Back');
+  await press('button', 'Back');
+
+  expect(screen.getByRole('button', {name: 'Filters'})).toBeVisible();
+});
+
 test('a run goes to an athlete of the library, who leaves again with Undo', async () => {
   const {press, saved} = await launchWithWorkout();
   const before = saved();
@@ -97,4 +175,23 @@ test('hiding the warning of unreadable data hides it on every screen', async () 
   await press('button', 'Back');
   await screen.findByRole('button', {name: 'Filters'});
   expect(screen.queryByText('Some saved data could not be read')).toBeNull();
+});
+
+test('the lap-number column fits the largest number, however few rows are shown', () => {
+  const script = Array.from({length: 104}, (_, index) => `1@${index * 30_000}`);
+  const workout = aWorkout({exercise: aPlan({lapsPerRun: 60})});
+  const timing = new Timing(workout, passes(script.join(' ')));
+  const [figures] = timing.athletes();
+  const allLaps = timing.lapsOf(figures.athlete.athleteId);
+  const subject = {
+    exercise: workout.exercise,
+    format: createFormatter(DEFAULT_SETTINGS, workout.resolutionMs),
+    figures,
+    gapOf: () => null,
+  };
+  const getColumnWidth = (laps: typeof allLaps) =>
+    renderHook(() => useLapTable({...subject, laps})).result.current
+      .lapNumberWidth;
+
+  expect(getColumnWidth(allLaps.slice(-6))).toBe(getColumnWidth(allLaps));
 });

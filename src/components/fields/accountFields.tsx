@@ -4,6 +4,7 @@ import {StyleSheet, type TextInput} from 'react-native';
 import {API_LIMITS} from '../../../domain/api/limits';
 import {space} from '../../utils';
 import {FormTextField} from './FormTextField';
+import {submitIfIdle} from './submitIfIdle';
 import type {TextFieldProps} from './TextField';
 
 interface EntryProps extends TextFieldProps {
@@ -13,12 +14,12 @@ interface EntryProps extends TextFieldProps {
 }
 
 const Entry: FC<EntryProps> = ({next, ...props}) => {
-  const {isSubmitting, submitForm} = useFormikContext();
+  const form = useFormikContext();
   const onEnter = (): void => {
     if (next) {
       next.current?.focus();
-    } else if (!isSubmitting) {
-      void submitForm();
+    } else {
+      submitIfIdle(form);
     }
   };
   return (

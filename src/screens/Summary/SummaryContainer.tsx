@@ -5,7 +5,14 @@ import {missingPassesNote} from '../../../domain/format';
 import {isRunning, type Stored, type Workout} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
 import {workoutSchema} from '../../../domain/validation';
-import {Card, Notice, Screen, showFailure, Skeleton} from '../../components';
+import {
+  Card,
+  Notice,
+  Screen,
+  showFailure,
+  Skeleton,
+  submitIfIdle,
+} from '../../components';
 import {
   selectLoaded,
   selectRecord,
@@ -58,7 +65,7 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
     <FormikProvider value={formik}>
       <SummaryView
         workout={workout}
-        onSave={formik.submitForm}
+        onSave={() => submitIfIdle(formik)}
         onDiscard={() =>
           store.remove('workout', workout.id).catch(showFailure)
         }>

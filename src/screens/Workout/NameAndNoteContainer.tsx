@@ -1,10 +1,16 @@
 import {type FC, useEffect, useEffectEvent, useState} from 'react';
+import {object, string} from 'yup';
 import type {Workout} from '../../../domain/model';
 import {workoutSchema} from '../../../domain/validation';
-import {DiscardDialog, FormDialog, FormTextField} from '../../components';
+import {
+  DiscardDialog,
+  FormDialog,
+  FormTextField,
+  submitIfIdle,
+} from '../../components';
 import {useServices} from '../../core';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useRequestForm} from '../../hooks/useRequestForm';
-import {useUnloadWarning} from '../../hooks/useUnloadWarning';
 
 interface NameAndNoteContainerProps {
   /** Running or finished. */
@@ -13,7 +19,10 @@ interface NameAndNoteContainerProps {
   onClose: () => void;
 }
 
-const schema = workoutSchema.pick(['title', 'note']);
+// Formik validates an empty field as `undefined`, which `workoutSchema` rejects for `note`.
+const schema = workoutSchema
+  .pick(['title', 'note'])
+  .concat(object({note: string().default('')}));
 
 export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
   workout: {id, title, note},
@@ -25,6 +34,8 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
   const form = useRequestForm({
     schema,
     initialValues: {title, note},
+    visible,
+    failureTitle: 'Name and note not saved',
     async send(values) {
       await recorder.amend(
         id,
@@ -34,17 +45,23 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
       onClose();
     },
   });
-  useUnloadWarning(visible && form.dirty);
+  const isSaving = form.isSubmitting && !form.isValidating;
+  const {discardDialog} = useDiscardGuard(visible && form.dirty);
 
   // Only on opening: a sync must not replace what is being typed.
-  const fill = useEffectEvent(() => form.resetForm({values: {title, note}}));
+  const fillForm = useEffectEvent(() => {
+    if (!isSaving) {
+      form.resetForm({values: {title, note}});
+    }
+  });
   useEffect(() => {
     if (visible) {
-      fill();
+      fillForm();
     }
   }, [visible]);
 
-  const cancel = (): void => (form.dirty ? setDoubting(true) : onClose());
+  const cancel = (): void =>
+    form.dirty && !isSaving ? setDoubting(true) : onClose();
 
   return (
     <FormDialog
@@ -58,12 +75,14 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
         name="title"
         label="Workout name"
         enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
+        readOnly={isSaving}
+        onSubmitEditing={() => submitIfIdle(form)}
       />
       <FormTextField
         name="note"
         label="Note"
         multiline
+        readOnly={isSaving}
         placeholder="Weather, surface, how it felt"
       />
 
@@ -75,6 +94,7 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
           onClose();
         }}
       />
+      {discardDialog}
     </FormDialog>
   );
 };
