@@ -1,4 +1,5 @@
 export * from './count';
+export * from './details';
 export * from './direction';
 export {formatDistance, parseDistance} from './distance';
 export * from './formatter';

@@ -18,6 +18,11 @@ export type LapNoun = 'lap' | 'run';
 export const getLapNoun = (rules: TimingRules): LapNoun =>
   isEachLapARun(rules) ? 'run' : 'lap';
 
+export const LAP_NOUN_LABELS: Record<LapNoun, string> = {
+  lap: 'Lap',
+  run: 'Run',
+};
+
 /** `Run 2, lap 3`, or `Run 2` where every lap is a run. */
 export const lapName = ({run, number}: Lap, rules: TimingRules): string =>
   isEachLapARun(rules) ? `Run ${run}` : `Run ${run}, lap ${number}`;

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import {fonts} from '../../utils';
+import {fonts, MAX_FONT_SCALE} from '../../utils';
 import {Text, type TextProps} from './Text';
 
 interface FigureProps extends Omit<TextProps, 'variant'> {
@@ -24,7 +24,10 @@ export const Figure: FC<FigureProps> = ({
   ...props
 }) => (
   <Text
-    maxFontSizeMultiplier={Math.min(2, Math.max(1, LARGEST_SCALED / size))}
+    maxFontSizeMultiplier={Math.min(
+      MAX_FONT_SCALE,
+      Math.max(1, LARGEST_SCALED / size),
+    )}
     {...props}
     style={[
       styles[weight],

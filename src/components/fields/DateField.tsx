@@ -9,7 +9,6 @@ import {PickerPill} from './PickerPill';
 export const DateField: FC<DateFieldProps> = ({
   value,
   onChange,
-  min,
   max,
   ...field
 }) => {
@@ -35,7 +34,6 @@ export const DateField: FC<DateFieldProps> = ({
           title={field.label}
           theme={dark ? 'dark' : 'light'}
           date={moment(value ?? max).toDate()}
-          minimumDate={min ? moment(min).toDate() : undefined}
           maximumDate={max ? moment(max).endOf('day').toDate() : undefined}
           onConfirm={date => {
             setOpen(false);

@@ -8,7 +8,6 @@ import {usePillStyles} from './pillStyles';
 export const DateField: FC<DateFieldProps> = ({
   value,
   onChange,
-  min,
   max,
   ...field
 }) => {
@@ -32,7 +31,6 @@ export const DateField: FC<DateFieldProps> = ({
           aria-invalid={Boolean(field.error)}
           aria-describedby={noteId}
           value={value ?? ''}
-          min={min}
           // Without a last day, browsers let the year run to six digits.
           max={max ?? '9999-12-31'}
           style={{...inputStyle, color: colors.text, colorScheme}}

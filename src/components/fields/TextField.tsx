@@ -1,6 +1,12 @@
 import {type FC, type ReactNode, type Ref, useId, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
-import {type IconName, size, space, useTheme} from '../../utils';
+import {
+  type IconName,
+  MAX_FONT_SCALE,
+  size,
+  space,
+  useTheme,
+} from '../../utils';
 import {Icon} from '../base/Icon';
 import {Text} from '../base/Text';
 import {IconButton} from '../controls/IconButton';
@@ -64,7 +70,7 @@ export const TextField: FC<TextFieldProps> = ({
           aria-invalid={Boolean(error)}
           aria-describedby={noteId}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
           // On iOS, a numeric keypad has no return key unless `enterKeyHint` is set.

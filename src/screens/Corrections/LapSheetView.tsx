@@ -1,10 +1,9 @@
 import type {FC} from 'react';
-import type {Formatter} from '../../../domain/format';
+import {type Formatter, joinDetails} from '../../../domain/format';
 import type {RosterEntry, Segment} from '../../../domain/model';
 import type {Lap} from '../../../domain/timing';
 import {ListRow, Notice, RowList, StatTiles, Text} from '../../components';
 import {intermediatesOf, StandingRow} from '../../components/table';
-import {joinDetails} from '../Library/wording';
 import type {LapAction} from './lapActions';
 
 interface LapSheetViewProps {

@@ -1,7 +1,7 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {fittedSize, Text, usePillStyles} from '../../components';
-import {fonts, useFontScale, useTheme} from '../../utils';
+import {fonts, MAX_FONT_SCALE, useFontScale, useTheme} from '../../utils';
 
 interface DistanceInputProps {
   label: string;
@@ -48,7 +48,7 @@ export const DistanceInput: FC<DistanceInputProps> = ({
         placeholder="–"
         placeholderTextColor={colors.quiet}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[pill.input, styles.input, {fontSize}]}
         onFocus={() => setFocused(true)}
         onBlur={() => {

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {formatCount} from '../../../domain/format';
+import {formatCount, joinDetails} from '../../../domain/format';
 import {
   Badge,
   Card,
@@ -11,7 +11,6 @@ import {
 } from '../../components';
 import type {Planned} from '../../services/import';
 import type {IconName} from '../../utils';
-import {joinDetails} from '../Library/wording';
 
 interface PlannedCardProps<Item> {
   title: string;

@@ -1,7 +1,7 @@
-import {countOf} from '../../../domain/format';
+import {countOf, joinDetails} from '../../../domain/format';
 import type {Athlete, Team} from '../../../domain/model';
 import type {ImportPreview, Planned} from '../../services/import';
-import {chipLabel, joinDetails} from '../Library/wording';
+import {chipLabel} from '../Library/wording';
 
 /** What saving would add or change, such as `30 athletes and 2 teams`. */
 export const additionsOf = ({edits}: ImportPreview): string =>

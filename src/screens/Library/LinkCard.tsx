@@ -1,9 +1,11 @@
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {Card, CardHeading, Icon} from '../../components';
 import type {IconName} from '../../utils';
 
 interface LinkCardProps {
-  icon: IconName;
+  icon?: IconName;
+  /** Rendered instead of `icon`. */
+  leading?: ReactNode;
   title: string;
   detail: string;
   onPress: () => void;

@@ -1,10 +1,13 @@
-import {countOf, type Formatter, MODE_LABELS} from '../../../domain/format';
+import {
+  countOf,
+  type Formatter,
+  joinDetails,
+  MODE_LABELS,
+} from '../../../domain/format';
 import type {Athlete, ExercisePlan} from '../../../domain/model';
 import {lapDistanceM, transmitterCount} from '../../../domain/timing';
 
-export const joinDetails = (
-  ...parts: (string | false | null | undefined)[]
-): string => parts.filter(Boolean).join(' · ');
+export {joinDetails};
 
 export const chipLabel = ({chipId}: Athlete): string =>
   chipId ? `Chip ${chipId}` : 'No chip';

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
+import {joinDetails} from '../../../domain/format';
 import type {Mark} from '../../../domain/progress';
 import {Badge, Figure, fittedSize, ListRow} from '../../components';
-import {joinDetails} from '../Library/wording';
 import type {MarkWords} from './useMarkWords';
 
 interface MarkRowProps {

@@ -1,10 +1,13 @@
-import {createFormatter, type Formatter} from '../../../domain/format';
+import {
+  createFormatter,
+  type Formatter,
+  joinDetails,
+} from '../../../domain/format';
 import {formatDay} from '../../../domain/format/dates';
 import type {Mark} from '../../../domain/progress';
 import {lapDistanceM, speedMps} from '../../../domain/timing';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useToday} from '../../hooks/useToday';
-import {joinDetails} from '../Library/wording';
 
 export interface MarkWords {
   today: string;

@@ -1,4 +1,4 @@
-import {countOf} from '../../../domain/format';
+import {countOf, getLapNoun} from '../../../domain/format';
 import type {Standing} from '../../../domain/timing';
 import type {Scene} from '../Live/useScene';
 
@@ -28,7 +28,9 @@ export const placingsOf = (
     }) => {
       // In a race, one who stopped short of the leader has no gap: their laps explain their time.
       const behind =
-        gapMs === null ? countOf(lapCount, 'lap') : format.gap(gapMs || null);
+        gapMs === null
+          ? countOf(lapCount, getLapNoun(workout.exercise))
+          : format.gap(gapMs || null);
       return {
         athleteId,
         name,

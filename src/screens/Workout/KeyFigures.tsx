@@ -1,9 +1,14 @@
 import {type FC, useContext} from 'react';
 import {View} from 'react-native';
-import {formatCount, type Formatter} from '../../../domain/format';
+import {
+  formatCount,
+  type Formatter,
+  getLapNoun,
+  LAP_NOUN_LABELS,
+} from '../../../domain/format';
 import {totalsOf} from '../../../domain/history';
 import type {TimingRules} from '../../../domain/model';
-import {type AthleteFigures, isEachLapARun} from '../../../domain/timing';
+import type {AthleteFigures} from '../../../domain/timing';
 import {Figure, PairedFigures, Row, Text} from '../../components';
 import {makeStyles, space} from '../../utils';
 import {InPaneContext} from '../Workouts/panes';
@@ -40,7 +45,7 @@ export const KeyFigures: FC<KeyFiguresProps> = ({
     {label: 'Average', value: format.time(averageMs)},
     {label: `Top ${format.speedUnit}`, value: format.speed(bestLap.speedMps)},
     {
-      label: isEachLapARun(exercise) ? 'Runs counted' : 'Laps counted',
+      label: `${LAP_NOUN_LABELS[getLapNoun(exercise)]}s counted`,
       value:
         formatCount(lapCount) +
         (lapCount < rowCount ? ` of ${formatCount(rowCount)}` : ''),
