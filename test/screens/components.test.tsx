@@ -25,14 +25,14 @@ import {LayoutContext, layoutFor} from '../../src/utils/layout';
 
 jest.useFakeTimers();
 
-// The picker is a native view. This one confirms the last day that it is allowed.
+// The picker is a native view. This one confirms the last minute of 22 April 2027, in local time.
 jest.mock('react-native-date-picker', () => {
   const {Pressable} = require('react-native');
-  return ({maximumDate, onConfirm}) => (
+  return ({onConfirm}) => (
     <Pressable
       role="button"
       aria-label="Confirm"
-      onPress={() => onConfirm(maximumDate)}
+      onPress={() => onConfirm(new Date(2027, 3, 22, 23, 59))}
     />
   );
 });
@@ -80,12 +80,7 @@ test('a screen reader can work a dropdown, a toggle and a date', async () => {
         onChange={onChange}
       />
       <Toggle label="Speed" checked={false} onChange={onChange} />
-      <DateField
-        label="From"
-        value={null}
-        max="2027-04-22"
-        onChange={onChange}
-      />
+      <DateField label="From" value={null} onChange={onChange} />
     </>,
   );
   expect(screen.getByRole('combobox')).toHaveAccessibilityValue({text: 'BMX'});

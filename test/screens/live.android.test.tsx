@@ -106,6 +106,7 @@ test('a second Save on Summary during a pending write makes no copy', async () =
   fireEvent(nameInput, 'submitEditing');
   await press('button', 'Save workout');
 
+  expect(screen.getByRole('button', {name: 'Save workout'})).toBeBusy();
   expect(getRecords().workout).toMatchObject([{title: 'Tempo'}]);
 });
 

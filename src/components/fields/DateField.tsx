@@ -6,12 +6,7 @@ import type {DateFieldProps} from './dateFieldProps';
 import {Field} from './Field';
 import {PickerPill} from './PickerPill';
 
-export const DateField: FC<DateFieldProps> = ({
-  value,
-  onChange,
-  max,
-  ...field
-}) => {
+export const DateField: FC<DateFieldProps> = ({value, onChange, ...field}) => {
   const {dark} = useTheme();
   const [open, setOpen] = useState(false);
 
@@ -33,8 +28,7 @@ export const DateField: FC<DateFieldProps> = ({
           mode="date"
           title={field.label}
           theme={dark ? 'dark' : 'light'}
-          date={moment(value ?? max).toDate()}
-          maximumDate={max ? moment(max).endOf('day').toDate() : undefined}
+          date={moment(value ?? undefined).toDate()}
           onConfirm={date => {
             setOpen(false);
             onChange(moment(date).format(moment.HTML5_FMT.DATE));

@@ -5,12 +5,7 @@ import type {DateFieldProps} from './dateFieldProps';
 import {Field} from './Field';
 import {usePillStyles} from './pillStyles';
 
-export const DateField: FC<DateFieldProps> = ({
-  value,
-  onChange,
-  max,
-  ...field
-}) => {
+export const DateField: FC<DateFieldProps> = ({value, onChange, ...field}) => {
   const pill = usePillStyles();
   const {colors, dark} = useTheme();
   const noteId = useId();
@@ -32,7 +27,7 @@ export const DateField: FC<DateFieldProps> = ({
           aria-describedby={noteId}
           value={value ?? ''}
           // Without a last day, browsers let the year run to six digits.
-          max={max ?? '9999-12-31'}
+          max="9999-12-31"
           style={{...inputStyle, color: colors.text, colorScheme}}
           onChange={event => onChange(event.target.value || null)}
           onFocus={() => setFocused(true)}

@@ -5,5 +5,4 @@ export interface DateFieldProps extends FieldProps {
   value: string | null;
   /** Hears `null` when the user empties the field, which only a browser allows. */
   onChange: (day: string | null) => void;
-  max?: string;
 }

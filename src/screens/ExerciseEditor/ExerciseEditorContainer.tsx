@@ -71,10 +71,5 @@ const ExerciseEditor: FC<EditorProps<Exercise>> = ({initial}) => {
 export const ExerciseEditorContainer: FC<
   LibraryScreenProps<'ExerciseEditor'>
 > = ({route: {params}}) => (
-  <EditorRouteContainer
-    key={params.id}
-    {...params}
-    kind="exercise"
-    Editor={ExerciseEditor}
-  />
+  <EditorRouteContainer {...params} kind="exercise" Editor={ExerciseEditor} />
 );

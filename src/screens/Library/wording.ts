@@ -7,8 +7,6 @@ import {
 import type {Athlete, ExercisePlan} from '../../../domain/model';
 import {lapDistanceM, transmitterCount} from '../../../domain/timing';
 
-export {joinDetails};
-
 export const chipLabel = ({chipId}: Athlete): string =>
   chipId ? `Chip ${chipId}` : 'No chip';
 

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {lapName, METRIC_LABELS} from '../../../domain/format';
+import {joinDetails, lapName, METRIC_LABELS} from '../../../domain/format';
 import type {Metric} from '../../../domain/model';
 import {
   Figure,
@@ -12,7 +12,6 @@ import {
   useCardWidth,
 } from '../../components';
 import {space, useLayout} from '../../utils';
-import {joinDetails} from '../Library/wording';
 import {factsOf} from './facts';
 import {FactText} from './FactText';
 import {getLiveLayout, type LiveLayout} from './liveLayout';

@@ -1,11 +1,11 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatElapsed} from '../../../domain/format';
 import {
-  isEachLapARun,
-  type Standing,
-  type Stopwatch,
-} from '../../../domain/timing';
+  formatElapsed,
+  getLapNoun,
+  LAP_NOUN_LABELS,
+} from '../../../domain/format';
+import type {Standing, Stopwatch} from '../../../domain/timing';
 import {
   createCountStat,
   Figure,
@@ -43,14 +43,14 @@ export const SoloDial: FC<SoloDialProps> = ({
   const hr = exercise.metrics.includes('heartRate')
     ? latestCountedLap?.hr
     : null;
-  const lapWord = isEachLapARun(exercise) ? 'Run' : 'Lap';
+  const lapLabel = LAP_NOUN_LABELS[getLapNoun(exercise)];
   return (
     <MedallionCard
       left={{value: elapsed, label: 'Elapsed'}}
       right={
         distanceM && exercise.metrics.includes('distance')
           ? {value: format.distanceWithUnit(distanceM), label: 'Distance'}
-          : createCountStat(lapCount, lapWord)
+          : createCountStat(lapCount, lapLabel)
       }
       medallion={
         stopwatch

@@ -1,5 +1,6 @@
 import {type FC, useMemo, useRef, useState} from 'react';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import {joinDetails} from '../../../domain/format';
 import type {Athlete} from '../../../domain/model';
 import {firstDayOf, type Mark, type Period} from '../../../domain/progress';
 import {
@@ -11,7 +12,7 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
-import {chipLabel, joinDetails} from '../Library/wording';
+import {chipLabel} from '../Library/wording';
 import {MarkLists, type NamedTrend} from './MarkLists';
 import {NoTimes} from './NoTimes';
 import {TrendView} from './TrendView';

@@ -65,6 +65,7 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
     <FormikProvider value={formik}>
       <SummaryView
         workout={workout}
+        isSaving={formik.isSubmitting && !formik.isValidating}
         onSave={() => submitIfIdle(formik)}
         onDiscard={() =>
           store.remove('workout', workout.id).catch(showFailure)

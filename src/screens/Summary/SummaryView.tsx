@@ -4,6 +4,7 @@ import {
   countOf,
   formatElapsed,
   getLapNoun,
+  joinDetails,
   whoTrained,
 } from '../../../domain/format';
 import type {Stored, SyncState, Workout} from '../../../domain/model';
@@ -16,11 +17,11 @@ import {
   Screen,
   useConfirmation,
 } from '../../components';
-import {joinDetails} from '../Library/wording';
 import {TutorialTarget} from '../Tutorial/TutorialTarget';
 
 interface SummaryViewProps extends PropsWithChildren {
   workout: Stored<Workout>;
+  isSaving: boolean;
   onSave: () => void;
   onDiscard: () => void;
 }
@@ -35,6 +36,7 @@ const WHERE_KEPT: Record<SyncState, string> = {
 /** Goes inside a form with the field `title`. Its children are the results. */
 export const SummaryView: FC<SummaryViewProps> = ({
   workout,
+  isSaving,
   onSave,
   onDiscard,
   children,
@@ -59,6 +61,7 @@ export const SummaryView: FC<SummaryViewProps> = ({
             selectTextOnFocus
             enterKeyHint="done"
             hint={WHERE_KEPT[workout.sync.state]}
+            readOnly={isSaving}
             onSubmitEditing={onSave}
           />
         </Card>
@@ -67,7 +70,12 @@ export const SummaryView: FC<SummaryViewProps> = ({
         <>
           <Button variant="danger" label="Discard" onPress={ask} />
           <TutorialTarget tip="save" style={styles.save}>
-            <Button icon="check" label="Save workout" onPress={onSave} />
+            <Button
+              icon="check"
+              label="Save workout"
+              busy={isSaving}
+              onPress={onSave}
+            />
           </TutorialTarget>
           <ConfirmDialog
             destructive

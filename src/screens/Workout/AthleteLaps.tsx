@@ -1,5 +1,5 @@
 import {type FC, useCallback} from 'react';
-import type {Formatter} from '../../../domain/format';
+import {type Formatter, getLapNoun} from '../../../domain/format';
 import type {ExercisePlan} from '../../../domain/model';
 import type {AthleteFigures, Lap, Timing} from '../../../domain/timing';
 import {LapRow, LapTableHead, useLapTable} from '../../components/table';
@@ -41,7 +41,7 @@ export const AthleteLaps: FC<AthleteLapsProps> = ({
       )}
       hint={
         laps.length > 0
-          ? `Tap a ${table.naming === 'run' ? 'run' : 'lap'} to exclude it or correct who ran it.`
+          ? `Tap a ${getLapNoun(exercise)} to exclude it or correct who ran it.`
           : `There are no times to show for ${name}.`
       }
     />

@@ -1,12 +1,16 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {countOf, type Formatter, getLapNoun} from '../../../domain/format';
+import {
+  countOf,
+  type Formatter,
+  getLapNoun,
+  joinDetails,
+} from '../../../domain/format';
 import type {ExercisePlan} from '../../../domain/model';
 import {isDoubtful, type Standing, type Timing} from '../../../domain/timing';
 import {Row, Text} from '../../components';
 import {StandingRow} from '../../components/table';
 import {space} from '../../utils';
-import {joinDetails} from '../Library/wording';
 import {type Surroundings, TablePage} from './TablePage';
 
 interface StandingsProps extends Surroundings {
