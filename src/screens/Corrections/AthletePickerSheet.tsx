@@ -112,7 +112,7 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
           />
         )}
         {matches.length === 0 && !offersNew && (
-          <Text>{getEmptyMessage()} </Text>
+          <Text>{getEmptyMessage()}</Text>
         )}
       </RowList>
     </Sheet>
