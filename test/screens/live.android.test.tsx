@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {anAthlete, aTeam} from '../support/builders';
 import {openNewSession, screenTitled} from '../support/sessionScreens';
 
@@ -108,6 +109,22 @@ test('a second Save on Summary during a pending write makes no copy', async () =
 
   expect(screen.getByRole('button', {name: 'Save workout'})).toBeBusy();
   expect(getRecords().workout).toMatchObject([{title: 'Tempo'}]);
+});
+
+test('a Save that finishes after the user has left Summary does not open the workout', async () => {
+  const {platform, press, run, services, stop} = await startSession();
+  await run('A', '1@0 2@12500');
+  await stop();
+  platform.disk.writes = 'full';
+  fireEvent.changeText(screen.getByLabelText('Workout name'), 'Tempo');
+  await press('button', 'Save workout');
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  await press('tab', 'Library');
+
+  platform.disk.writes = 'ok';
+  await act(() => services.disk.flush());
+
+  expect(screen.getByRole('tab', {name: 'Library'})).toBeSelected();
 });
 
 test('Discard deletes the workout only after confirmation', async () => {

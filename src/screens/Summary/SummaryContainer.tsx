@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {FormikProvider, useFormik} from 'formik';
-import {type FC, useEffect, useMemo, useState} from 'react';
+import {type FC, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {missingPassesNote} from '../../../domain/format';
 import {isRunning, type Stored, type Workout} from '../../../domain/model';
 import {Timing} from '../../../domain/timing';
@@ -47,19 +47,28 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
   );
   const missing = detections && missingPassesNote(workout, detections);
   const [seen] = useState({title: workout.title});
+  const [isSaved, setSaved] = useState(false);
   const formik = useFormik({
     initialValues: seen,
     validationSchema: titleSchema,
     onSubmit: named =>
-      recorder.amend(workout.id, () => named, seen).then(leave, showFailure),
+      recorder
+        .amend(workout.id, () => named, seen)
+        .then(() => setSaved(true), showFailure),
   });
 
   const {discardDialog, allowLeaving} = useDiscardGuard(formik.dirty);
 
-  function leave(): void {
+  const leaveSummary = useEffectEvent(() => {
     allowLeaving();
     onSaved();
-  }
+  });
+  // On a full disk the write can finish after this screen has unmounted, when no effect runs.
+  useEffect(() => {
+    if (isSaved) {
+      leaveSummary();
+    }
+  }, [isSaved]);
 
   return (
     <FormikProvider value={formik}>
@@ -117,8 +126,11 @@ export const SummaryContainer: FC<
   }, [hasNoSummary, navigation, root]);
 
   const showWorkout = (): void => {
+    const wasFocused = navigation.isFocused();
     navigation.popTo(root);
-    openRecord('workout', id);
+    if (wasFocused) {
+      openRecord('workout', id);
+    }
   };
 
   return workout && !hasNoSummary ? (
