@@ -163,6 +163,7 @@ test('a wide window shows calendar, list and workout side by side, through back 
 
   await workouts.open('Yesterday');
   await shown('Wed 21 Apr 2027');
+  await expect(page).toHaveTitle('Workout · Lapbeam');
   await expect(button('Previous month')).toBeInViewport();
   await expectAccessible(page);
   const address = page.url();

@@ -77,7 +77,10 @@ export const Screen: FC<ScreenProps> = ({
   const [actionBarHeight, setActionBarHeight] = useState(0);
 
   useEffect(() => {
-    onTitle?.(title);
+    // A loading screen has an empty `title`, which must not replace its route's default.
+    if (title) {
+      onTitle?.(title);
+    }
   }, [onTitle, title]);
 
   const bottomInset = tabs === 'bar' ? 0 : insets.bottom;
