@@ -111,9 +111,7 @@ export const AthletePickerSheet: FC<AthletePickerSheetProps> = ({
             }}
           />
         )}
-        {matches.length === 0 && !offersNew && (
-          <Text>{getEmptyMessage()}</Text>
-        )}
+        {matches.length === 0 && !offersNew && <Text>{getEmptyMessage()}</Text>}
       </RowList>
     </Sheet>
   );
