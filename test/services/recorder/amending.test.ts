@@ -54,33 +54,46 @@ test('a chip is unknown again after an undo, even if its owner stays on the rost
 
 describe('findChipKeeper', () => {
   const ben = anAthlete({name: 'Ben', chipId: 'X9'});
-  const assignment = {
-    kind: 'assignChip',
-    chipId: 'X9',
-    athleteId: ben.id,
-  } as const;
   const createWorkout = (startedAt: number, chipId: string | null) =>
-    aWorkout({startedAt, roster: rosterOf([{...ben, chipId}])});
+    aWorkout({
+      startedAt,
+      endedAt: startedAt + 1000,
+      roster: rosterOf([{...ben, chipId}]),
+    });
 
-  test('returns an athlete who joined the workout without the chip', () => {
-    const workout = createWorkout(1000, null);
-    const records = {athlete: [ben], workout: [workout]};
-    expect(findChipKeeper(records, workout, assignment)).toBe(ben);
-  });
-
-  test('ignores an athlete who joined the workout with the chip', () => {
-    const workout = createWorkout(1000, 'X9');
-    const records = {athlete: [ben], workout: [workout]};
-    expect(findChipKeeper(records, workout, assignment)).toBeUndefined();
-  });
-
-  test('ignores an athlete who started a later workout with the chip', () => {
-    const workout = createWorkout(1000, null);
+  /** Ben has X9 in the library since `updatedAt`, and is assigned it in a workout from 1000 to 2000. */
+  function findKeeperName({
+    rosterChipId = null,
+    updatedAt = 1500,
+    laterWorkouts = [],
+  }) {
+    const workout = createWorkout(1000, rosterChipId);
     const records = {
-      athlete: [ben],
-      workout: [createWorkout(2000, 'X9'), workout],
+      athlete: [{...ben, sync: {updatedAt}}],
+      workout: [...laterWorkouts, workout],
     };
-    expect(findChipKeeper(records, workout, assignment)).toBeUndefined();
+    return findChipKeeper(records, workout, {
+      kind: 'assignChip',
+      chipId: 'X9',
+      athleteId: ben.id,
+    })?.name;
+  }
+
+  test('returns an athlete who got the chip during the workout', () => {
+    expect(findKeeperName({})).toBe('Ben');
+  });
+
+  test.each([
+    ['joined the workout with the chip', {rosterChipId: 'X9'}],
+    ['joined the workout with another chip', {rosterChipId: 'B2'}],
+    ['had the chip before the workout', {updatedAt: 500}],
+    ['got the chip after the workout', {updatedAt: 2500}],
+    [
+      'started a later workout with the chip',
+      {laterWorkouts: [createWorkout(3000, 'X9')]},
+    ],
+  ])('ignores an athlete who %s', (_, scenario) => {
+    expect(findKeeperName(scenario)).toBeUndefined();
   });
 });
 
