@@ -6,7 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Dropdown as ElementDropdown} from 'react-native-element-dropdown';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {
@@ -68,6 +68,41 @@ describe('with the keyboard visible', () => {
     );
     expect(top + maxHeight).toBeLessThan(SCREEN_HEIGHT - KEYBOARD_HEIGHT);
   });
+
+  test('a dropdown dismisses the keyboard and uses its space', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    render(
+      <LayoutContext value={layoutFor(360, SCREEN_HEIGHT)}>
+        <Dropdown
+          label="Sport"
+          options={[]}
+          value={null}
+          onChange={jest.fn()}
+        />
+      </LayoutContext>,
+    );
+
+    await userEvent.press(screen.getByRole('combobox'));
+
+    expect(screen.UNSAFE_getByType(ElementDropdown).props.maxHeight).toBe(340);
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
+
+test('an open dropdown list is repositioned after a rotation', async () => {
+  const createDropdown = (width: number, height: number) => (
+    <LayoutContext value={layoutFor(width, height)}>
+      <Dropdown label="Sport" options={[]} value={null} onChange={jest.fn()} />
+    </LayoutContext>
+  );
+  render(createDropdown(360, 640));
+  await userEvent.press(screen.getByRole('combobox'));
+
+  screen.rerender(createDropdown(640, 360));
+
+  expect(screen.UNSAFE_getByType(ElementDropdown).props.dropdownPosition).toBe(
+    'top',
+  );
 });
 
 test('DiscardDialog calls onDiscard only after its closing animation', async () => {

@@ -1,5 +1,5 @@
 import {type ReactNode, useId, useMemo, useState} from 'react';
-import {View, type ViewStyle} from 'react-native';
+import {Keyboard, View, type ViewStyle} from 'react-native';
 import {Dropdown as ElementDropdown} from 'react-native-element-dropdown';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
@@ -101,6 +101,7 @@ export const Dropdown = <Value extends string>({
             endIcon={open ? 'chevron-up' : 'chevron-down'}
             invalid={Boolean(field.error)}
             onPress={() => {
+              Keyboard.dismiss();
               measureTrigger();
               toggle();
             }}

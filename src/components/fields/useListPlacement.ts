@@ -1,4 +1,10 @@
-import {type RefObject, useRef, useState} from 'react';
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import type {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, useLayout} from '../../utils';
@@ -26,7 +32,7 @@ function getListPlacement(
   };
 }
 
-/** Keeps a dropdown's list above the keyboard and inside the safe area, which its library ignores. */
+/** Keeps a dropdown's list inside the safe area, which its library ignores. */
 export function useListPlacement(): {
   triggerRef: RefObject<View | null>;
   /** Undefined until `measureTrigger` has run. */
@@ -36,14 +42,22 @@ export function useListPlacement(): {
   const triggerRef = useRef<View>(null);
   const [placement, setPlacement] = useState<ListPlacement>();
   const insets = useSafeAreaInsets();
-  const bottomInset = Math.max(insets.bottom, useKeyboardInset());
+  const keyboardInset = useKeyboardInset();
   const minY = insets.top + space.lg;
-  const maxY = useLayout().height - bottomInset - space.lg;
+  const maxY = useLayout().height - insets.bottom - space.lg;
 
   const measureTrigger = (): void =>
     triggerRef.current?.measureInWindow((_x, y, _width, height) =>
       setPlacement(getListPlacement(y - minY, maxY - (y + height))),
     );
+
+  // A rotation moves the trigger of an open list, and so does the scroll as the keyboard closes.
+  const updatePlacement = useEffectEvent(() => {
+    if (placement) {
+      measureTrigger();
+    }
+  });
+  useEffect(() => updatePlacement(), [maxY, keyboardInset]);
 
   return {triggerRef, placement, measureTrigger};
 }
