@@ -30,7 +30,7 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
   onClose,
 }) => {
   const {recorder} = useServices();
-  const [doubting, setDoubting] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useRequestForm({
     schema,
     initialValues: {title, note},
@@ -60,8 +60,8 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
     }
   }, [visible]);
 
-  const cancel = (): void =>
-    form.dirty && !isSaving ? setDoubting(true) : onClose();
+  const requestClose = (): void =>
+    form.dirty && !isSaving ? setIsConfirmingDiscard(true) : onClose();
 
   return (
     <FormDialog
@@ -70,7 +70,7 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
       title="Name and note"
       message="Both appear in the workout’s PDF."
       confirmLabel="Save"
-      onClose={cancel}>
+      onClose={requestClose}>
       <FormTextField
         name="title"
         label="Workout name"
@@ -87,10 +87,10 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
       />
 
       <DiscardDialog
-        visible={doubting}
-        onKeep={() => setDoubting(false)}
+        visible={isConfirmingDiscard}
+        onKeep={() => setIsConfirmingDiscard(false)}
         onDiscard={() => {
-          setDoubting(false);
+          setIsConfirmingDiscard(false);
           onClose();
         }}
       />
