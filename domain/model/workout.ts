@@ -9,10 +9,7 @@ export interface RosterEntry {
   name: string;
   chipId: string | null;
   maxHr: number | null;
-  /**
-   * They joined because a correction names them, and leave when the last such is undone. They get
-   * passes through corrections only, whatever their `chipId`.
-   */
+  /** They joined because a correction names them, and leave when the last such is undone. */
   viaCorrection?: boolean;
 }
 
@@ -24,8 +21,8 @@ export type Correction =
   | {kind: 'excludeLap'; pass: PassRef}
   | {kind: 'excludeRun'; pass: PassRef}
   | {kind: 'giveRun'; pass: PassRef; athleteId: string}
-  /** The chip is this athlete's from the start of the workout. */
-  | {kind: 'assignChip'; chipId: string; athleteId: string}
+  /** The chip is this athlete's from the start of the workout, and with `isKept` in the library too. */
+  | {kind: 'assignChip'; chipId: string; athleteId: string; isKept?: boolean}
   /** The chip of `pass` is this athlete's from its next pass on. */
   | {kind: 'handOver'; pass: PassRef; athleteId: string}
   | {kind: 'hideChip'; chipId: string};

@@ -58,8 +58,8 @@ export function attribute(
     );
   };
 
-  for (const {athleteId, chipId, viaCorrection} of roster) {
-    if (chipId !== null && !viaCorrection) {
+  for (const {athleteId, chipId} of roster) {
+    if (chipId !== null) {
       addStint(chipId, {after: null, athleteId});
     }
   }

@@ -45,7 +45,12 @@ const CORRECTIONS: Record<Correction['kind'], ISchema<Correction>> = {
   excludeLap: object({kind: kind('excludeLap'), pass}),
   excludeRun: object({kind: kind('excludeRun'), pass}),
   giveRun: object({kind: kind('giveRun'), pass, athleteId: idField}),
-  assignChip: object({kind: kind('assignChip'), chipId, athleteId: idField}),
+  assignChip: object({
+    kind: kind('assignChip'),
+    chipId,
+    athleteId: idField,
+    isKept: boolean(),
+  }),
   handOver: object({kind: kind('handOver'), pass, athleteId: idField}),
   hideChip: object({kind: kind('hideChip'), chipId}),
 };

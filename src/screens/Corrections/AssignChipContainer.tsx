@@ -30,24 +30,18 @@ export const AssignChipContainer: FC<AssignChipContainerProps> = ({
   const mayKeep =
     isRunning(workout) && library.every(each => each.chipId !== chipId);
 
-  const save = (athlete: Athlete): void => {
-    store.save({athlete: [athlete]}).catch(showFailure);
-  };
-
   const assign = (wearer: RosterEntry, record?: Athlete): void => {
     if (chipId === null) {
       return;
     }
-    const keeper =
-      mayKeep && keeps && record?.chipId === null ? record : undefined;
-    if (keeper) {
-      save({...keeper, chipId});
+    const isKept = mayKeep && keeps && record?.chipId === null;
+    if (isKept) {
+      store.save({athlete: [{...record, chipId}]}).catch(showFailure);
     }
     make(
-      {kind: 'assignChip', chipId, athleteId: wearer.athleteId},
+      {kind: 'assignChip', chipId, athleteId: wearer.athleteId, isKept},
       `Chip ${chipId} assigned to ${wearer.name}`,
       wearer,
-      keeper && (() => save(keeper)),
     );
   };
 

@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import type {RosterEntry} from '../../../domain/model';
 import {selectRecords, useAppSelector} from '../../core';
-import {rosterEntryOf} from '../../services/recorder/newWorkout';
 import type {Candidate} from './AthletePickerSheet';
 
 /** Whom a run or a chip can go to: the chip's owner in the library, the roster, then the rest. */
@@ -16,13 +15,9 @@ export function useCandidates(
       ...roster.map(athlete => ({athlete, detail: 'In this workout'})),
       ...library
         .filter(({id}) => !present.has(id))
-        .map(athlete => ({
-          athlete: {
-            ...rosterEntryOf(athlete),
-            // The owner of `chipId` joins with it, so that an undo leaves it theirs in the library.
-            // Any other chip may have been someone else's on the day.
-            chipId: athlete.chipId === chipId ? chipId : null,
-          },
+        // Without their chip of today, which may have been another's on the day.
+        .map(({id, name, maxHr}) => ({
+          athlete: {athleteId: id, name, chipId: null, maxHr},
           detail: 'From your library',
         })),
     ];

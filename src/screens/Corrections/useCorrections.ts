@@ -17,12 +17,7 @@ import {
 /** Each says `done` in a toast that offers Undo. */
 export interface Corrector {
   /** `athlete` is the one that the correction names, who need not be on the roster yet. */
-  make(
-    correction: Correction,
-    done: string,
-    athlete?: RosterEntry,
-    onUndone?: () => void,
-  ): void;
+  make(correction: Correction, done: string, athlete?: RosterEntry): void;
   makeAll(corrections: readonly Correction[], done: string): void;
   /** Also removes from the library a chip that one of `corrections` put there. */
   takeBack(corrections: readonly Correction[], done: string): void;
@@ -58,13 +53,19 @@ export function useCorrections(workout: Workout): Corrector {
         : undefined,
     );
 
+  /** Removes the chips that `corrections` put in the library. Returns their owners as they were. */
+  const releaseKeptChips = (corrections: readonly Correction[]): Athlete[] => {
+    const chipKeepers = corrections.flatMap(
+      correction =>
+        findChipKeeper(store.records.get(), workout, correction) ?? [],
+    );
+    chipKeepers.forEach(athlete => saveAthlete({...athlete, chipId: null}));
+    return chipKeepers;
+  };
+
   const takeBack: Corrector['takeBack'] = (corrections, done) =>
     amend(inTurn(corrections.map(undoCorrection)), () => {
-      const chipKeepers = corrections.flatMap(
-        correction =>
-          findChipKeeper(store.records.get(), workout, correction) ?? [],
-      );
-      chipKeepers.forEach(athlete => saveAthlete({...athlete, chipId: null}));
+      const chipKeepers = releaseKeptChips(corrections);
       const libraryChanges = chipKeepers.map(
         ({name, chipId}) => `${name} no longer has chip ${chipId}`,
       );
@@ -76,9 +77,11 @@ export function useCorrections(workout: Workout): Corrector {
     });
 
   return {
-    make: (correction, done, athlete, onUndone) =>
+    make: (correction, done, athlete) =>
       amend(addCorrection(correction, athlete), () =>
-        offerUndo(done, undoCorrection(correction), onUndone),
+        offerUndo(done, undoCorrection(correction), () =>
+          releaseKeptChips([correction]),
+        ),
       ),
     makeAll: (corrections, done) =>
       amend(inTurn(corrections.map(restore)), () =>
