@@ -143,10 +143,16 @@ test('the list keeps its scroll position, focus and card count under an open wor
   await expect(older).toBeInViewport();
   await expect(older).toBeFocused();
   expect(await cards.count()).toBeLessThan(30);
+});
 
-  // The list recycles the element of a deleted card, which must not take the focus with it.
-  await page.keyboard.press('Enter');
-  await workoutsOf(page).delete();
+test('the card that recycles a deleted workout’s element does not get its focus', async ({
+  page,
+}) => {
+  const workouts = await openSeason(page);
+  const {cards} = workouts;
+  const olderCard = await scrollToOlder(page, cards);
+  await olderCard.press('Enter');
+  await workouts.delete();
   await cards.first().waitFor();
   await expect(cards.and(page.locator(':focus'))).toHaveCount(0);
 });

@@ -1,24 +1,27 @@
 import {render, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {Screen, Text} from '../../src/components';
 import {AsideLayout} from '../../src/components/frame/AsideLayout';
 import {getWashStops} from '../../src/utils/colors';
 import {LayoutContext, layoutFor} from '../../src/utils/layout';
 
 test.each([
-  [390, false],
-  [1440, true],
+  [390, 'column'],
+  [1440, 'row'],
 ])(
-  'at width %i, a Screen with an aside has two columns: %s',
-  (width, expected) => {
+  'at width %i, a Screen lays its children and its aside out in a %s',
+  (width, expectedDirection) => {
     render(
       <LayoutContext value={layoutFor(width, 900)}>
         <Screen title="Summary" aside={<Text>Workout name</Text>} />
       </LayoutContext>,
     );
 
-    expect(screen.UNSAFE_getByType(AsideLayout).props.hasTwoColumns).toBe(
-      expected,
+    const [container] = screen.UNSAFE_getByType(AsideLayout).children;
+    const {flexDirection = 'column'} = StyleSheet.flatten(
+      container.props.style,
     );
+    expect(flexDirection).toBe(expectedDirection);
   },
 );
 
