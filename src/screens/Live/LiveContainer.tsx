@@ -13,6 +13,7 @@ import {
   LapSheetContainer,
 } from '../Corrections/LapSheetContainer';
 import {AthleteSheet} from './AthleteSheet';
+import {findUpdatedLap} from './findUpdatedLap';
 import {selectLive} from './live.slice';
 import {LiveView} from './LiveView';
 import {MoreContainer} from './MoreContainer';
@@ -30,11 +31,10 @@ const Live: FC<{workout: Workout}> = ({workout}) => {
   const [chosenLap, setChosenLap] = useState<ChosenLap | null>(null);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
-  // A pass replaces the `Lap` object of an unfinished lap, so `chosenLap.lap` can be stale.
   const currentLap = useAppSelector(
     () =>
       chosenLap &&
-      recorder.lapsOf(chosenLap.athleteId)[chosenLap.lap.number - 1],
+      findUpdatedLap(recorder.lapsOf(chosenLap.athleteId), chosenLap.lap),
   );
 
   const stop = (): void => {
