@@ -35,12 +35,15 @@ export const emailField = string()
   .email(EMAIL_RULE)
   .matches(/^[^@]*@[^.]*\./, EMAIL_RULE);
 
-const passwordField = string()
-  .required('Enter your password')
-  .max(longestPassword, `Use at most ${longestPassword} characters`);
+const basePasswordField = string().max(
+  longestPassword,
+  `Use at most ${longestPassword} characters`,
+);
+
+const passwordField = basePasswordField.required('Enter your password');
 
 const NEW_PASSWORD_RULE = `Use at least ${shortestPassword} characters`;
-const newPasswordField = passwordField
+const newPasswordField = basePasswordField
   .required(NEW_PASSWORD_RULE)
   .min(shortestPassword, NEW_PASSWORD_RULE);
 

@@ -2,8 +2,9 @@ import type {FormikErrors} from 'formik';
 import {type Athlete, newId} from '../../domain/model';
 import {athleteSchema, chipClash, chipOwner} from '../../domain/validation';
 import {selectRecords, useAppSelector} from '../core';
+import {getFormErrors} from './getFormErrors';
 import {type ChipListener, useChipListener} from './useChipListener';
-import {errorsOf, type RecordForm, useRecordForm} from './useRecordForm';
+import {type RecordForm, useRecordForm} from './useRecordForm';
 
 type TypedAthlete = Record<keyof Athlete, string>;
 
@@ -23,7 +24,10 @@ export function athleteErrors(
   others: readonly Athlete[],
 ): FormikErrors<TypedAthlete> {
   const clash = chipClash(typed, others);
-  return {...errorsOf(athleteSchema, typed), ...(clash && {chipId: clash})};
+  return {
+    ...getFormErrors(athleteSchema, typed),
+    ...(clash && {chipId: clash}),
+  };
 }
 
 /** For `AthleteFields`. Without an id in `initial`, it makes a new athlete. */

@@ -15,8 +15,9 @@ import {
 } from '../../domain/model';
 import {exerciseSchema} from '../../domain/validation';
 import {selectRecords, useAppSelector} from '../core';
+import {getFormErrors} from './getFormErrors';
 import {useFormatter} from './useFormatter';
-import {errorsOf, type RecordForm, useRecordForm} from './useRecordForm';
+import {type RecordForm, useRecordForm} from './useRecordForm';
 
 interface ExerciseValues extends ExerciseDraft {
   /** That of the typed distances, which a change in Settings must not give another meaning. */
@@ -42,7 +43,7 @@ export function useExerciseForm(initial: Partial<Exercise>): ExerciseForm {
       ...draftOf({...blankPlan(sport), ...initial, id: initial.id ?? newId()}),
       unit: distanceUnit,
     }),
-    validate: values => errorsOf(exerciseSchema, values),
+    validate: values => getFormErrors(exerciseSchema, values),
     toEdits(values) {
       const saved = exerciseSchema.cast(values, {stripUnknown: true});
       return {saved, edits: {exercise: [saved]}};

@@ -1,11 +1,5 @@
-import {
-  type FormikContextType,
-  type FormikErrors,
-  useFormik,
-  yupToFormErrors,
-} from 'formik';
+import {type FormikContextType, type FormikErrors, useFormik} from 'formik';
 import {useEffect, useEffectEvent, useState} from 'react';
-import type {Schema} from 'yup';
 import {contentOf, type RecordKind, sameContent} from '../../domain/model';
 import {selectRecord, useAppSelector, useServices} from '../core';
 import type {Edits} from '../services/storage';
@@ -40,19 +34,6 @@ interface RecordFormOptions<Values, Saved> {
 }
 
 const MEND_FIELDS = 'Not saved yet. Check the marked fields.';
-
-/** Formik's own `validationSchema` would drop blank fields, which these rules read as "none". */
-export function errorsOf<Values>(
-  schema: Schema,
-  values: unknown,
-): FormikErrors<Values> {
-  try {
-    schema.validateSync(values, {abortEarly: false});
-    return {};
-  } catch (error) {
-    return yupToFormErrors(error);
-  }
-}
 
 /** A form that saves to the library. */
 export function useRecordForm<Values extends object, Saved>({

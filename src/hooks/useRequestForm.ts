@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import type {Schema} from 'yup';
 import {ApiError} from '../../domain/api';
 import {showToast} from '../components';
+import {getFormErrors} from './getFormErrors';
 
 interface RequestForm<Values> {
   schema: Schema<Values>;
@@ -40,7 +41,7 @@ export function useRequestForm<Values extends object>({
 
   return useFormik<Values>({
     ...initial,
-    validationSchema: schema,
+    validate: values => getFormErrors(schema, values),
     async onSubmit(values, {setFieldError, setStatus}) {
       setStatus(undefined);
       try {

@@ -3,8 +3,9 @@ import {type Athlete, newId, type Team} from '../../domain/model';
 import {matching} from '../../domain/search';
 import {teamSchema} from '../../domain/validation';
 import {selectRecords, useAppSelector} from '../core';
+import {getFormErrors} from './getFormErrors';
 import {type AthleteEntry, useAthleteEntry} from './useAthleteEntry';
-import {errorsOf, type RecordForm, useRecordForm} from './useRecordForm';
+import {type RecordForm, useRecordForm} from './useRecordForm';
 
 interface TeamValues extends Team {
   /** Typed here, newest first. They join the library when the team is saved. */
@@ -44,7 +45,7 @@ export function useTeamForm(
       athleteIds: initial.athleteIds ?? [],
       newAthletes: [],
     }),
-    validate: values => errorsOf(teamSchema, values),
+    validate: values => getFormErrors(teamSchema, values),
     toEdits({newAthletes, ...team}) {
       const saved = teamSchema.cast(team);
       return {saved, edits: {athlete: newAthletes, team: [saved]}};
@@ -70,7 +71,10 @@ export function useTeamForm(
       athleteIds: withMember(athleteIds, athlete, true),
       newAthletes: isNew ? [athlete, ...newAthletes] : newAthletes,
     };
-    const refusal = errorsOf<Team>(teamSchema, next).athleteIds?.toString();
+    const refusal = getFormErrors<Team>(
+      teamSchema,
+      next,
+    ).athleteIds?.toString();
     if (!refusal) {
       void setValues(next);
     }

@@ -1,3 +1,4 @@
+import {signUpSchema} from '../../domain/api';
 import {derivedId, newId, SPORTS} from '../../domain/model';
 import {templatesFor} from '../../domain/templates';
 import {
@@ -115,4 +116,10 @@ test('a derived id is a UUID that depends on every part', () => {
   ];
   expect(ids.every(id => idField.isValidSync(id))).toBe(true);
   expect(new Set(ids).size).toBe(3);
+});
+
+test('an empty new password is rejected with the length rule', () => {
+  expect(() => signUpSchema.validateSyncAt('password', {password: ''})).toThrow(
+    'Use at least 8 characters',
+  );
 });

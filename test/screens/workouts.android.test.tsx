@@ -8,7 +8,9 @@ import {
 import {createFormatter} from '../../domain/format';
 import {DEFAULT_SETTINGS, type Workout} from '../../domain/model';
 import {Timing} from '../../domain/timing';
+import {workoutSchema} from '../../domain/validation';
 import {useLapTable} from '../../src/components/table';
+import {useRequestForm} from '../../src/hooks/useRequestForm';
 import {
   anAthlete,
   aPlan,
@@ -93,6 +95,21 @@ test('a note can be cleared', async () => {
   await press('button', 'Save');
 
   await waitFor(() => expect(saved().note).toBe(''));
+});
+
+test('useRequestForm submits an empty field that its schema allows', async () => {
+  const send = jest.fn();
+  const {result} = renderHook(() =>
+    useRequestForm({
+      schema: workoutSchema.pick(['note']),
+      initialValues: {note: ''},
+      send,
+    }),
+  );
+
+  await act(() => result.current.submitForm());
+
+  expect(send).toHaveBeenCalledWith({note: ''});
 });
 
 describe('Name and note, while its write is pending', () => {
