@@ -58,3 +58,7 @@ export const selectConflicts = createSelector(
 
 export const selectStorageHealth = (state: RootState): StorageHealth =>
   state.storageHealth;
+
+/** True while changes exist only in memory, because writes fail or the storage is unusable. */
+export const selectIsStorageFailing = ({storageHealth}: RootState): boolean =>
+  storageHealth.writes !== 'ok' || storageHealth.refusal !== null;

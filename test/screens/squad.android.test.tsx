@@ -173,3 +173,19 @@ test('the back button leaves Live, and the session goes on', async () => {
   await press('tab', 'Session, live');
   expect(row('Ada')).toHaveTextContent(/12.50/);
 });
+
+test('the link banner stops saying that all times are saved once a write fails', async () => {
+  const {platform, start, run} = await openNewSession(squad);
+  const savedMessage = 'All times so far are saved.';
+  await start();
+  act(() => platform.receiver.dropLink());
+  expect(screen.getByText(savedMessage)).toBeVisible();
+  await act(async () => platform.receiver.restoreLink());
+
+  platform.disk.writes = 'full';
+  await run('A', '1@0 2@12500');
+  act(() => platform.receiver.dropLink());
+
+  await screen.findByText('This device is full');
+  expect(screen.queryByText(savedMessage)).toBeNull();
+});

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {Banner} from '../../components';
-import {useAppSelector, useServices} from '../../core';
+import {selectIsStorageFailing, useAppSelector, useServices} from '../../core';
 import {LINK_WORDS} from '../NewSession/linkWords';
 import {selectReceiver} from '../NewSession/receiver.slice';
 
@@ -9,6 +9,7 @@ export const LinkBannerContainer: FC = () => {
   const {receiver, permissions} = useServices().platform;
   const {link, problem, nearby} = useAppSelector(selectReceiver);
   const isFull = useAppSelector(({live}) => live?.isFull);
+  const isStorageFailing = useAppSelector(selectIsStorageFailing);
 
   if (isFull) {
     return (
@@ -32,11 +33,14 @@ export const LinkBannerContainer: FC = () => {
     ));
   }
   const {status, isBusy} = LINK_WORDS[link];
+  const savedMessage = isStorageFailing
+    ? undefined
+    : 'All times so far are saved.';
   return (
     <Banner
       icon="bluetooth-off"
       title={isBusy ? 'Reconnecting…' : status}
-      message={problem ?? 'All times so far are saved.'}
+      message={problem ?? savedMessage}
       action={
         link === 'denied' && permissions.openSettings
           ? {label: 'Settings', onPress: permissions.openSettings}

@@ -20,7 +20,8 @@ export interface SyncWords {
   message: string;
 }
 
-const SAFE = 'Everything is saved on this device';
+/** Must also be true while writes fail, when the latest changes exist only in memory. */
+const SAFE = 'Your saved data is safe on this device';
 
 const OUT_OF_REACH: Record<Exclude<Reach, 'open'>, SyncWords> = {
   guest: {
