@@ -1,5 +1,5 @@
 import {act, screen, within} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {DeviceEventEmitter, ScrollView} from 'react-native';
 import {METRICS} from '../../domain/model';
 import * as rows from '../../src/screens/Live/AthleteRow';
 import {anAthlete, anExercise, aTeam, course} from '../support/builders';
@@ -188,4 +188,15 @@ test('the link banner stops saying that all times are saved once a write fails',
 
   await screen.findByText('This device is full');
   expect(screen.queryByText(savedMessage)).toBeNull();
+});
+
+test('the low-battery warning cannot scroll out of view', async () => {
+  const {platform} = await openNewSession(squad);
+
+  act(() => platform.receiver.setBatteryPercent(9));
+
+  expect(screen.getByText(/battery is low/)).toBeVisible();
+  for (const scrollView of screen.UNSAFE_getAllByType(ScrollView)) {
+    expect(within(scrollView).queryByText(/battery is low/)).toBeNull();
+  }
 });

@@ -88,6 +88,9 @@ export function createScriptedReceiver(permissions: Permissions) {
     setClock(toMs: number) {
       clockMs = toMs;
     },
+    setBatteryPercent(batteryPercent: number) {
+      state.update({batteryPercent});
+    },
     dropLink() {
       inReach = false;
       settle(true);

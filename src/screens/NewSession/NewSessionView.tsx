@@ -8,6 +8,7 @@ import {
   createCountStat,
   Dropdown,
   MedallionCard,
+  Notice,
   Screen,
   SPORT_OPTIONS,
   Text,
@@ -31,6 +32,7 @@ interface NewSessionViewProps extends ReceiverCardProps, ReceiverPromptProps {
 
 /** In a shorter window, the medallion would push the team field under the action bar. */
 const MEDALLION_MIN_WINDOW_HEIGHT = 700;
+const LOW_BATTERY_PERCENT = 15;
 
 export const NewSessionView: FC<NewSessionViewProps> = ({
   form,
@@ -43,6 +45,7 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
   const {sport, exercise, exercises} = form.choices;
   const {short, advice, isBusy} = LINK_WORDS[receiver.link];
   const isConnected = receiver.link === 'connected';
+  const isBatteryLow = (receiver.batteryPercent ?? 100) <= LOW_BATTERY_PERCENT;
   const startHint = getStartHint(form, receiver.link);
   const isCompact = useLayout().height < MEDALLION_MIN_WINDOW_HEIGHT;
 
@@ -68,6 +71,14 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
       }
       actions={
         <>
+          {isBatteryLow && (
+            <View style={styles.batteryWarning}>
+              <Notice
+                error
+                message="The receiver’s battery is low. Charge it soon."
+              />
+            </View>
+          )}
           {startHint && (
             <Text
               variant="small"
@@ -143,6 +154,7 @@ export const NewSessionView: FC<NewSessionViewProps> = ({
 };
 
 const styles = StyleSheet.create({
+  batteryWarning: {width: '100%'},
   start: {flexGrow: 1},
   startHint: {width: '100%', marginTop: -6},
 });

@@ -4,7 +4,6 @@ import {
   Card,
   CardHeading,
   Link,
-  Notice,
   Row,
   Spinner,
   Status,
@@ -17,8 +16,6 @@ export interface ReceiverCardProps {
   receiver: ReceiverState;
   onFindOthers: () => void;
 }
-
-const LOW_BATTERY_PERCENT = 15;
 
 export const ReceiverCard: FC<ReceiverCardProps> = ({
   receiver: {link, device, batteryPercent},
@@ -56,12 +53,6 @@ export const ReceiverCard: FC<ReceiverCardProps> = ({
           />
         )}
       </CardHeading>
-      {(batteryPercent ?? 100) <= LOW_BATTERY_PERCENT && (
-        <Notice
-          error
-          message="The receiver’s battery is low. Charge it soon."
-        />
-      )}
     </Card>
   );
 };
