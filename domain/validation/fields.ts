@@ -14,6 +14,13 @@ export const nameField = string()
   .required('Enter a name')
   .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters`);
 
+export const noteField = string()
+  .defined()
+  .max(
+    LIMITS.noteLength,
+    `Use at most ${formatCount(LIMITS.noteLength)} characters`,
+  );
+
 const CHIP_RULE = `Use 1 to ${LIMITS.chipIdLength} letters, digits or signs, without accents`;
 
 /** Blank becomes null: the athlete has no chip. */

@@ -15,6 +15,7 @@ import {
   idField,
   maxHrField,
   nameField,
+  noteField,
   UUID,
   wholeNumberField,
 } from './fields';
@@ -97,12 +98,7 @@ const summaryLine = mixed(
 export const workoutSchema: ObjectSchema<Workout> = object({
   id: idField,
   title: nameField,
-  note: string()
-    .defined()
-    .max(
-      LIMITS.noteLength,
-      `Use at most ${formatCount(LIMITS.noteLength)} characters`,
-    ),
+  note: noteField,
   exerciseId: idField.nullable(),
   exercise: exercisePlanSchema,
   teamId: idField.nullable(),

@@ -6,7 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {createFormatter} from '../../domain/format';
-import {DEFAULT_SETTINGS, type Workout} from '../../domain/model';
+import {DEFAULT_SETTINGS, LIMITS, type Workout} from '../../domain/model';
 import {Timing} from '../../domain/timing';
 import {workoutSchema} from '../../domain/validation';
 import {useLapTable} from '../../src/components/table';
@@ -95,6 +95,21 @@ test('a note can be cleared', async () => {
   await press('button', 'Save');
 
   await waitFor(() => expect(saved().note).toBe(''));
+});
+
+test('a note over the length limit has its error on the field', async () => {
+  const {press, user} = await launchWithWorkout();
+  await press('button', /Speed day/);
+  await press('button', 'Edit name and note');
+  const noteInput = await screen.findByLabelText('Note');
+
+  await user.paste(noteInput, 'x'.repeat(LIMITS.noteLength + 1));
+  await press('button', 'Save');
+
+  expect(noteInput).toHaveProp(
+    'accessibilityHint',
+    'Use at most 2,000 characters',
+  );
 });
 
 test('useRequestForm submits an empty field that its schema allows', async () => {

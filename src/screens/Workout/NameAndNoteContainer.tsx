@@ -1,7 +1,7 @@
 import {type FC, useEffect, useEffectEvent, useState} from 'react';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import type {Workout} from '../../../domain/model';
-import {workoutSchema} from '../../../domain/validation';
+import {nameField, noteField} from '../../../domain/validation';
 import {
   DiscardDialog,
   FormDialog,
@@ -19,10 +19,7 @@ interface NameAndNoteContainerProps {
   onClose: () => void;
 }
 
-// Formik validates an empty field as `undefined`, which `workoutSchema` rejects for `note`.
-const schema = workoutSchema
-  .pick(['title', 'note'])
-  .concat(object({note: string().default('')}));
+const schema = object({title: nameField, note: noteField.trim()});
 
 export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
   workout: {id, title, note},
@@ -37,11 +34,7 @@ export const NameAndNoteContainer: FC<NameAndNoteContainerProps> = ({
     visible,
     failureTitle: 'Name and note not saved',
     async send(values) {
-      await recorder.amend(
-        id,
-        () => ({...values, note: values.note.trim()}),
-        form.initialValues,
-      );
+      await recorder.amend(id, () => values, form.initialValues);
       onClose();
     },
   });
