@@ -111,6 +111,20 @@ test('a second Save on Summary during a pending write makes no copy', async () =
   expect(getRecords().workout).toMatchObject([{title: 'Tempo'}]);
 });
 
+test('Summary does not say that the workout is kept until it is written', async () => {
+  const {platform, run, services, stop} = await startSession();
+  await run('A', '1@0 2@12500');
+  platform.disk.writes = 'full';
+  await stop();
+  await screen.findByText('This device is full');
+  expect(screen.queryByText(/^Kept on this device/)).toBeNull();
+
+  platform.disk.writes = 'ok';
+  await act(() => services.disk.flush());
+
+  expect(await screen.findByText(/^Kept on this device/)).toBeVisible();
+});
+
 test('a Save that finishes after the user has left Summary does not open the workout', async () => {
   const {platform, press, run, services, stop} = await startSession();
   await run('A', '1@0 2@12500');

@@ -14,6 +14,7 @@ import {
   submitIfIdle,
 } from '../../components';
 import {
+  selectIsStorageFailing,
   selectLoaded,
   selectRecord,
   useAppSelector,
@@ -39,6 +40,7 @@ const titleSchema = workoutSchema.pick(['title']);
 /** The workout has been stored since Stop, so Save has only its name left to save. */
 const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
   const {recorder, store} = useServices();
+  const isStorageFailing = useAppSelector(selectIsStorageFailing);
   const scene = useScene(workout);
   const {data: detections, error} = useDetections(workout);
   const timing = useMemo(
@@ -75,6 +77,7 @@ const Summary: FC<SummaryProps> = ({workout, onSaved}) => {
       <SummaryView
         workout={workout}
         isSaving={formik.isSubmitting && !formik.isValidating}
+        isStorageFailing={isStorageFailing}
         onSave={() => submitIfIdle(formik)}
         onDiscard={() =>
           store.remove('workout', workout.id).catch(showFailure)

@@ -22,6 +22,7 @@ import {TutorialTarget} from '../Tutorial/TutorialTarget';
 interface SummaryViewProps extends PropsWithChildren {
   workout: Stored<Workout>;
   isSaving: boolean;
+  isStorageFailing: boolean;
   onSave: () => void;
   onDiscard: () => void;
 }
@@ -37,6 +38,7 @@ const WHERE_KEPT: Record<SyncState, string> = {
 export const SummaryView: FC<SummaryViewProps> = ({
   workout,
   isSaving,
+  isStorageFailing,
   onSave,
   onDiscard,
   children,
@@ -60,7 +62,7 @@ export const SummaryView: FC<SummaryViewProps> = ({
             icon="pencil-outline"
             selectTextOnFocus
             enterKeyHint="done"
-            hint={WHERE_KEPT[workout.sync.state]}
+            hint={isStorageFailing ? undefined : WHERE_KEPT[workout.sync.state]}
             readOnly={isSaving}
             onSubmitEditing={onSave}
           />
