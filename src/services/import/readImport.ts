@@ -19,6 +19,8 @@ interface ImportSource {
   parse: (codePage?: string) => ImportFile;
 }
 
+const NOT_CSV_MESSAGE =
+  'This is not a CSV file. If it is a workbook or a document, save or export it as CSV, and choose that file.';
 /** Above any roster's, since a list of times may name its athletes too. */
 const TIMES_SCORE = 100;
 /** How zipped workbooks (Excel, Numbers, OpenDocument), old Excel files and PDFs begin. */
@@ -66,13 +68,14 @@ export async function readImportSource(
   const bytes = await file.read();
   // Some document providers report no size.
   checkSize(bytes.length);
-  const unicodeEncoding = detectUnicode(bytes);
   const prefix = String.fromCharCode(...bytes.subarray(0, 16));
+  if (DOCUMENT_SIGNATURES.includes(prefix.slice(0, 4))) {
+    throw new ImportRefusal(NOT_CSV_MESSAGE);
+  }
+  const unicodeEncoding = detectUnicode(bytes);
   const isBinary = !unicodeEncoding && prefix.includes('\0');
-  if (isBinary || DOCUMENT_SIGNATURES.includes(prefix.slice(0, 4))) {
-    throw new ImportRefusal(
-      'This is not a CSV file. If it is a workbook or a document, save or export it as CSV, and choose that file.',
-    );
+  if (isBinary) {
+    throw new ImportRefusal(NOT_CSV_MESSAGE);
   }
   return {
     isUnicode: unicodeEncoding !== undefined,
