@@ -37,15 +37,15 @@ export function spanOf(dates: Filters['dates'], today: string): DaySpan {
     : (dates ?? {from: null, to: null});
 }
 
+export const isDayInSpan = (day: string, {from, to}: DaySpan): boolean =>
+  (!from || day >= from) && (!to || day <= to);
+
 export const within = <T extends Workout>(
   workouts: readonly T[],
-  {from, to}: DaySpan,
+  span: DaySpan,
 ): readonly T[] =>
-  from || to
-    ? workouts.filter(
-        ({localDate}) =>
-          (!from || localDate >= from) && (!to || localDate <= to),
-      )
+  span.from || span.to
+    ? workouts.filter(({localDate}) => isDayInSpan(localDate, span))
     : workouts;
 
 const NAMED_IN: Record<Facet, (workout: Workout) => Named[]> = {

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {countOf} from '../../../domain/format';
 import {spellDay} from '../../../domain/format/dates';
+import {isDayInSpan} from '../../../domain/history';
 import {Row, Text, Touchable} from '../../components';
 import {type ColorName, radius, useTheme} from '../../utils';
 
@@ -41,7 +42,7 @@ export const CalendarDay: FC<CalendarDayProps> = ({date}) => {
     return null;
   }
   const day = date.dateString;
-  const outside = day < page.span.from || day > page.span.to;
+  const outside = !isDayInSpan(day, page.span);
   if (outside && page.folded) {
     return null;
   }

@@ -1,6 +1,6 @@
 import {type KeyboardEvent, useCallback, useRef, useState} from 'react';
 import {shiftDay} from '../../../domain/format/dates';
-import {spanAround} from '../../../domain/history';
+import {isDayInSpan, spanAround} from '../../../domain/history';
 import type {History} from './useHistory';
 
 /** The keys of the WAI-ARIA date grid. Returns undefined for any other key. */
@@ -34,9 +34,7 @@ export function useDayFocus(
 
   return useCallback(
     day => {
-      const isInSpan = (candidate: string): boolean =>
-        candidate >= span.from && candidate <= span.to;
-      const tabStopDay = isInSpan(focusedDay) ? focusedDay : pageDay;
+      const tabStopDay = isDayInSpan(focusedDay, span) ? focusedDay : pageDay;
       return {
         tabIndex: day === tabStopDay ? 0 : -1,
         ref(element: HTMLElement | null) {
@@ -57,7 +55,7 @@ export function useDayFocus(
             pendingDay.current = targetDay;
             setFocusedDay(targetDay);
           }
-          if (!isInSpan(targetDay)) {
+          if (!isDayInSpan(targetDay, span)) {
             pageTurned(targetDay);
           }
         },
