@@ -42,10 +42,8 @@ const ExerciseEditor: FC<EditorProps<Exercise>> = ({initial}) => {
 
   const aside = (
     <>
-      <FormikProvider value={form.formik}>
-        <MetricsCard />
-        <RunsCard form={form} />
-      </FormikProvider>
+      <MetricsCard />
+      <RunsCard form={form} />
       {stored && (
         <LinkCard
           icon="trophy-outline"
@@ -60,11 +58,11 @@ const ExerciseEditor: FC<EditorProps<Exercise>> = ({initial}) => {
   );
 
   return (
-    <EditorContainer kind="exercise" {...{initial, form, shared, aside}}>
-      <FormikProvider value={form.formik}>
+    <FormikProvider value={form.formik}>
+      <EditorContainer kind="exercise" {...{initial, form, shared, aside}}>
         <CourseCard form={form} startsAfresh={startsAfresh} />
-      </FormikProvider>
-    </EditorContainer>
+      </EditorContainer>
+    </FormikProvider>
   );
 };
 
