@@ -20,7 +20,7 @@ function getLaunchOptions(commands: string[]) {
 
 export const launchOptions = getLaunchOptions(['chromium']);
 
-/** The headless shell starts no browser UI for a context, which saves a third of a test's time. */
+/** The headless shell is faster, because it starts no browser UI for a context. */
 export const headlessLaunchOptions = getLaunchOptions([
   'chromium-headless-shell',
   'chromium',
